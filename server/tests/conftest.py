@@ -1,0 +1,97 @@
+
+import hypothesis
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy.orm import sessionmaker
+
+from dev.databases import create_temporary_database
+from rolvia.database import create_database_engine
+from rolvia.main import create_api, create_app
+from rolvia.migration import migrate_database
+from rolvia.services import AppContext, Services
+from rolvia.settings import Settings
+from tests.factories import create_place
+from tests.fakes import FakeJobQueue, FakeMailer, FakeStorage
+
+pytest_plugins = ["tests.auth.fixtures"]
+
+hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis.settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        migrate_database(url)
+        yield url
+
+
+@pytest.fixture(scope="session")
+def engine(database_url):
+    engine = create_database_engine(database_url)
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def session_factory(engine):
+    """Sessions on one connection, whose outer transaction is rolled back after the test."""
+    with engine.connect() as connection, connection.begin() as transaction:
+        yield sessionmaker(
+            connection, expire_on_commit=False, join_transaction_mode="create_savepoint"
+        )
+        transaction.rollback()
+
+
+@pytest.fixture
+def session(session_factory):
+    with session_factory() as session:
+        yield session
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return Settings(
+        database_url=database_url,
+        data_directory=tmp_path,
+        secret_key="test-secret-key-of-at-least-32-characters",
+        passkey_domain="rolvia.test",
+    )
+
+
+@pytest.fixture
+def services():
+    return Services(storage=FakeStorage(), mailer=FakeMailer(), job_queue=FakeJobQueue())
+
+
+@pytest.fixture
+def context(settings, services, session_factory):
+    return AppContext(settings, services, session_factory)
+
+
+@pytest.fixture(scope="session")
+def api():
+    return create_api()
+
+
+@pytest.fixture
+def client(api, context):
+    """A client whose writes are rolled back. It does not run the lifespan."""
+    api.state.context = context
+    return TestClient(api)
+
+
+@pytest.fixture
+def committing_client(settings, services):
+    """A client with real commits and the lifespan, on its own database: for concurrency tests."""
+    with create_temporary_database() as url:
+        migrate_database(url)
+        app = create_app(settings.model_copy(update={"database_url": url}), services)
+        with TestClient(app) as client:
+            yield client
+        app.state.context.session_factory.kw["bind"].dispose()
+
+
+@pytest.fixture
+def place(session):
+    return create_place(session)
