@@ -1,0 +1,19 @@
+import {z} from 'zod';
+
+import {createPersistedAtom} from './createPersistedAtom';
+
+/** Multiplies the system's font scale. */
+export const textScaleAtom = createPersistedAtom(
+  {key: 'textScale', version: 1, schema: z.number().min(1).max(2)},
+  1,
+);
+
+export const isHighContrastAtom = createPersistedAtom(
+  {key: 'isHighContrast', version: 1, schema: z.boolean()},
+  false,
+);
+
+export const hasSeenOnboardingAtom = createPersistedAtom(
+  {key: 'hasSeenOnboarding', version: 1, schema: z.boolean()},
+  false,
+);

@@ -1,0 +1,47 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useAtomValue} from 'jotai';
+import {useReducedMotion} from 'react-native-reanimated';
+
+import {connectivityAtom} from '@/atoms/connectivity';
+import {hasSeenOnboardingAtom} from '@/atoms/preferences';
+import {AboutScreen} from '@/screens/AboutScreen';
+import {CategoryFilterScreen} from '@/screens/CategoryFilterScreen';
+import {OnboardingScreen} from '@/screens/OnboardingScreen';
+import {PlaceDetailScreen} from '@/screens/PlaceDetailScreen';
+import {SearchScreen} from '@/screens/SearchScreen';
+
+import type {StackParamList} from './routeParams';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+export function RootNavigator() {
+  const hasSeenOnboarding = useAtomValue(hasSeenOnboardingAtom);
+  const connectivity = useAtomValue(connectivityAtom);
+  const isMotionReduced = useReducedMotion();
+
+  // An offline first launch opens the map; the next online launch asks.
+  if (!hasSeenOnboarding && connectivity === 'unknown') {
+    return null;
+  }
+  const needsOnboarding = !hasSeenOnboarding && connectivity === 'online';
+
+  return (
+    <NavigationContainer>
+      <Stack.Navigator
+        initialRouteName={needsOnboarding ? 'Onboarding' : 'Tabs'}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+        }}>
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="CategoryFilter" component={CategoryFilterScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

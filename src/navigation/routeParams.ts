@@ -1,0 +1,30 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {LatLng} from '@/domain/geometry';
+
+export type TabParamList = {
+  /** `focus` moves the camera; with a placeId it also opens that place's sheet. */
+  Map:
+    | {focus?: LatLng & {zoomLevel: 'street' | 'district'; placeId?: string}}
+    | undefined;
+  Profile: undefined;
+};
+
+export type StackParamList = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  CategoryFilter: undefined;
+  Search: undefined;
+  PlaceDetail: {placeId: string};
+  About: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParamList> =
+  NativeStackScreenProps<StackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}
