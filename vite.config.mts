@@ -17,6 +17,10 @@ const extensions = [
 // react-native-css-interop ships JSX in a .js file.
 const moduleTypes = {'.js': 'jsx'} as const;
 
+const apiUrl =
+  process.env.PREVIEW_API_URL ??
+  `http://127.0.0.1:${process.env.API_PORT || 8000}`;
+
 export default defineConfig(({mode}) => ({
   root: 'dev',
   plugins: [
@@ -34,6 +38,24 @@ export default defineConfig(({mode}) => ({
     extensions,
   },
   optimizeDeps: {rolldownOptions: {resolve: {extensions}, moduleTypes}},
-  build: {rolldownOptions: {moduleTypes}},
-  server: {host: '127.0.0.1'},
+  // Only Playwright loads the build, so readable stack traces outrank size.
+  build: {
+    minify: false,
+    reportCompressedSize: false,
+    rolldownOptions: {moduleTypes},
+  },
+  clearScreen: false,
+  server: {
+    host: '127.0.0.1',
+    port: Number(process.env.PREVIEW_PORT || 5173),
+    strictPort: true,
+    proxy: {
+      '/api/': {
+        target: apiUrl,
+        ws: true,
+        rewrite: path => path.replace('/api/', '/'),
+      },
+      '/dev/': apiUrl,
+    },
+  },
 }));

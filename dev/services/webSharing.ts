@@ -1,0 +1,5 @@
+import type {SharingService} from '@/services/types';
+
+export const webSharing: SharingService = {
+  shareText: ({message}) => navigator.clipboard.writeText(message),
+};
