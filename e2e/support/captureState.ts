@@ -1,0 +1,25 @@
+import {expect, type Page} from '@playwright/test';
+
+import {MOTION_DURATION_MS} from '@/theme/tokens';
+
+import {listAxeViolations, listUndersizedTargets} from './accessibility';
+
+/**
+ * Writes screenshots/<name>.png, then checks the state's accessibility.
+ * Assert that the state is visible first.
+ */
+export async function captureState(page: Page, name: string) {
+  // Reanimated runs on requestAnimationFrame, which Playwright cannot fast-forward.
+  await page.waitForTimeout(2 * MOTION_DURATION_MS);
+  await page.screenshot({
+    path: `screenshots/${name}.png`,
+    animations: 'disabled',
+  });
+
+  expect
+    .soft(await listAxeViolations(page), 'WCAG 2.2 AA violations')
+    .toEqual([]);
+  expect
+    .soft(await listUndersizedTargets(page), 'targets under 44 pt')
+    .toEqual([]);
+}
