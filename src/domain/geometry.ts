@@ -20,3 +20,36 @@ export function calculateDistanceM(start: LatLng, end: LatLng): number {
     METRES_PER_DEGREE
   );
 }
+
+export function containsPoint(bbox: BoundingBox, {lat, lng}: LatLng): boolean {
+  return (
+    lat >= bbox.minLat &&
+    lat <= bbox.maxLat &&
+    lng >= bbox.minLng &&
+    lng <= bbox.maxLng
+  );
+}
+
+export function getBboxCenter(bbox: BoundingBox): LatLng {
+  return {
+    lat: (bbox.minLat + bbox.maxLat) / 2,
+    lng: (bbox.minLng + bbox.maxLng) / 2,
+  };
+}
+
+/** Returns the smallest bbox that contains points, which must not be empty. */
+export function calculateBbox(points: readonly LatLng[]): BoundingBox {
+  const bbox = {minLng: 180, minLat: 90, maxLng: -180, maxLat: -90};
+  for (const {lat, lng} of points) {
+    bbox.minLng = Math.min(bbox.minLng, lng);
+    bbox.minLat = Math.min(bbox.minLat, lat);
+    bbox.maxLng = Math.max(bbox.maxLng, lng);
+    bbox.maxLat = Math.max(bbox.maxLat, lat);
+  }
+  return bbox;
+}
+
+/** Returns the API's "minLng,minLat,maxLng,maxLat" parameter. */
+export function serializeBbox(bbox: BoundingBox): string {
+  return [bbox.minLng, bbox.minLat, bbox.maxLng, bbox.maxLat].join(',');
+}

@@ -1,0 +1,3 @@
+export const markerImages: Record<string, number> = {};
+
+export type MarkerImageName = keyof typeof markerImages;

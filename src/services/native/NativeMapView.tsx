@@ -1,0 +1,196 @@
+import {
+  memo,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import {PixelRatio, Platform, StyleSheet, View} from 'react-native';
+import Config from 'react-native-config';
+import MapView, {
+  type LatLng as Coordinate,
+  type MapPressEvent,
+  Marker,
+  Polyline,
+  type Region,
+} from 'react-native-maps';
+import {useReducedMotion} from 'react-native-reanimated';
+
+import {markerImages} from '@/assets/markers';
+import {
+  calculateZoom,
+  type Camera,
+  createViewport,
+  type Size,
+} from '@/domain/camera';
+import type {LatLng} from '@/domain/geometry';
+import {MOTION_DURATION_MS} from '@/theme/tokens';
+
+import {
+  type CameraResolver,
+  createMapViewHandle,
+  type MapMarker,
+  type MapViewProps,
+} from '../mapView';
+
+// The provider's own points of interest would compete with the markers.
+const GOOGLE_MAP_STYLE = [
+  {featureType: 'poi', elementType: 'labels', stylers: [{visibility: 'off'}]},
+  {elementType: 'labels.icon', stylers: [{visibility: 'off'}]},
+  {elementType: 'geometry', stylers: [{saturation: -60}]},
+];
+
+function createCoordinate({lat, lng}: LatLng): Coordinate {
+  return {latitude: lat, longitude: lng};
+}
+
+function createRegion(camera: Camera, size: Size): Region {
+  const {bbox} = createViewport(camera, size);
+  return {
+    ...createCoordinate(camera.center),
+    latitudeDelta: bbox.maxLat - bbox.minLat,
+    longitudeDelta: bbox.maxLng - bbox.minLng,
+  };
+}
+
+/** Android takes dash lengths in physical pixels, iOS in pt. */
+function convertDashLength(lengthPt: number): number {
+  return Platform.OS === 'android' ? lengthPt * PixelRatio.get() : lengthPt;
+}
+
+const ImageMarker = memo(
+  ({
+    marker,
+    onPress,
+  }: {
+    marker: MapMarker;
+    onPress: MapViewProps['onMarkerPress'];
+  }) => (
+    // No `title`: it opens a callout. The list view serves screen readers.
+    <Marker
+      coordinate={createCoordinate(marker.position)}
+      image={markerImages[marker.imageName]}
+      anchor={{x: 0.5, y: 0.5}}
+      zIndex={marker.zIndex}
+      tracksViewChanges={false}
+      accessibilityRole="button"
+      accessibilityLabel={marker.label}
+      onPress={() => onPress?.(marker.id)}
+    />
+  ),
+);
+
+export function NativeMapView({
+  ref,
+  label,
+  initialCamera,
+  markers = [],
+  polylines = [],
+  userPosition,
+  fallback,
+  onViewportChange,
+  onMarkerPress,
+  onMapPress,
+}: MapViewProps) {
+  const mapRef = useRef<MapView>(null);
+  const [size, setSize] = useState<Size | null>(null);
+  const [isMapReady, setIsMapReady] = useState(false);
+  const [cameraRequest, setCameraRequest] = useState<{
+    resolveCamera: CameraResolver;
+  }>({resolveCamera: () => initialCamera});
+  const isMotionReduced = useReducedMotion();
+
+  // Google Maps crashes the app without a key. Apple Maps needs none.
+  const hasProvider =
+    Platform.OS === 'ios' || Boolean(Config.GOOGLE_MAPS_API_KEY);
+  const canMoveCamera = size !== null && (isMapReady || !hasProvider);
+
+  useImperativeHandle(
+    ref,
+    () =>
+      createMapViewHandle(resolveCamera => setCameraRequest({resolveCamera})),
+    [],
+  );
+
+  const applyCamera = useEffectEvent((resolveCamera: CameraResolver) => {
+    if (size) {
+      const camera = resolveCamera(size);
+      mapRef.current?.animateToRegion(
+        createRegion(camera, size),
+        isMotionReduced ? 0 : MOTION_DURATION_MS,
+      );
+      // The provider sends no event for a move that leaves its region unchanged.
+      onViewportChange?.(createViewport(camera, size));
+    }
+  });
+
+  useEffect(() => {
+    if (canMoveCamera) {
+      applyCamera(cameraRequest.resolveCamera);
+    }
+  }, [canMoveCamera, cameraRequest]);
+
+  function reportRegion(region: Region) {
+    if (size && region.longitudeDelta > 0) {
+      const center = {lat: region.latitude, lng: region.longitude};
+      const zoom = calculateZoom(region.longitudeDelta, size.width);
+      onViewportChange?.(createViewport({center, zoom}, size));
+    }
+  }
+
+  function reportMapPress({nativeEvent: {action, coordinate}}: MapPressEvent) {
+    if (action !== 'marker-press') {
+      onMapPress?.({lat: coordinate.latitude, lng: coordinate.longitude});
+    }
+  }
+
+  return (
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={event => setSize(event.nativeEvent.layout)}>
+      {!hasProvider && fallback}
+      {hasProvider && size && (
+        <MapView
+          ref={mapRef}
+          style={StyleSheet.absoluteFill}
+          accessibilityLabel={label}
+          initialRegion={createRegion(initialCamera, size)}
+          customMapStyle={GOOGLE_MAP_STYLE}
+          mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
+          userInterfaceStyle="light"
+          showsUserLocation={Boolean(userPosition)}
+          showsMyLocationButton={false}
+          showsPointsOfInterests={false}
+          showsIndoors={false}
+          moveOnMarkerPress={false}
+          toolbarEnabled={false}
+          rotateEnabled={false}
+          pitchEnabled={false}
+          onMapReady={() => setIsMapReady(true)}
+          onRegionChangeComplete={reportRegion}
+          onPress={reportMapPress}>
+          {polylines.map((polyline, index) => (
+            <Polyline
+              key={polyline.id}
+              coordinates={polyline.points.map(createCoordinate)}
+              strokeColor={polyline.color}
+              strokeWidth={polyline.widthPt}
+              lineDashPattern={polyline.dashPattern?.map(convertDashLength)}
+              // Android replaces dashes that have round caps with dots.
+              lineCap={polyline.dashPattern ? 'butt' : 'round'}
+              zIndex={index}
+            />
+          ))}
+          {markers.map(marker => (
+            <ImageMarker
+              key={marker.id}
+              marker={marker}
+              onPress={onMarkerPress}
+            />
+          ))}
+        </MapView>
+      )}
+    </View>
+  );
+}
