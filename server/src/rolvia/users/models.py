@@ -1,6 +1,8 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rolvia.columns import CreationTime
@@ -12,6 +14,12 @@ class UserRole(StrEnum):
     MODERATOR = "moderator"
 
 
+class MobilityType(StrEnum):
+    WHEELCHAIR = "wheelchair"
+    REDUCED = "reduced"
+    PRAM = "pram"
+
+
 class User(Base):
     __tablename__ = "users"
 
@@ -21,3 +29,17 @@ class User(Base):
     role: Mapped[UserRole] = mapped_column(default=UserRole.CONTRIBUTOR)
     is_suspended: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]
+
+
+class SyncedProfile(Base):
+    """Health-related values. The row exists only while its user has profile sync enabled."""
+
+    __tablename__ = "synced_profiles"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
+    mobility_type: Mapped[MobilityType]
+    chair_width_cm: Mapped[int]
+    max_step_cm: Mapped[int]
+    park_width_cm: Mapped[int | None]
+    park_length_cm: Mapped[int | None]
+    updated_at: Mapped[datetime]

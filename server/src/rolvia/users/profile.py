@@ -1,21 +1,15 @@
 """The profile's ranges. The app reads them from the generated zod schemas."""
 
-from enum import StrEnum
 from typing import Annotated
 
 from pydantic import Field
 
 from rolvia.measurements.schemas import BayLengthCm, BayWidthCm
 from rolvia.schemas import ApiModel
+from rolvia.users.models import MobilityType
 
 ChairWidthCm = Annotated[int, Field(ge=30, le=120)]
 MaxStepCm = Annotated[int, Field(ge=0, le=20)]
-
-
-class MobilityType(StrEnum):
-    WHEELCHAIR = "wheelchair"
-    REDUCED = "reduced"
-    PRAM = "pram"
 
 
 class Profile(ApiModel):

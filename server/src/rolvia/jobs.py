@@ -1,0 +1,20 @@
+"""Every background job, and the periodic sweep that a worker runs."""
+
+from rolvia.auth.cleanup import delete_expired_rows
+from rolvia.auth.password_reset import SEND_RESET_CODE
+from rolvia.services import AppContext, Job
+
+JOBS: tuple[Job, ...] = (SEND_RESET_CODE,)
+JOBS_BY_NAME = {job.name: job for job in JOBS}
+
+SWEEP_INTERVAL_S = 30
+
+
+def run_sweep(context: AppContext) -> None:
+    """Delete expired rows, then enqueue each job for every row on which it is due."""
+    delete_expired_rows(context.session_factory)
+    for job in JOBS:
+        with context.session_factory() as session:
+            row_ids = list(job.list_due_ids(session))
+        for row_id in row_ids:
+            context.services.job_queue.enqueue_job(job, row_id)

@@ -1,0 +1,26 @@
+from datetime import datetime
+from uuid import UUID
+
+from rolvia.measurements.schemas import BayLengthCm, BayWidthCm
+from rolvia.schemas import ApiModel
+from rolvia.users.models import MobilityType, UserRole
+from rolvia.users.profile import ChairWidthCm, MaxStepCm
+
+
+class Account(ApiModel):
+    id: UUID
+    email: str
+    role: UserRole
+
+
+class UserProfile(Account):
+    """The values of Profile are null while isProfileSynced is false."""
+
+    created_at: datetime
+    updated_at: datetime
+    is_profile_synced: bool
+    mobility_type: MobilityType | None = None
+    chair_width_cm: ChairWidthCm | None = None
+    max_step_cm: MaxStepCm | None = None
+    park_width_cm: BayWidthCm | None = None
+    park_length_cm: BayLengthCm | None = None
