@@ -5,6 +5,8 @@ export const defaultColors = {
   surface: '#F2F3F6',
   divider: '#E3E4E8',
   controlBorder: '#8A8A98',
+  // Skeletons and disabled buttons; the same in high contrast.
+  placeholder: '#E3E4E8',
   // The edge of tinted and floating shapes, visible in high contrast only.
   outline: '#00000000',
   scrim: '#00000080',
