@@ -1,0 +1,86 @@
+"""Translates search text into tsquery expressions."""
+
+import re
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass
+
+from rolvia.search.lexemes import (
+    STREET_TAG,
+    create_full_name_lexeme,
+    create_tag_lexeme,
+    remove_separators,
+    split_compounds,
+)
+from rolvia.search.tag_terms import find_tags, is_tag_term
+
+_HOUSE_NUMBER_PATTERN = re.compile(r"\d+[a-z]?")
+
+
+@dataclass(frozen=True)
+class TextQuery:
+    """tsquery expressions, from the strictest match to the loosest."""
+
+    full_name: str
+    all_words: str
+    all_prefixes: str
+    any_prefix: str
+
+
+def is_house_number(word: str) -> bool:
+    return _HOUSE_NUMBER_PATTERN.fullmatch(word) is not None
+
+
+def _join_or(expressions: Iterable[str]) -> str:
+    return f"({' | '.join(sorted(expressions))})"
+
+
+def _join_and(expressions: Iterable[str]) -> str:
+    return f"({' & '.join(expressions)})"
+
+
+@dataclass(frozen=True)
+class _ExpressionBuilder:
+    corrections: Mapping[str, set[str]]
+    allows_house_number: bool
+    allows_prefix: bool
+
+    def build_for_word(self, word: str) -> str:
+        allows_typo = word in self.corrections
+        tags = {word} | find_tags(word, allows_prefix=self.allows_prefix, allows_typo=allows_typo)
+        if self.allows_house_number and is_house_number(word):
+            # Any street matches; its house number is looked up afterwards.
+            tags.add(STREET_TAG)
+        # "bar" means the category rather than "barber", and "12" is not "120".
+        is_complete = is_tag_term(word) or is_house_number(word)
+        lexeme = f"{word}:*" if self.allows_prefix and not is_complete else word
+        return _join_or({lexeme, *map(create_tag_lexeme, tags), *self.corrections.get(word, ())})
+
+    def build_for_compound(self, words: list[str]) -> str:
+        joined = self.build_for_word("".join(words))
+        if len(words) == 1:
+            return joined
+        return _join_or([joined, _join_and(map(self.build_for_word, words))])
+
+
+def build_text_query(text: str, corrections: Mapping[str, set[str]]) -> TextQuery:
+    """text must hold at least one word. corrections maps a word to further spellings of it."""
+    compounds = split_compounds(text)
+    has_street_word = not all(is_house_number(words[0]) for words in compounds)
+    word_builder = _ExpressionBuilder(corrections, has_street_word, allows_prefix=False)
+    prefix_builder = _ExpressionBuilder(corrections, has_street_word, allows_prefix=True)
+    prefixes = [prefix_builder.build_for_compound(words) for words in compounds]
+
+    # The text as a whole can be a term of several words, or a name that is spaced differently.
+    joined_text = remove_separators(text)
+    whole_text = word_builder.build_for_word(joined_text)
+    is_term = is_tag_term(joined_text)
+    full_name = whole_text if is_term else create_full_name_lexeme(text)
+    whole_prefix = whole_text if is_term else _join_or([whole_text, f"{full_name}:*"])
+    return TextQuery(
+        full_name=full_name,
+        all_words=_join_or(
+            [whole_text, _join_and(map(word_builder.build_for_compound, compounds))]
+        ),
+        all_prefixes=_join_or([whole_prefix, _join_and(prefixes)]),
+        any_prefix=_join_or([whole_prefix, *prefixes]),
+    )

@@ -1,0 +1,59 @@
+from sqlalchemy.orm import Session
+
+from rolvia.errors import InvalidInputError
+from rolvia.geometry import Point
+from rolvia.places.schemas import PlaceRecord
+from rolvia.search.addresses import create_address_result, find_addresses_by_street_id
+from rolvia.search.lexemes import split_words
+from rolvia.search.models import Address, SearchResultType
+from rolvia.search.query import build_text_query
+from rolvia.search.ranking import MAX_RESULT_COUNT, Match, list_matches
+from rolvia.search.schemas import SearchResult
+from rolvia.search.typos import find_corrections
+
+MIN_CHARACTER_COUNT = 2
+MAX_CHARACTER_COUNT = 200
+
+
+def _find_matches(session: Session, text: str, proximity: Point | None) -> list[Match]:
+    """Return name matches, then typo matches if no name holds every word, then location matches."""
+    query = build_text_query(text, corrections={})
+    matches = list_matches(session, query, proximity, requires_name=True)
+    if not any(match.is_name_match for match in matches):
+        corrected_query = build_text_query(text, find_corrections(session, split_words(text)))
+        matches += list_matches(session, corrected_query, proximity, requires_name=True)
+    if len(matches) < MAX_RESULT_COUNT:
+        matches += list_matches(session, query, proximity, requires_name=False)
+    return list({match.entry.id: match for match in matches}.values())[:MAX_RESULT_COUNT]
+
+
+def _create_result(match: Match, address: Address | None) -> SearchResult:
+    if address:
+        return create_address_result(match.entry, address)
+    result = SearchResult.model_validate(match.entry)
+    if match.place:
+        result.place = PlaceRecord.model_validate(match.place)
+    return result
+
+
+def search_text(session: Session, text: str, proximity: Point | None) -> list[SearchResult]:
+    words = split_words(text)
+    # Counted after transliteration, which can lengthen the text.
+    character_count = sum(map(len, words))
+    if character_count > MAX_CHARACTER_COUNT:
+        detail = f"q must have at most {MAX_CHARACTER_COUNT} letters, got {character_count}"
+        raise InvalidInputError("validation_error", detail, field="q")
+    if character_count < MIN_CHARACTER_COUNT:
+        return []
+
+    matches = _find_matches(session, text, proximity)
+    streets = [match.entry for match in matches if match.entry.type is SearchResultType.ADDRESS]
+    addresses = find_addresses_by_street_id(session, streets, words)
+    # Streets share names: prefer the given postal code, then the street that has the number.
+    matches.sort(
+        key=lambda match: (
+            match.entry.postal_code not in words,
+            not (match.is_name_match and match.entry.id in addresses),
+        )
+    )
+    return [_create_result(match, addresses.get(match.entry.id)) for match in matches]
