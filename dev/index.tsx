@@ -9,4 +9,6 @@ const rootElement = document.getElementById('root');
 if (rootElement === null) {
   throw new Error('index.html has no element with id "root"');
 }
-createRoot(rootElement).render(<App services={createWebServices()} />);
+createWebServices().then(services =>
+  createRoot(rootElement).render(<App services={services} />),
+);

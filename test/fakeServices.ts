@@ -11,7 +11,15 @@ import type {
 
 import {createAxiosAdapter} from './fakeApi/axiosAdapter';
 import {FakeApi} from './fakeApi/FakeApi';
+import {FakePasskeys, FakeTokenStore} from './fakeCredentials';
 import {FakeMapView} from './FakeMapView';
+import {
+  FakeCachedImage,
+  FakeFileStore,
+  FakeImageResizer,
+  FakePhotoPicker,
+} from './fakeMedia';
+import {FakeWebSockets} from './fakeWebSockets';
 
 export class FakeStorage implements KeyValueStorage {
   private readonly items = new Map<string, string>();
@@ -92,17 +100,27 @@ export function createFakeServices() {
         .fn()
         .mockResolvedValue({...BRUSSELS_CENTER, accuracyM: 5}),
     },
-    sharing: {shareText: jest.fn().mockResolvedValue(undefined)},
+    sharing: {
+      shareText: jest.fn().mockResolvedValue(undefined),
+      shareJsonFile: jest.fn().mockResolvedValue(undefined),
+    },
     links: {
       openUrl: jest.fn().mockResolvedValue(undefined),
       openDirections: jest.fn().mockResolvedValue(undefined),
     },
     crashReporter: {recordError: jest.fn()},
+    tokenStore: new FakeTokenStore(),
+    passkeys: new FakePasskeys(),
+    photoPicker: new FakePhotoPicker(),
+    imageResizer: new FakeImageResizer(),
+    files: new FakeFileStore(network),
+    webSockets: new FakeWebSockets(),
     deviceLanguageTags: ['en-GB'],
     initialWindowMetrics: {
       frame: {x: 0, y: 0, width: 390, height: 844},
       insets: {top: 47, right: 0, bottom: 34, left: 0},
     },
+    CachedImage: FakeCachedImage,
     MapView: FakeMapView,
   } satisfies Services;
   return {...services, fakeApi};

@@ -2,22 +2,20 @@
 
 import logging
 import time
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
 from contextlib import contextmanager
 from queue import Empty, SimpleQueue
 from threading import Thread
 from uuid import UUID
 
+from rolvia.jobs import run_sweep
 from rolvia.services import AppContext, Job
 
 logger = logging.getLogger(__name__)
 
-SWEEP_INTERVAL_S = 5.0
-
 
 class ThreadJobQueue:
-    def __init__(self, jobs: Sequence[Job], sweep_interval_s: float = SWEEP_INTERVAL_S) -> None:
-        self.jobs = jobs
+    def __init__(self, sweep_interval_s: float = 5.0) -> None:
         self.sweep_interval_s = sweep_interval_s
         # None stops the worker.
         self.queue: SimpleQueue[tuple[Job, UUID] | None] = SimpleQueue()
@@ -42,7 +40,7 @@ class ThreadJobQueue:
             try:
                 if time.monotonic() >= next_sweep_time:
                     next_sweep_time = time.monotonic() + self.sweep_interval_s
-                    self.enqueue_due_jobs(context)
+                    run_sweep(context)
                 item = self.queue.get(timeout=self.sweep_interval_s)
                 if item is None:
                     return
@@ -52,9 +50,3 @@ class ThreadJobQueue:
                 continue
             except Exception:
                 logger.exception("a job or the sweep failed; the next sweep retries it")
-
-    def enqueue_due_jobs(self, context: AppContext) -> None:
-        with context.session_factory() as session:
-            for job in self.jobs:
-                for row_id in job.list_due_ids(session):
-                    self.enqueue_job(job, row_id)

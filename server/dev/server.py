@@ -10,17 +10,27 @@ import uvicorn
 
 from dev.databases import create_temporary_database
 from dev.job_queue import ThreadJobQueue
+from dev.logins import create_test_users, format_test_logins
 from dev.prerequisites import bind_api_socket, check_database_server, create_missing_database
 from dev.settings import DevSettings, create_settings, get_database_url
+from dev.smtp_sink import SMTP_SINK_HOST, run_smtp_sink
 from dev.storage import FileSystemStorage
+from rolvia.adapters.smtp_mailer import SmtpMailer, SmtpSettings
 from rolvia.main import create_app
 from rolvia.migration import migrate_database
 from rolvia.services import Services
 
 
-class PrintMailer:
-    def send_message(self, message: object) -> None:
-        print(message)
+def create_mailer(smtp_port: int) -> SmtpMailer:
+    return SmtpMailer(
+        SmtpSettings(
+            smtp_host=SMTP_SINK_HOST,
+            smtp_port=smtp_port,
+            smtp_security="none",
+            smtp_username=None,
+            smtp_sender="Rolvia <no-reply@rolvia.test>",
+        )
+    )
 
 
 def run_server(
@@ -47,15 +57,19 @@ def run_server(
         migrate_database(database_url)
 
         settings = create_settings(dev_settings, database_url)
-        job_queue = ThreadJobQueue([])
+        smtp_port = stack.enter_context(run_smtp_sink(settings.data_directory / "mail"))
+        job_queue = ThreadJobQueue()
         services = Services(
             storage=FileSystemStorage(settings.data_directory / "objects"),
-            mailer=PrintMailer(),
+            mailer=create_mailer(smtp_port),
             job_queue=job_queue,
         )
         app = create_app(settings, services)
+        with app.state.context.session_factory.begin() as session:
+            create_test_users(session)
         stack.enter_context(job_queue.run_worker(app.state.context))
 
+        print(format_test_logins())
         print(f"API: http://{dev_settings.api_host}:{dev_settings.api_port}", flush=True)
         config = uvicorn.Config(
             app, log_level="warning" if quiet else "info", timeout_graceful_shutdown=2

@@ -4,7 +4,15 @@ import type {Metrics} from 'react-native-safe-area-context';
 
 import type {LatLng} from '@/domain/geometry';
 
+import type {PasskeyService, TokenStore} from './credentials';
 import type {MapViewProps} from './mapView';
+import type {
+  CachedImageProps,
+  FileStore,
+  ImageResizer,
+  PhotoPicker,
+} from './media';
+import type {WebSocketFactory} from './webSocket';
 
 export type Unsubscribe = () => void;
 
@@ -44,6 +52,8 @@ export interface LocationService {
 export interface SharingService {
   /** Resolves when the user cancels, too. */
   shareText(content: {title: string; message: string}): Promise<void>;
+  /** Shares content as a JSON file. Resolves when the user cancels, too. */
+  shareJsonFile(fileName: string, content: unknown): Promise<void>;
 }
 
 export interface LinkService {
@@ -70,8 +80,15 @@ export interface Services {
   sharing: SharingService;
   links: LinkService;
   crashReporter: CrashReporter;
+  tokenStore: TokenStore;
+  passkeys: PasskeyService;
+  photoPicker: PhotoPicker;
+  imageResizer: ImageResizer;
+  files: FileStore;
+  webSockets: WebSocketFactory;
   /** BCP 47 tags, in the user's order of preference. */
   deviceLanguageTags: readonly string[];
   initialWindowMetrics: Metrics | null;
+  CachedImage: ComponentType<CachedImageProps>;
   MapView: ComponentType<MapViewProps>;
 }

@@ -1,0 +1,44 @@
+import {
+  Passkey,
+  type PasskeyCreateRequest,
+  type PasskeyError,
+  type PasskeyGetRequest,
+} from 'react-native-passkey';
+
+import type {
+  PasskeyRefusal,
+  PasskeyResult,
+  PasskeyService,
+} from '../credentials';
+
+const REFUSAL_BY_ERROR_CODE: Record<string, PasskeyRefusal> = {
+  UserCancelled: 'cancelled',
+  NoCredentials: 'noCredentials',
+  CredentialAlreadyExists: 'alreadyRegistered',
+};
+
+async function convertResult(
+  ceremony: Promise<object>,
+): Promise<PasskeyResult> {
+  try {
+    // The library's results may omit type, which WebAuthn requires.
+    const credential = {...(await ceremony), type: 'public-key'};
+    return {status: 'success', credential};
+  } catch (rejection) {
+    // The library rejects with a plain object.
+    const {error: errorCode, message} = rejection as PasskeyError;
+    const refusal = REFUSAL_BY_ERROR_CODE[errorCode];
+    if (refusal === undefined) {
+      throw new Error(`passkey ceremony failed with ${errorCode}: ${message}`);
+    }
+    return {status: refusal};
+  }
+}
+
+export const nativePasskeys: PasskeyService = {
+  isSupported: () => Passkey.isSupported(),
+  createCredential: (options: object) =>
+    convertResult(Passkey.create(options as PasskeyCreateRequest)),
+  getCredential: (options: object) =>
+    convertResult(Passkey.get(options as PasskeyGetRequest)),
+};
