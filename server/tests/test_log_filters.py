@@ -1,0 +1,16 @@
+import logging
+
+from rolvia.log_filters import redact_access_record
+
+
+def test_redact_access_record_removes_client_address_and_query_string():
+    record = logging.makeLogRecord(
+        {
+            "msg": '%s - "%s %s HTTP/%s" %d',
+            "args": ("127.0.0.1:50000", "GET", "/route?from=50.8,4.3&maxStepCm=3", "1.1", 200),
+        }
+    )
+
+    redact_access_record(record)
+
+    assert record.getMessage() == '- - "GET /route HTTP/1.1" 200'
