@@ -10,6 +10,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {i18nAtom} from '@/atoms/i18n';
 import {queryClientAtom} from '@/atoms/queryClient';
 import {createAppStore} from '@/atoms/services';
+import {ToastHost} from '@/components/ToastHost';
 import {RootNavigator} from '@/navigation/RootNavigator';
 import type {Services} from '@/services/types';
 import {ThemeProvider} from '@/theme/ThemeProvider';
@@ -29,6 +30,7 @@ export function App({services}: {services: Services}) {
             <SafeAreaProvider initialMetrics={services.initialWindowMetrics}>
               <ThemeProvider>
                 <RootNavigator />
+                <ToastHost />
               </ThemeProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
