@@ -1,4 +1,8 @@
-import type {CurrentMeasurement, PlaceSummary} from '@/api/generated';
+import type {
+  CurrentMeasurement,
+  GroupProvenance,
+  PlaceSummary,
+} from '@/api/generated';
 
 import {getCategory} from './categories';
 import type {Profile} from './profile';
@@ -172,6 +176,22 @@ export function calculateBayFit(
     : {status: 'unknown', reason: {kind: 'parkingProfileMissing', ...size}};
 }
 
+/** Returns the provenance of the measurement group behind a reason of calculatePlaceFit. */
+export function getFitProvenance(
+  {categoryId, currentMeasurement}: FitInput,
+  reason: FitReason,
+): GroupProvenance | null {
+  if (
+    reason.kind === 'toiletNotAdapted' ||
+    reason.kind === 'toiletDoorTooNarrow'
+  ) {
+    return currentMeasurement.toilet;
+  }
+  return getCategory(categoryId).isParking
+    ? currentMeasurement.bay
+    : currentMeasurement.entrance;
+}
+
 /** Returns the fit that colours a place's marker and badge. */
 export function calculatePlaceFit(place: FitInput, profile: Profile): Fit {
   const measurement = place.currentMeasurement;
@@ -190,9 +210,7 @@ export function calculatePlaceFit(place: FitInput, profile: Profile): Fit {
     return fit;
   }
 
-  const provenance = category.isParking
-    ? measurement.bay
-    : measurement.entrance;
+  const provenance = getFitProvenance(place, fit.reason);
   if (place.osmWheelchairTag === 'no' && provenance?.source === 'osm') {
     return {status: 'unknown', reason: {kind: 'sourcesDisagree'}};
   }

@@ -1,5 +1,3 @@
-import type {LucideIcon} from 'lucide-react-native';
-import Armchair from 'lucide-react-native/icons/armchair';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bed from 'lucide-react-native/icons/bed';
 import Binoculars from 'lucide-react-native/icons/binoculars';
@@ -24,9 +22,11 @@ import Trees from 'lucide-react-native/icons/trees';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Utensils from 'lucide-react-native/icons/utensils';
 
+import type {IconComponent} from '@/components/Icon';
+import {BenchIcon} from '@/components/icons/BenchIcon';
 import type {CategoryKey} from '@/domain/categories';
 
-export const CATEGORY_ICONS: Record<CategoryKey, LucideIcon> = {
+export const CATEGORY_ICONS: Record<CategoryKey, IconComponent> = {
   restaurant: Utensils,
   bar: Coffee,
   museum: Landmark,
@@ -37,7 +37,7 @@ export const CATEGORY_ICONS: Record<CategoryKey, LucideIcon> = {
   pharmacy: Pill,
   transit_stop: Bus,
   station: TrainFront,
-  bench: Armchair,
+  bench: BenchIcon,
   company: Briefcase,
   obstacle: TriangleAlert,
   viewpoint: Binoculars,

@@ -1,1 +1,22 @@
-export const openingHours = {};
+export const openingHours = {
+  title: 'Opening hours',
+  status: {
+    alwaysOpen: 'Always open',
+    openUntil: 'Open until {{time}}',
+    openUntilDay: 'Open until {{weekday}} {{time}}',
+    opensAt: 'Opens at {{time}}',
+    opensTomorrow: 'Opens tomorrow at {{time}}',
+    opensOnDay: 'Opens {{weekday}} at {{time}}',
+    opensNextWeek: 'Opens next {{weekday}} at {{time}}',
+    closed: 'Closed now',
+  },
+  today: 'Today',
+  publicHoliday: 'Public holiday, hours may differ',
+  closed: 'Closed',
+  allDay: 'Open 24 hours',
+  range: '{{start}} – {{end}}',
+  openEnded: 'From {{start}}',
+  uncertain: 'may be open',
+  withComment: '{{hours}} ({{comment}})',
+  timeZone: 'Times are in Belgian time.',
+};

@@ -1,0 +1,134 @@
+import {clsx} from 'clsx';
+import {useAtomValue} from 'jotai';
+import Info from 'lucide-react-native/icons/info';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Share2 from 'lucide-react-native/icons/share-2';
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {PlaceSummary} from '@/api/generated';
+import {profileAtom} from '@/atoms/profile';
+import {AppText} from '@/components/AppText';
+import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
+import {DraggableSheet} from '@/components/DraggableSheet';
+import {IconButton} from '@/components/IconButton';
+import {Notice} from '@/components/Notice';
+import {calculatePlaceFit} from '@/domain/fit';
+import {useOpenPlaceDetail} from '@/hooks/useOpenPlaceDetail';
+import {usePlaceActions} from '@/hooks/usePlaceActions';
+import {usePlaceQuery} from '@/hooks/usePlaceQuery';
+import {formatDistance} from '@/i18n/format';
+import {formatPlaceName, formatPlaceSubtitle} from '@/i18n/placeText';
+import {useIsLargeText} from '@/theme/useIsLargeText';
+
+import {AccessNotes} from './AccessNotes';
+import {ContactButtons} from './ContactButtons';
+import {FitSummary} from './FitSummary';
+import {MeasurementTiles} from './MeasurementTiles';
+import {PlaceFacts} from './PlaceFacts';
+import {PlaceWarnings} from './PlaceWarnings';
+import {ProfilePrompt} from './ProfilePrompt';
+
+type Props = {
+  /** Shown at once, until the detail has loaded. */
+  place: PlaceSummary;
+  distanceM?: number | null;
+  onClose: () => void;
+  onHeightChange?: (height: number) => void;
+};
+
+export function PlaceSheet({
+  place: summary,
+  distanceM = null,
+  onClose,
+  onHeightChange,
+}: Props) {
+  const {t, i18n} = useTranslation(['place', 'common']);
+  const profile = useAtomValue(profileAtom);
+  const isLargeText = useIsLargeText();
+  const openPlaceDetail = useOpenPlaceDetail();
+  const {openDirections, sharePlace} = usePlaceActions();
+  const {detail, isNotFound} = usePlaceQuery(summary.id);
+
+  const place = detail ?? summary;
+  const name = formatPlaceName(place, i18n);
+  const isFitUnknown = calculatePlaceFit(place, profile).status === 'unknown';
+
+  const header = (
+    <View
+      className={clsx('gap-2', isLargeText ? 'flex-col-reverse' : 'flex-row')}>
+      <View
+        className={clsx('justify-center gap-0.5', !isLargeText && 'flex-1')}>
+        <AppText role="heading" size="subtitle" weight="bold">
+          {name}
+        </AppText>
+        <PlaceFacts
+          facts={[
+            formatPlaceSubtitle(place, i18n),
+            distanceM === null ? null : formatDistance(distanceM, t),
+          ]}
+          openingHours={detail?.status === 'closed' ? null : place.openingHours}
+        />
+      </View>
+      <View className="flex-row justify-end gap-2">
+        <IconButton
+          variant="tile"
+          icon={Share2}
+          label={t('action.share')}
+          onPress={() => sharePlace(place)}
+        />
+        <IconButton
+          variant="tile"
+          icon={X}
+          label={t('common:close')}
+          onPress={onClose}
+        />
+      </View>
+    </View>
+  );
+
+  const actions = (
+    <ButtonRow>
+      <Button
+        variant="tint"
+        icon={Info}
+        label={t('action.details')}
+        onPress={() => openPlaceDetail(place)}
+      />
+      <Button
+        icon={Navigation}
+        label={t('action.directions')}
+        onPress={() => openDirections(place)}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <DraggableSheet
+      name={name}
+      header={header}
+      actions={!isNotFound && actions}
+      onClose={onClose}
+      onDragUp={() => openPlaceDetail(place)}
+      onHeightChange={onHeightChange}>
+      {isNotFound ? (
+        <Notice
+          tone="danger"
+          title={t('notFound.title')}
+          message={t('notFound.body')}
+        />
+      ) : (
+        <>
+          <PlaceWarnings place={place} />
+          <FitSummary place={place} />
+          <MeasurementTiles place={place} />
+          <AccessNotes place={place} />
+          {isFitUnknown && detail && <ContactButtons place={detail} />}
+          <ProfilePrompt place={place} />
+        </>
+      )}
+    </DraggableSheet>
+  );
+}
