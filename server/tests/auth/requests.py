@@ -8,6 +8,13 @@ from tests.auth.fixtures import PASSWORD, build_bearer_headers
 
 EMAIL = "user@example.org"
 NEW_PASSWORD = "a different password"
+PROFILE = {
+    "mobilityType": "pram",
+    "chairWidthCm": 62,
+    "maxStepCm": 8,
+    "parkWidthCm": 350,
+    "parkLengthCm": 500,
+}
 
 
 def sign_up(client, email=EMAIL, password=PASSWORD, **fields):

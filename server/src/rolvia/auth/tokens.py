@@ -33,6 +33,10 @@ class TokenClaims:
     generation: int
 
 
+def _load_signing_key(settings: Settings, token_type: TokenType) -> jwt.Key:
+    return jwt.Key.from_secret(derive_key(settings, token_type), ALGORITHM)
+
+
 def encode_token(settings: Settings, token_type: TokenType, claims: TokenClaims) -> str:
     payload = {
         "sub": str(claims.user_id),
@@ -40,12 +44,12 @@ def encode_token(settings: Settings, token_type: TokenType, claims: TokenClaims)
         "generation": claims.generation,
         "exp": get_current_time() + TOKEN_LIFETIMES[token_type],
     }
-    return jwt.encode(payload, derive_key(settings, token_type), ALGORITHM)
+    return jwt.encode(payload, _load_signing_key(settings, token_type), ALGORITHM)
 
 
 def decode_token(settings: Settings, token_type: TokenType, token: str) -> TokenClaims:
     try:
-        payload = jwt.decode(token, derive_key(settings, token_type), [ALGORITHM])
+        payload = jwt.decode(token, _load_signing_key(settings, token_type), [ALGORITHM])
     except jwt.ExpiredSignatureError:
         raise create_token_error(token_type, "has expired") from None
     except jwt.InvalidTokenError:

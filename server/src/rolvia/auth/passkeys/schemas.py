@@ -1,7 +1,7 @@
 """Passkeys, and the members of WebAuthn's JSON types that the server sends or verifies."""
 
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated, Any, Literal
 from uuid import UUID
 
 from pydantic import Field, StringConstraints
@@ -77,8 +77,10 @@ class AssertionResponse(AuthenticatorResponse):
 
 class PasskeyCredential(RequestModel):
     id: Base64Url
-    raw_id: Base64Url
-    type: Literal["public-key"] = "public-key"
+
+    def dump_webauthn_json(self) -> dict[str, Any]:
+        """Add rawId and type, which are redundant and optional in react-native-passkey."""
+        return self.model_dump(by_alias=True) | {"rawId": self.id, "type": "public-key"}
 
 
 class PasskeyRegistrationCredential(PasskeyCredential):

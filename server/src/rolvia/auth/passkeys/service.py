@@ -69,7 +69,7 @@ def register_passkey(
 ) -> Passkey:
     try:
         verification = webauthn.verify_registration_response(
-            credential=body.credential.model_dump(by_alias=True),
+            credential=body.credential.dump_webauthn_json(),
             expected_rp_id=get_relying_party_id(settings),
             expected_origin=list_expected_origins(settings),
             expected_challenge=consume_challenge(
@@ -113,7 +113,7 @@ def authenticate_passkey(
     try:
         passkey = _lock_passkey(session, credential)
         verification = webauthn.verify_authentication_response(
-            credential=credential.model_dump(by_alias=True),
+            credential=credential.dump_webauthn_json(),
             expected_rp_id=get_relying_party_id(settings),
             expected_origin=list_expected_origins(settings),
             expected_challenge=consume_challenge(session, credential.response, user_id=None),
@@ -141,13 +141,13 @@ def delete_passkey(session: Session, passkey_id: UUID, *, user_id: UUID) -> None
 
 
 def _lock_passkey(session: Session, credential: PasskeyLoginCredential) -> Passkey:
-    credential_id = base64url_to_bytes(credential.raw_id)
+    credential_id = base64url_to_bytes(credential.id)
     passkey = session.scalar(
         select(Passkey).where(Passkey.credential_id == credential_id).with_for_update()
     )
     if passkey is None:
-        raise UnauthorizedError("unknown_passkey", "rawId matches no registered passkey")
+        raise UnauthorizedError("unknown_passkey", "id matches no registered passkey")
     user_handle = credential.response.user_handle
     if user_handle is not None and base64url_to_bytes(user_handle) != passkey.user_id.bytes:
-        raise ValueError("userHandle does not match the owner of rawId")
+        raise ValueError("userHandle does not match the owner of id")
     return passkey
