@@ -9,7 +9,7 @@ from sqlalchemy import Uuid, any_, literal, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
-from rolvia.measurements.models import Measurement
+from rolvia.measurements.models import Measurement, MeasurementStatus
 from rolvia.measurements.schemas import FIELDS_BY_GROUP, CurrentMeasurement, GroupProvenance
 from rolvia.places.models import Place
 
@@ -61,7 +61,10 @@ def refresh_current_measurements(session: Session, place_ids: Collection[UUID]) 
         .with_for_update(key_share=True)
     )
     measurements_by_place_id = defaultdict(list)
-    for row in session.scalars(select(Measurement).where(Measurement.place_id == any_place_id)):
+    active_measurements = select(Measurement).where(
+        Measurement.place_id == any_place_id, Measurement.status == MeasurementStatus.ACTIVE
+    )
+    for row in session.scalars(active_measurements):
         measurements_by_place_id[row.place_id].append(row)
     rows = [
         {

@@ -16,6 +16,12 @@ class MeasurementSource(StrEnum):
     OSM = "osm"
 
 
+class MeasurementStatus(StrEnum):
+    ACTIVE = "active"
+    # By a moderator. The row stays, so that neither a retry nor an import creates it again.
+    REMOVED = "removed"
+
+
 class Measurement(Base):
     __tablename__ = "measurements"
 
@@ -26,6 +32,9 @@ class Measurement(Base):
         ForeignKey(User.id, ondelete="SET NULL"), index=True
     )
     source: Mapped[MeasurementSource]
+    status: Mapped[MeasurementStatus] = mapped_column(
+        default=MeasurementStatus.ACTIVE, server_default="active"
+    )
     door_width_cm: Mapped[int | None]
     step_height_cm: Mapped[int | None]
     has_ramp: Mapped[bool | None]

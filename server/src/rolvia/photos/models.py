@@ -36,3 +36,11 @@ class Photo(Base):
     height: Mapped[int]
     status: Mapped[PhotoStatus] = mapped_column(default=PhotoStatus.ACTIVE)
     created_at: Mapped[CreationTime]
+
+
+class PendingPhotoDeletion(Base):
+    """A photo whose objects may still be in storage, after a deletion or a failed upload."""
+
+    __tablename__ = "pending_photo_deletions"
+
+    photo_id: Mapped[UUID] = mapped_column(primary_key=True)

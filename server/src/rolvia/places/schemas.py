@@ -2,13 +2,18 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import BeforeValidator, Field
+from pydantic import MISSING, AfterValidator, BeforeValidator, Field, HttpUrl, StringConstraints
 
+from rolvia.contributions.fields import EmptyAsNone
 from rolvia.measurements.schemas import CurrentMeasurement
 from rolvia.photos.schemas import PhotoSummary
 from rolvia.places.categories import CategoryId
 from rolvia.places.models import OsmWheelchairTag, PlaceStatus
-from rolvia.schemas import ApiModel, LocalizedText
+from rolvia.schemas import ApiModel, Latitude, LocalizedText, Longitude, RequestModel
+
+# The limit of an OpenStreetMap tag value.
+PlaceText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=255)]
+OptionalPlaceText = Annotated[PlaceText | None, EmptyAsNone]
 
 
 class CategoryRead(ApiModel):
@@ -70,3 +75,60 @@ class PlaceDetail(PlaceRecord):
     photos: list[PhotoSummary]
     contributor_count: int
     last_verified_at: datetime | None
+
+
+class PlaceReference(ApiModel):
+    """What a list row needs to name the place that it is about."""
+
+    id: UUID
+    name: str
+    localized_names: LocalizedText
+    category_id: CategoryId
+    status: PlaceStatus
+
+
+class PlacePermissions(ApiModel):
+    can_edit: bool
+    can_delete: bool
+    own_photo_ids: list[UUID]
+
+
+def normalize_website(website: str | None) -> str | None:
+    """Return website as an HTTP or HTTPS URL. Users commonly leave out the scheme."""
+    if website is None:
+        return None
+    url = website if "://" in website else f"https://{website}"
+    if HttpUrl(url).username is not None:
+        raise ValueError("must be a URL without a user name")
+    return url
+
+
+class OptionalPlaceFields(RequestModel):
+    address: OptionalPlaceText = None
+    city: OptionalPlaceText = None
+    postal_code: OptionalPlaceText = None
+    opening_hours: OptionalPlaceText = Field(default=None, description="OSM opening_hours syntax.")
+    function_type: OptionalPlaceText = None
+    food_type: OptionalPlaceText = None
+    phone: OptionalPlaceText = None
+    website: Annotated[OptionalPlaceText, AfterValidator(normalize_website)] = None
+
+
+class PlaceCreate(OptionalPlaceFields):
+    id: UUID
+    name: PlaceText = Field(description="May be empty only where the category has no entrance.")
+    category_id: CategoryId
+    lat: Latitude
+    lng: Longitude
+    is_position_surveyed: bool = Field(
+        default=False, description="lat and lng are an unmoved device fix, accurate to 10 m."
+    )
+
+
+class PlaceUpdate(OptionalPlaceFields):
+    """An omitted field keeps its value, and null clears it."""
+
+    name: PlaceText | MISSING = MISSING
+    category_id: CategoryId | MISSING = MISSING
+    lat: Latitude | MISSING = MISSING
+    lng: Longitude | MISSING = MISSING

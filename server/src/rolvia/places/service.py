@@ -4,7 +4,7 @@ from sqlalchemy import distinct, func, select
 from sqlalchemy.orm import Session
 
 from rolvia.errors import NotFoundError
-from rolvia.measurements.models import Measurement, MeasurementSource
+from rolvia.measurements.models import Measurement, MeasurementSource, MeasurementStatus
 from rolvia.photos.models import Photo, PhotoStatus
 from rolvia.places.models import Category, Place, PlaceStatus
 from rolvia.places.schemas import PlaceDetail, PlaceRecord
@@ -14,18 +14,44 @@ def list_categories(session: Session) -> list[Category]:
     return list(session.scalars(select(Category).order_by(Category.id)))
 
 
-def get_visible_place(session: Session, place_id: UUID) -> Place:
+def _create_not_found_error(place_id: UUID) -> NotFoundError:
+    return NotFoundError("place_not_found", f"no place has id {place_id}")
+
+
+def find_place(session: Session, place_id: UUID, *, for_update: bool = False) -> Place | None:
+    """Return a place of any status.
+
+    Every write to a place or to its measurements, photos and reports passes for_update first, so
+    that the place's derived columns are calculated by one transaction at a time.
+    """
+    if for_update:
+        return session.get(
+            Place, place_id, with_for_update={"key_share": True}, populate_existing=True
+        )
+    return session.get(Place, place_id)
+
+
+def get_place(session: Session, place_id: UUID, *, for_update: bool = False) -> Place:
+    place = find_place(session, place_id, for_update=for_update)
+    if place is None:
+        raise _create_not_found_error(place_id)
+    return place
+
+
+def get_visible_place(session: Session, place_id: UUID, *, for_update: bool = False) -> Place:
     """Return an active or closed place. A hidden place does not exist for the public."""
-    place = session.get(Place, place_id)
-    if place is None or place.status is PlaceStatus.HIDDEN:
-        raise NotFoundError("place_not_found", f"no place has id {place_id}")
+    place = get_place(session, place_id, for_update=for_update)
+    if place.status is PlaceStatus.HIDDEN:
+        raise _create_not_found_error(place_id)
     return place
 
 
 def build_place_detail(session: Session, place: Place) -> PlaceDetail:
     contributor_count, last_verified_at = session.execute(
         select(func.count(distinct(Measurement.user_id)), func.max(Measurement.measured_at)).where(
-            Measurement.place_id == place.id, Measurement.source == MeasurementSource.CONTRIBUTOR
+            Measurement.place_id == place.id,
+            Measurement.source == MeasurementSource.CONTRIBUTOR,
+            Measurement.status == MeasurementStatus.ACTIVE,
         )
     ).one()
     photos = session.scalars(
