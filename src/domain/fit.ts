@@ -192,20 +192,13 @@ export function getFitProvenance(
     : currentMeasurement.entrance;
 }
 
-/** Returns the fit that colours a place's marker and badge. */
-export function calculatePlaceFit(place: FitInput, profile: Profile): Fit {
+/** Returns the fit of the entrance, or of the bay for a parking place. */
+export function calculateAccessFit(place: FitInput, profile: Profile): Fit {
   const measurement = place.currentMeasurement;
   const category = getCategory(place.categoryId);
   const fit = category.isParking
     ? calculateBayFit(measurement, profile)
     : calculateEntranceFit(measurement, profile);
-
-  if (category.key === 'toilet' && fit.status !== 'notAccessible') {
-    const toiletFit = calculateToiletFit(measurement, profile);
-    if (toiletFit.status === 'notAccessible') {
-      return toiletFit;
-    }
-  }
   if (fit.status !== 'accessible') {
     return fit;
   }
@@ -220,4 +213,17 @@ export function calculatePlaceFit(place: FitInput, profile: Profile): Fit {
     return {status: 'unknown', reason: {kind: 'obstaclePassable', doorWidthCm}};
   }
   return fit;
+}
+
+/** Returns the fit that colours a place's marker and badge. */
+export function calculatePlaceFit(place: FitInput, profile: Profile): Fit {
+  const accessFit = calculateAccessFit(place, profile);
+  if (
+    getCategory(place.categoryId).key !== 'toilet' ||
+    accessFit.status === 'notAccessible'
+  ) {
+    return accessFit;
+  }
+  const toiletFit = calculateToiletFit(place.currentMeasurement, profile);
+  return toiletFit.status === 'notAccessible' ? toiletFit : accessFit;
 }

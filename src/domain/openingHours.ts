@@ -156,7 +156,8 @@ function listDayIntervals(
 /** Returns today and the next 6 days, or null when text must be shown as written. */
 export function listOpeningDays(text: string, now: Date): OpeningDay[] | null {
   const schedule = parseSchedule(text, now);
-  if (!schedule) {
+  // Seven closed days would hide the reason in `off "Out of order"`.
+  if (!schedule?.intervals.length) {
     return null;
   }
   // Of "19:00-22:30+", only the certain part is listed.

@@ -104,11 +104,18 @@ export function formatFullAddress(place: AddressFields, i18n: I18n): string {
 /** An imported group shows no date: its measuredAt is the last OSM edit, not a survey. */
 export function formatProvenance(
   provenance: GroupProvenance,
-  i18n: I18n,
+  {t}: I18n,
+  contributorCount = 0,
 ): string {
-  return provenance.source === 'osm'
-    ? i18n.t('place:provenance.osm')
-    : i18n.t('place:provenance.verified', {
-        date: formatRelativeDate(provenance.measuredAt, i18n.t),
-      });
+  if (provenance.source === 'osm') {
+    return t('place:provenance.osm');
+  }
+  return joinParts([
+    t('place:provenance.verified', {
+      date: formatRelativeDate(provenance.measuredAt, t),
+    }),
+    contributorCount > 0
+      ? t('place:provenance.contributorCount', {count: contributorCount})
+      : null,
+  ]);
 }

@@ -19,8 +19,7 @@ export const place = {
   },
   loading: 'Loading this place',
   loadError: {
-    title: 'This place did not load',
-    partial: 'Some details did not load',
+    title: 'Some details didn’t load',
     offlineTitle: 'You’re offline',
     offlineBody: 'Some details may be missing or out of date.',
   },
@@ -98,10 +97,12 @@ export const place = {
     bay: 'Parking bay',
     unmeasured: 'Not measured yet',
   },
+  location: {
+    title: 'Location',
+    distance: '{{distance}} from you',
+  },
   information: {
     title: 'About this place',
-    address: 'Address',
-    coordinates: 'Coordinates',
     category: 'Category',
     foodType: 'Food',
     phone: 'Phone',

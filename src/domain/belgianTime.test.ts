@@ -1,0 +1,14 @@
+import dayjs from 'dayjs';
+
+import {convertToBelgianTime} from './belgianTime';
+
+it.each([
+  ['2027-01-08T23:30:00Z', '2027-01-09 00:30'],
+  ['2027-07-01T10:00:00Z', '2027-07-01 12:00'],
+  ['2027-03-28T01:00:00Z', '2027-03-28 03:00'],
+  ['2027-10-31T01:00:00Z', '2027-10-31 02:00'],
+])('converts %s to %s', (instant, expected) => {
+  expect(
+    dayjs(convertToBelgianTime(new Date(instant))).format('YYYY-MM-DD HH:mm'),
+  ).toBe(expected);
+});

@@ -1,0 +1,27 @@
+import {useAtomValue} from 'jotai';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {useTranslation} from 'react-i18next';
+
+import {isOfflineAtom} from '@/atoms/connectivity';
+import {Notice} from '@/components/Notice';
+import {describeRequestError} from '@/i18n/describeRequestError';
+
+type Props = {error: Error; onRetry: () => void};
+
+/** Shown above a place whose summary or earlier detail is still available. */
+export function LoadErrorNotice({error, onRetry}: Props) {
+  const {t} = useTranslation(['place', 'common']);
+  const isOffline = useAtomValue(isOfflineAtom);
+  return (
+    <Notice
+      isAnnounced
+      tone="neutral"
+      icon={CloudOff}
+      title={t(isOffline ? 'loadError.offlineTitle' : 'loadError.title')}
+      message={
+        isOffline ? t('loadError.offlineBody') : describeRequestError(error, t)
+      }
+      action={{label: t('common:retry'), onPress: onRetry}}
+    />
+  );
+}
