@@ -9,6 +9,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from rolvia.auth.router import router as auth_router
+from rolvia.body_limit import BodyLimitMiddleware
 from rolvia.contributions.router import router as contributions_router
 from rolvia.database import create_database_engine, create_session_factory
 from rolvia.errors import register_error_handlers
@@ -19,6 +20,7 @@ from rolvia.measurements.router import router as measurements_router
 from rolvia.moderation.router import router as moderation_router
 from rolvia.osm.router import router as osm_router
 from rolvia.photos.router import router as photos_router
+from rolvia.photos.schemas import MAX_UPLOAD_BYTES
 from rolvia.places.router import router as places_router
 from rolvia.reports.router import router as reports_router
 from rolvia.routing.router import router as routing_router
@@ -65,6 +67,7 @@ def create_api() -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(GZipMiddleware, compresslevel=3)
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/photos": MAX_UPLOAD_BYTES})
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
