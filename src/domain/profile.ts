@@ -2,6 +2,8 @@ import {z} from 'zod';
 
 import {zCurrentMeasurement} from '@/api/generated/zod.gen';
 
+import type {RoundingDirection} from './centimetres';
+
 export const profileSchema = z.object({
   mobilityType: z.enum(['wheelchair', 'reduced', 'pram']),
   chairWidthCm: z.int().min(30).max(120),
@@ -19,4 +21,19 @@ export const DEFAULT_PROFILE: Profile = {
   maxStepCm: 3,
   parkWidthCm: null,
   parkLengthCm: null,
+};
+
+/** The values that a parking profile starts from. */
+export const INITIAL_PARKING_PROFILE = {parkWidthCm: 350, parkLengthCm: 600};
+
+export type ProfileDimension = Exclude<keyof Profile, 'mobilityType'>;
+
+export const PROFILE_INPUT_RULES: Record<
+  ProfileDimension,
+  {incrementCm: number; rounding: RoundingDirection}
+> = {
+  chairWidthCm: {incrementCm: 1, rounding: 'up'},
+  maxStepCm: {incrementCm: 1, rounding: 'down'},
+  parkWidthCm: {incrementCm: 10, rounding: 'up'},
+  parkLengthCm: {incrementCm: 10, rounding: 'up'},
 };

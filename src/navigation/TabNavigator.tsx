@@ -1,17 +1,48 @@
-import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import MapIcon from 'lucide-react-native/icons/map';
+import UserRound from 'lucide-react-native/icons/user-round';
+import {useTranslation} from 'react-i18next';
 
+import type {GlyphProps, IconComponent} from '@/components/Icon';
 import {MapScreen} from '@/screens/MapScreen';
 import {ProfileScreen} from '@/screens/ProfileScreen';
 
 import type {TabParamList} from './routeParams';
+import {TabBar} from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+const TABS = [
+  {name: 'Map', component: MapScreen, icon: MapIcon},
+  {name: 'Profile', component: ProfileScreen, icon: UserRound},
+] as const;
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
+}
+
+function createIconRenderer(Glyph: IconComponent) {
+  return ({color, size}: GlyphProps) => <Glyph color={color} size={size} />;
+}
+
 export function TabNavigator() {
+  const {t} = useTranslation();
   return (
-    <Tab.Navigator screenOptions={{headerShown: false}}>
-      <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+      {TABS.map(({name, component, icon}) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`tabs.${name}`),
+            tabBarIcon: createIconRenderer(icon),
+          }}
+        />
+      ))}
     </Tab.Navigator>
   );
 }

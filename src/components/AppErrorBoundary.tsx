@@ -1,0 +1,27 @@
+import {useQueryClient} from '@tanstack/react-query';
+import type {PropsWithChildren} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+
+import {useServices} from '@/hooks/useServices';
+
+import {CrashFallback} from './CrashFallback';
+
+export function AppErrorBoundary({children}: PropsWithChildren) {
+  const {crashReporter} = useServices();
+  const queryClient = useQueryClient();
+  return (
+    <ErrorBoundary
+      FallbackComponent={CrashFallback}
+      onError={error =>
+        crashReporter.recordError(
+          error instanceof Error
+            ? error
+            : new Error('a component threw a non-Error value'),
+        )
+      }
+      // A cached response may have caused the error.
+      onReset={() => queryClient.clear()}>
+      {children}
+    </ErrorBoundary>
+  );
+}
