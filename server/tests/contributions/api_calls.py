@@ -40,7 +40,3 @@ def fetch_pages(client, path, headers, **params):
         if body["nextCursor"] is None:
             return pages
         params["cursor"] = body["nextCursor"]
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

@@ -20,7 +20,7 @@ SMALL_JPEG = encode_image(Image.new("RGB", (40, 30), "red"))
 
 
 def create_photo(session, storage, place, user, **overrides):
-    photo_id = uuid4()
+    photo_id = overrides.pop("id", uuid4())
     defaults = {"object_key": build_image_key(photo_id), "tag": PhotoTag.ENTRANCE}
     photo = Photo(
         id=photo_id, place_id=place.id, user_id=user.id, width=40, height=30, **defaults | overrides

@@ -5,9 +5,9 @@ from uuid import uuid4
 import pytest
 
 from tests.auth.fixtures import create_auth_headers, create_user
+from tests.auth.requests import get_error
 from tests.contributions.api_calls import (
     fetch_place,
-    get_error,
     post_measurement,
     post_photo,
     post_place,

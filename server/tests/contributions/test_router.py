@@ -3,7 +3,8 @@ import pytest
 from rolvia.columns import get_current_time
 from rolvia.contributions.account_data import delete_user_contributions, export_user_contributions
 from rolvia.reports.models import ReportReason
-from tests.contributions.api_calls import fetch_pages, fetch_place, get_error
+from tests.auth.requests import get_error
+from tests.contributions.api_calls import fetch_pages, fetch_place
 from tests.contributions.factories import create_photo, create_report
 from tests.factories import create_measurement, create_place
 

@@ -5,7 +5,8 @@ import pytest
 from rolvia.columns import get_current_time
 from rolvia.measurements.models import MeasurementStatus
 from rolvia.places.models import PlaceStatus
-from tests.contributions.api_calls import fetch_place, get_error, post_measurement
+from tests.auth.requests import get_error
+from tests.contributions.api_calls import fetch_place, post_measurement
 from tests.factories import create_measurement, create_place
 
 

@@ -4,13 +4,8 @@ import pytest
 
 from rolvia.places.models import PlaceStatus
 from tests.auth.fixtures import create_user
-from tests.contributions.api_calls import (
-    fetch_pages,
-    fetch_place,
-    get_error,
-    post_measurement,
-    post_report,
-)
+from tests.auth.requests import get_error
+from tests.contributions.api_calls import fetch_pages, fetch_place, post_measurement, post_report
 from tests.contributions.factories import create_photo, create_report
 from tests.factories import create_measurement, create_place
 

@@ -6,7 +6,8 @@ import pytest
 from PIL import Image
 
 from rolvia.photos.objects import DELETE_PHOTO_OBJECTS_JOB
-from tests.contributions.api_calls import fetch_place, get_error, post_photo
+from tests.auth.requests import get_error
+from tests.contributions.api_calls import fetch_place, post_photo
 from tests.contributions.factories import create_photo, encode_image
 from tests.fakes import FakeStorage
 

@@ -3,7 +3,8 @@ import pytest
 from rolvia.places.models import PlaceStatus
 from rolvia.reports.models import ReportReason, ReportStatus
 from tests.auth.fixtures import create_user
-from tests.contributions.api_calls import fetch_place, get_error, post_report
+from tests.auth.requests import get_error
+from tests.contributions.api_calls import fetch_place, post_report
 from tests.contributions.factories import create_photo, create_report
 from tests.factories import create_place
 
