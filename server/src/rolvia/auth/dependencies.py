@@ -9,7 +9,7 @@ from rolvia.auth.sessions import get_session_user, reject_suspended_user
 from rolvia.auth.tokens import TokenClaims, TokenType, decode_token
 from rolvia.database import RequestSession
 from rolvia.errors import ForbiddenError, UnauthorizedError
-from rolvia.rate_limits.limits import WRITES_PER_USER
+from rolvia.rate_limits.limits import EXPORTS_PER_USER, WRITES_PER_USER
 from rolvia.rate_limits.service import enforce_rate_limit
 from rolvia.services import RequestContext
 from rolvia.users.models import User, UserRole
@@ -58,5 +58,10 @@ def limit_write_rate(claims: AccessClaims, context: RequestContext) -> None:
     enforce_rate_limit(context, WRITES_PER_USER, str(claims.user_id))
 
 
-# List it first in a route's dependencies=[...], so that it runs before the request's first query.
+def limit_export_rate(claims: AccessClaims, context: RequestContext) -> None:
+    enforce_rate_limit(context, EXPORTS_PER_USER, str(claims.user_id))
+
+
+# List a limit first in a route's dependencies, so that it runs before the request's first query.
 WriteRateLimit = Depends(limit_write_rate)
+ExportRateLimit = Depends(limit_export_rate)

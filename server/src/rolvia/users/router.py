@@ -1,10 +1,16 @@
 from fastapi import APIRouter
 
-from rolvia.auth.dependencies import AuthenticatedUser, WriteRateLimit
+from rolvia.auth.dependencies import (
+    ActiveOrSuspendedUser,
+    AuthenticatedUser,
+    ExportRateLimit,
+    WriteRateLimit,
+)
 from rolvia.database import RequestSession
-from rolvia.users import service
+from rolvia.services import RequestContext
+from rolvia.users import account_data, service
 from rolvia.users.profile import Profile
-from rolvia.users.schemas import UserProfile
+from rolvia.users.schemas import AccountExport, UserProfile
 
 router = APIRouter(prefix="/me", tags=["users"])
 
@@ -27,3 +33,16 @@ def save_synced_profile(
 def delete_synced_profile(user: AuthenticatedUser, session: RequestSession) -> None:
     """Disable profile sync and delete the stored values."""
     service.delete_synced_profile(session, user.id)
+
+
+@router.get("/export", dependencies=[ExportRateLimit])
+def export_account(user: ActiveOrSuspendedUser, session: RequestSession) -> AccountExport:
+    return account_data.export_account(session, user)
+
+
+@router.delete("", status_code=204, dependencies=[WriteRateLimit])
+def delete_account(
+    user: ActiveOrSuspendedUser, session: RequestSession, context: RequestContext
+) -> None:
+    """Delete the account with its photos and reports. Places and measurements lose their author."""
+    account_data.delete_account(session, context, user)

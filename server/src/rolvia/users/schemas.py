@@ -1,6 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from rolvia.auth.passkeys.schemas import PasskeyRead
+from rolvia.contributions.schemas import ContributionsExport
 from rolvia.measurements.schemas import BayLengthCm, BayWidthCm
 from rolvia.schemas import ApiModel
 from rolvia.users.models import MobilityType, UserRole
@@ -24,3 +26,9 @@ class UserProfile(Account):
     max_step_cm: MaxStepCm | None = None
     park_width_cm: BayWidthCm | None = None
     park_length_cm: BayLengthCm | None = None
+
+
+class AccountExport(ContributionsExport):
+    exported_at: datetime
+    profile: UserProfile
+    passkeys: list[PasskeyRead]
