@@ -1,13 +1,12 @@
 """Every background job, and the periodic sweep that a worker runs."""
 
 from rolvia.auth.cleanup import delete_expired_rows
-from rolvia.auth.password_reset import SEND_RESET_CODE
+from rolvia.auth.password_reset import SEND_RESET_CODE_JOB
+from rolvia.photos.objects import DELETE_PHOTO_OBJECTS_JOB
 from rolvia.services import AppContext, Job
 
-JOBS: tuple[Job, ...] = (SEND_RESET_CODE,)
+JOBS: tuple[Job, ...] = (SEND_RESET_CODE_JOB, DELETE_PHOTO_OBJECTS_JOB)
 JOBS_BY_NAME = {job.name: job for job in JOBS}
-
-SWEEP_INTERVAL_S = 30
 
 
 def run_sweep(context: AppContext) -> None:

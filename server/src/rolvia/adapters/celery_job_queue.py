@@ -2,7 +2,7 @@ from uuid import UUID
 
 from celery import Celery
 from kombu.exceptions import OperationalError
-from pydantic import SecretStr
+from pydantic import PositiveInt, SecretStr
 
 from rolvia.errors import ServiceUnavailableError
 from rolvia.services import Job
@@ -14,6 +14,7 @@ BROKER_TIMEOUT_S = 1
 
 class CelerySettings(EnvironmentSettings):
     redis_url: SecretStr
+    sweep_interval_s: PositiveInt = 30
 
 
 def create_celery_app(settings: CelerySettings) -> Celery:

@@ -43,7 +43,7 @@ def request_reset_code(session: Session, job_queue: JobQueue, body: ForgotPasswo
     )
     session.add(reset)
     session.flush()
-    enqueue_after_commit(session, job_queue, SEND_RESET_CODE, reset.id)
+    enqueue_after_commit(session, job_queue, SEND_RESET_CODE_JOB, reset.id)
 
 
 def send_reset_code(context: AppContext, reset_id: UUID) -> None:
@@ -69,7 +69,7 @@ def list_unsent_reset_ids(session: Session) -> Iterable[UUID]:
     )
 
 
-SEND_RESET_CODE = Job("send_reset_code", send_reset_code, list_unsent_reset_ids)
+SEND_RESET_CODE_JOB = Job("send_reset_code", send_reset_code, list_unsent_reset_ids)
 
 
 def reset_password(session: Session, context: AppContext, body: ResetPasswordRequest) -> User:

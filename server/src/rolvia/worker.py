@@ -1,0 +1,36 @@
+"""Celery's entry point: `celery --app rolvia.worker worker`, and one `beat` process."""
+
+from uuid import UUID
+
+from rolvia.adapters.celery_job_queue import RUN_JOB_TASK, CelerySettings, create_celery_app
+from rolvia.adapters.production import create_production_services
+from rolvia.database import create_database_engine, create_session_factory
+from rolvia.jobs import JOBS_BY_NAME, run_sweep
+from rolvia.services import AppContext
+from rolvia.settings import Settings
+
+# Nothing connects at import, so the forked pool processes share no socket.
+settings = Settings()
+session_factory = create_session_factory(create_database_engine(settings.database_url))
+context = AppContext(settings, create_production_services(), session_factory)
+celery_settings = CelerySettings()
+app = create_celery_app(celery_settings)
+
+
+@app.task(name=RUN_JOB_TASK)
+def run_job_task(job_name: str, row_id: str) -> None:
+    JOBS_BY_NAME[job_name].run(context, UUID(row_id))
+
+
+@app.task
+def run_sweep_task() -> None:
+    run_sweep(context)
+
+
+# expires discards the sweeps that accumulate while no worker is running.
+app.add_periodic_task(
+    celery_settings.sweep_interval_s,
+    run_sweep_task.s(),
+    name="sweep",
+    expires=celery_settings.sweep_interval_s,
+)
