@@ -36,10 +36,38 @@ const BELGIUM = {
 // School holidays differ by language community, and the library calculates
 // solar times in the device's time zone.
 const UNSUPPORTED_SELECTOR_PATTERN = /\b(SH|sunrise|sunset|dawn|dusk)\b/i;
+const MORNING_END_PATTERN = /-(?!00:00)0\d:/;
 const ALWAYS_CLOSED_PATTERN = /^(off|closed)\b/i;
 
 function lastsFullDay({start, end}: OpeningInterval): boolean {
   return dayjs(end).diff(start, 'day') >= 1;
+}
+
+/**
+ * In `Sa 18:00-02:00; Su off`, the library lets Sunday's rule end Saturday night at
+ * midnight. Mappers mean 02:00, so the rule that is open before midnight is evaluated alone.
+ */
+function restoreOvernightEnd(
+  rules: OpeningHours,
+  text: string,
+  end: Date,
+): Date {
+  if (
+    !MORNING_END_PATTERN.test(text) ||
+    !dayjs(end).startOf('day').isSame(end)
+  ) {
+    return end;
+  }
+  const lastMinute = dayjs(end).subtract(1, 'minute').toDate();
+  const ruleText = rules.prettifyValue({
+    rule_index: rules.getMatchingRule(lastMinute),
+  });
+  const noon = dayjs(end).hour(12).toDate();
+  const ruleEnd = new OpeningHours(ruleText, BELGIUM).getNextChange(
+    lastMinute,
+    noon,
+  );
+  return ruleEnd ?? end;
 }
 
 function listIntervals(
@@ -50,7 +78,8 @@ function listIntervals(
 ): OpeningInterval[] {
   return rules
     .getOpenIntervals(from, to)
-    .map(([start, end, isUnknown, comment]) => {
+    .map(([start, libraryEnd, isUnknown, comment]) => {
+      const end = restoreOvernightEnd(rules, text, libraryEnd);
       // The library marks an open end ("18:00+") with a comment of its own.
       if (comment !== undefined && !text.includes(comment)) {
         return {
@@ -166,11 +195,12 @@ export function listOpeningDays(text: string, now: Date): OpeningDay[] | null {
       kind !== 'openEnded' ||
       schedule.intervals[index - 1]?.end.getTime() !== start.getTime(),
   );
+  const publicHolidays = new OpeningHours('PH', BELGIUM);
   return Array.from({length: DAY_COUNT}, (_value, dayOffset) => {
     const date = dayjs(now).startOf('day').add(dayOffset, 'day').toDate();
     return {
       date,
-      isPublicHoliday: schedule.rules.getPublicHolidayContext(date).isHoliday,
+      isPublicHoliday: publicHolidays.getState(date),
       intervals: listDayIntervals(intervals, date),
     };
   });

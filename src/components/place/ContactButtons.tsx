@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import type {PlaceDetail} from '@/api/generated';
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
-import {usePlaceContacts} from '@/hooks/usePlaceActions';
+import {usePlaceContacts} from '@/hooks/usePlaceContacts';
 
 /** The ways to find out more about a place whose fit is unknown. */
 export function ContactButtons({place}: {place: PlaceDetail}) {

@@ -13,8 +13,6 @@ export const place = {
   },
   actionError: {
     directions: 'No maps app could be opened.',
-    call: 'This phone could not start the call. The number is {{phone}}.',
-    website: 'The website could not be opened.',
     share: 'Sharing did not work. Try again.',
   },
   loading: 'Loading this place',

@@ -10,7 +10,7 @@ import {ListRow} from '@/components/ListRow';
 import {CATEGORY_ICONS} from '@/components/place/categoryIcons';
 import {SectionHeading} from '@/components/SectionHeading';
 import {getCategory} from '@/domain/categories';
-import {usePlaceContacts} from '@/hooks/usePlaceActions';
+import {usePlaceContacts} from '@/hooks/usePlaceContacts';
 import {
   formatCategory,
   formatFoodTypes,
