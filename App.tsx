@@ -10,6 +10,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {i18nAtom} from '@/atoms/i18n';
 import {queryClientAtom} from '@/atoms/queryClient';
 import {createAppStore} from '@/atoms/services';
+import {AppErrorBoundary} from '@/components/AppErrorBoundary';
 import {ToastHost} from '@/components/ToastHost';
 import {RootNavigator} from '@/navigation/RootNavigator';
 import type {Services} from '@/services/types';
@@ -29,8 +30,10 @@ export function App({services}: {services: Services}) {
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={services.initialWindowMetrics}>
               <ThemeProvider>
-                <RootNavigator />
-                <ToastHost />
+                <AppErrorBoundary>
+                  <RootNavigator />
+                  <ToastHost />
+                </AppErrorBoundary>
               </ThemeProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>

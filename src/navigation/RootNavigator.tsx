@@ -7,6 +7,7 @@ import {connectivityAtom} from '@/atoms/connectivity';
 import {hasSeenOnboardingAtom} from '@/atoms/preferences';
 import {AboutScreen} from '@/screens/AboutScreen';
 import {CategoryFilterScreen} from '@/screens/CategoryFilterScreen';
+import {LicensesScreen} from '@/screens/LicensesScreen';
 import {OnboardingScreen} from '@/screens/OnboardingScreen';
 import {PlaceDetailScreen} from '@/screens/PlaceDetailScreen';
 import {SearchScreen} from '@/screens/SearchScreen';
@@ -41,6 +42,7 @@ export function RootNavigator() {
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

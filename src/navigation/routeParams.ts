@@ -18,6 +18,7 @@ export type StackParamList = {
   Search: undefined;
   PlaceDetail: {placeId: string};
   About: undefined;
+  Licenses: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParamList> =
