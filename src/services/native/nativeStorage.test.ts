@@ -1,0 +1,24 @@
+import {createNativeStorage} from './nativeStorage';
+
+// Under Jest, createMMKV returns the library's own in-memory mock.
+jest.mock('react-native-nitro-modules', () => ({}));
+
+it('returns the value that was set', () => {
+  const storage = createNativeStorage();
+  storage.setItem('key', 'value');
+
+  expect(storage.getItem('key')).toBe('value');
+});
+
+it('returns null for a missing key', () => {
+  expect(createNativeStorage().getItem('missing')).toBeNull();
+});
+
+it('does not list a removed key', () => {
+  const storage = createNativeStorage();
+  storage.setItem('kept', '1');
+  storage.setItem('removed', '2');
+  storage.removeItem('removed');
+
+  expect(storage.listKeys()).toEqual(['kept']);
+});

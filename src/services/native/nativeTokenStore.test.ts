@@ -1,0 +1,46 @@
+import {getGenericPassword} from 'react-native-keychain';
+
+import {FakeStorage} from '@test/fakeServices';
+
+import {createNativeTokenStore} from './nativeTokenStore';
+
+jest.mock('react-native-keychain', () => {
+  let item: false | {password: string} = false;
+  return {
+    ACCESSIBLE: {},
+    STORAGE_TYPE: {},
+    getGenericPassword: async () => item,
+    setGenericPassword: async (_username: string, password: string) => {
+      item = {password};
+    },
+    resetGenericPassword: async () => {
+      item = false;
+    },
+  };
+});
+
+const TOKENS = {accessToken: 'access', refreshToken: 'refresh'};
+
+it('returns the tokens after a restart', async () => {
+  const storage = new FakeStorage();
+  await createNativeTokenStore(storage).writeTokens(TOKENS);
+
+  expect(await createNativeTokenStore(storage).readTokens()).toEqual(TOKENS);
+});
+
+it('removes deleted tokens from the keychain', async () => {
+  const tokenStore = createNativeTokenStore(new FakeStorage());
+  await tokenStore.writeTokens(TOKENS);
+  await tokenStore.deleteTokens();
+
+  expect(await getGenericPassword()).toBe(false);
+});
+
+it('discards the tokens of an earlier installation', async () => {
+  await createNativeTokenStore(new FakeStorage()).writeTokens(TOKENS);
+
+  expect(
+    await createNativeTokenStore(new FakeStorage()).readTokens(),
+  ).toBeNull();
+  expect(await getGenericPassword()).toBe(false);
+});
