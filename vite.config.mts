@@ -3,6 +3,8 @@ import react from '@vitejs/plugin-react';
 import tailwindcss from 'tailwindcss';
 import {defineConfig} from 'vite';
 
+import {API_URL, PREVIEW_PORT} from './dev/addresses';
+
 // Libraries ship their browser implementations as .web.js files.
 const extensions = [
   '.web.tsx',
@@ -17,9 +19,7 @@ const extensions = [
 // react-native-css-interop ships JSX in a .js file.
 const moduleTypes = {'.js': 'jsx'} as const;
 
-const apiUrl =
-  process.env.PREVIEW_API_URL ??
-  `http://127.0.0.1:${process.env.API_PORT || 8000}`;
+const apiUrl = process.env.PREVIEW_API_URL || API_URL;
 
 export default defineConfig(({mode}) => ({
   root: 'dev',
@@ -47,7 +47,7 @@ export default defineConfig(({mode}) => ({
   clearScreen: false,
   server: {
     host: '127.0.0.1',
-    port: Number(process.env.PREVIEW_PORT || 5173),
+    port: PREVIEW_PORT,
     strictPort: true,
     proxy: {
       '/api/': {

@@ -41,6 +41,11 @@ textarea {
   outline: none;
 }
 
+/* expo-checkbox adds a focusable input inside the row that is the control. */
+[role='checkbox'] input {
+  display: none;
+}
+
 /* A window larger than any phone, in either orientation. */
 @media (min-width: 500px) and (min-height: 500px) {
   body {

@@ -1,35 +1,55 @@
-import type {ChildProcess} from 'node:child_process';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
 import {
-  findFreePort,
-  startProcess,
-  stopProcess,
-  waitForSuccess,
+  probePort,
+  ProcessSet,
+  waitForExit,
   waitUntilServing,
-} from './processes';
+} from '../../dev/commands/processes';
 
-function startApi(port: number, previewPort: number, dataDirectory: string) {
-  return startProcess(
+const processes = new ProcessSet(['ignore', 'ignore', 'inherit']);
+
+async function serveApi(apiUrl: URL, previewUrl: URL, dataDirectory: string) {
+  const api = processes.startProcess(
     'poetry',
     '-C server run python -m dev --temporary-database --quiet'.split(' '),
     {
-      API_PORT: String(port),
-      PREVIEW_PORT: String(previewPort),
+      API_HOST: apiUrl.hostname,
+      API_PORT: apiUrl.port,
+      PREVIEW_PORT: previewUrl.port,
       DATA_DIRECTORY: dataDirectory,
       OSM_EXTRACT: '',
     },
   );
+  if (!(await waitUntilServing(api, `${apiUrl.origin}/health`))) {
+    throw new Error(`the API exited with code ${api.exitCode}`);
+  }
+  process.env.DATA_DIRECTORY = dataDirectory;
 }
 
-function startVite(args: string[], outputDirectory: string, apiUrl: string) {
-  return startProcess(
-    'node_modules/.bin/vite',
-    [...args, '--outDir', outputDirectory, '--logLevel', 'error'],
-    {PREVIEW_API_URL: apiUrl},
-  );
+async function servePreview(
+  apiUrl: URL,
+  previewUrl: URL,
+  outputDirectory: string,
+) {
+  const startVite = (...args: string[]) =>
+    processes.startProcess(
+      'node_modules/.bin/vite',
+      [...args, `--outDir=${outputDirectory}`, '--logLevel=error'],
+      {PREVIEW_API_URL: apiUrl.origin},
+    );
+
+  const exitCode = await waitForExit(startVite('build'));
+  if (exitCode !== 0) {
+    throw new Error(`vite build exited with code ${exitCode}`);
+  }
+  const preview = startVite('preview', `--port=${previewUrl.port}`);
+  if (!(await waitUntilServing(preview, previewUrl.origin))) {
+    throw new Error(`vite preview exited with code ${preview.exitCode}`);
+  }
+  process.env.E2E_PREVIEW_URL = previewUrl.origin;
 }
 
 /**
@@ -38,47 +58,24 @@ function startVite(args: string[], outputDirectory: string, apiUrl: string) {
  */
 export default async function startServers() {
   const directory = await mkdtemp(path.join(tmpdir(), 'rolvia-e2e-'));
-  const children: ChildProcess[] = [];
-
-  function trackProcess(child: ChildProcess) {
-    children.push(child);
-    return child;
-  }
+  const runningApiUrl = process.env.E2E_API_URL;
+  const apiUrl = new URL(
+    runningApiUrl || `http://127.0.0.1:${await probePort(0)}`,
+  );
+  // WebAuthn accepts localhost as a relying party, and no IP address.
+  const previewUrl = new URL(`http://localhost:${await probePort(0)}`);
 
   async function stopServers() {
-    await Promise.all(children.map(stopProcess));
+    await processes.stopProcesses();
     await rm(directory, {recursive: true, force: true});
-  }
-
-  const previewPort = await findFreePort();
-  const apiPort = await findFreePort();
-  // WebAuthn accepts localhost as a relying party, and no IP address.
-  const previewUrl = `http://localhost:${previewPort}`;
-  const apiUrl = process.env.E2E_API_URL || `http://127.0.0.1:${apiPort}`;
-
-  async function serveApi() {
-    const dataDirectory = path.join(directory, 'data');
-    const api = trackProcess(startApi(apiPort, previewPort, dataDirectory));
-    await waitUntilServing(api, `${apiUrl}/health`);
-    process.env.DATA_DIRECTORY = dataDirectory;
-  }
-
-  async function servePreview() {
-    const outputDirectory = path.join(directory, 'preview');
-    await waitForSuccess(
-      trackProcess(startVite(['build'], outputDirectory, apiUrl)),
-    );
-    const preview = trackProcess(
-      startVite(['preview', `--port=${previewPort}`], outputDirectory, apiUrl),
-    );
-    await waitUntilServing(preview, previewUrl);
-    process.env.E2E_PREVIEW_URL = previewUrl;
   }
 
   try {
     await Promise.all([
-      servePreview(),
-      process.env.E2E_API_URL ? null : serveApi(),
+      servePreview(apiUrl, previewUrl, path.join(directory, 'preview')),
+      runningApiUrl
+        ? null
+        : serveApi(apiUrl, previewUrl, path.join(directory, 'data')),
     ]);
   } catch (error) {
     await stopServers();

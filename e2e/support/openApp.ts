@@ -2,8 +2,10 @@ import type {Page} from '@playwright/test';
 
 import type {LatLng} from '@/domain/geometry';
 import {DEFAULT_PROFILE, type Profile} from '@/domain/profile';
+import type {AuthTokens} from '@/services/credentials';
 
 import {CAMERA_BLOCKED_KEY} from '../../dev/services/webPermissions';
+import {TOKENS_KEY} from '../../dev/services/webTokenStore';
 
 type AppOptions = {
   /** False opens the first launch. */
@@ -15,6 +17,8 @@ type AppOptions = {
   /** Without a position, the location permission is denied. */
   position?: LatLng;
   isCameraBlocked?: boolean;
+  /** The content of the token store. */
+  tokens?: AuthTokens;
 };
 
 /** Grants the location permission and moves the device to position. */
@@ -35,7 +39,7 @@ async function writeStorage(page: Page, values: Record<string, unknown>) {
   await page.goto('/empty');
   await page.evaluate(entries => {
     for (const [key, value] of entries) {
-      localStorage.setItem(key, JSON.stringify({version: 1, value}));
+      localStorage.setItem(key, JSON.stringify(value));
     }
   }, Object.entries(values));
 }
@@ -46,13 +50,22 @@ export async function openApp(page: Page, options: AppOptions = {}) {
   if (position) {
     await setPosition(page, position);
   }
-  await writeStorage(page, {
+  const atomValues = {
     ...(isOnboarded && {
       hasSeenOnboarding: true,
       profile: {...DEFAULT_PROFILE, ...profile},
     }),
-    ...(options.isCameraBlocked && {[CAMERA_BLOCKED_KEY]: true}),
     ...storedValues,
+  };
+  await writeStorage(page, {
+    ...Object.fromEntries(
+      Object.entries(atomValues).map(([key, value]) => [
+        key,
+        {version: 1, value},
+      ]),
+    ),
+    ...(options.isCameraBlocked && {[CAMERA_BLOCKED_KEY]: true}),
+    ...(options.tokens && {[TOKENS_KEY]: options.tokens}),
   });
   await page.goto('/');
 }

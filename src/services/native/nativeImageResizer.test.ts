@@ -3,14 +3,12 @@ import Resizer from '@bam.tech/react-native-image-resizer';
 import {nativeImageResizer} from './nativeImageResizer';
 
 jest.mock('@bam.tech/react-native-image-resizer', () => ({
-  createResizedImage: jest
-    .fn()
-    .mockResolvedValue({
-      uri: 'file:///resized.jpg',
-      size: 900,
-      width: 1600,
-      height: 1200,
-    }),
+  createResizedImage: jest.fn().mockResolvedValue({
+    uri: 'file:///resized.jpg',
+    size: 900,
+    width: 1600,
+    height: 1200,
+  }),
 }));
 
 const OPTIONS = {maxEdgePx: 1600, quality: 80};
