@@ -2,8 +2,10 @@
 
 import typer
 
+from rolvia.command_support import load_data_settings, report_system_errors
 from rolvia.migration import migrate_database
-from rolvia.settings import DataSettings
+from rolvia.osm.commands import import_osm
+from rolvia.users.commands import grant_moderator
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -16,4 +18,9 @@ def describe_program() -> None:
 @app.command("migrate")
 def run_migrations() -> None:
     """Upgrade the database to the current schema."""
-    migrate_database(DataSettings().database_url)
+    with report_system_errors():
+        migrate_database(load_data_settings().database_url)
+
+
+app.command("import-osm")(import_osm)
+app.command("grant-moderator")(grant_moderator)

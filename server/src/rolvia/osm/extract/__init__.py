@@ -1,0 +1,1 @@
+"""Reads places, addresses and postal codes from an extract, without a database."""

@@ -1,0 +1,103 @@
+"""Imports an OpenStreetMap extract: places, measurements, addresses and the routing graph."""
+
+from collections import Counter
+from collections.abc import Iterator, Mapping
+from contextlib import contextmanager
+from dataclasses import dataclass
+from pathlib import Path
+
+from sqlalchemy import func, select, text
+from sqlalchemy.orm import Session, sessionmaker
+
+from rolvia.osm.extract.contents import ExtractContents, read_extract
+from rolvia.osm.extract.files import validate_extract
+from rolvia.osm.import_errors import ConcurrentImportError
+from rolvia.osm.import_steps import ImportStep, StepReporter
+from rolvia.osm.merge.measurements import merge_measurements
+from rolvia.osm.merge.places import (
+    close_missing_places,
+    insert_new_places,
+    reopen_returned_places,
+    update_changed_places,
+)
+from rolvia.osm.merge.staging import stage_places
+from rolvia.osm.tags.categories import SkipReason
+from rolvia.places.categories import CategoryId
+from rolvia.search.indexing import index_places, replace_addresses, replace_postal_codes
+
+IMPORT_LOCK_NAME = "rolvia.osm.importer"
+
+
+@dataclass(frozen=True)
+class ImportSummary:
+    place_counts: Mapping[CategoryId, int]
+    closed_count: int
+    reopened_count: int
+    updated_count: int
+    inserted_count: int
+    new_measurement_count: int
+    address_count: int
+    postal_code_count: int
+    skipped_counts: Mapping[SkipReason, int]
+
+
+@contextmanager
+def _acquire_import_lock(session_factory: sessionmaker[Session]) -> Iterator[None]:
+    # In a transaction of its own, because the graph is activated after the import's commit.
+    with session_factory.begin() as session:
+        lock_key = func.hashtextextended(IMPORT_LOCK_NAME, 0)
+        if not session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+            raise ConcurrentImportError("another import is running on this database")
+        yield
+
+
+def _write_places(
+    session: Session, contents: ExtractContents, *, allow_mass_closure: bool
+) -> ImportSummary:
+    staged = stage_places(session, contents.places)
+    closed_count = close_missing_places(session, staged, allow_mass_closure=allow_mass_closure)
+    reopened_count = reopen_returned_places(session, staged)
+    updated_count = update_changed_places(session, staged)
+    inserted_count = insert_new_places(session, staged)
+    new_measurement_count = merge_measurements(session, staged, contents.places)
+    return ImportSummary(
+        place_counts=Counter(place.category_id for place in contents.places),
+        closed_count=closed_count,
+        reopened_count=reopened_count,
+        updated_count=updated_count,
+        inserted_count=inserted_count,
+        new_measurement_count=new_measurement_count,
+        address_count=sum(address.house_number is not None for address in contents.addresses),
+        postal_code_count=len(contents.postal_codes),
+        skipped_counts=contents.skipped_counts,
+    )
+
+
+def import_extract(
+    session_factory: sessionmaker[Session],
+    extract_path: Path,
+    data_directory: Path,
+    *,
+    allow_mass_closure: bool = False,
+    report_step: StepReporter = lambda _step: None,
+) -> ImportSummary:
+    """Import extract_path in one transaction, or raise OsmImportError and change nothing."""
+    with _acquire_import_lock(session_factory):
+        report_step(ImportStep.VALIDATE_FILE)
+        validate_extract(extract_path)
+        data_directory.mkdir(parents=True, exist_ok=True)
+        contents = read_extract(extract_path, report_step)
+
+        with session_factory.begin() as session:
+            report_step(ImportStep.WRITE_PLACES)
+            summary = _write_places(session, contents, allow_mass_closure=allow_mass_closure)
+            report_step(ImportStep.WRITE_SEARCH_INDEX)
+            replace_addresses(session, contents.addresses)
+            replace_postal_codes(session, contents.postal_codes)
+            index_places(session)
+            report_step(ImportStep.ANALYZE_TABLES)
+            # Before the commit, so that no request is planned on the old statistics.
+            session.execute(
+                text("ANALYZE places, measurements, addresses, search_entries, search_words")
+            )
+    return summary

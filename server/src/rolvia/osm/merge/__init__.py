@@ -1,0 +1,1 @@
+"""Merges the places of an extract into the database, and preserves what people entered."""

@@ -1,0 +1,116 @@
+"""Inserts, updates, closes and reopens places. Each function returns its row count."""
+
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Executable,
+    Table,
+    Uuid,
+    any_,
+    case,
+    exists,
+    func,
+    insert,
+    literal,
+    select,
+    tuple_,
+    update,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Session
+
+from rolvia.osm.import_errors import MassClosureError
+from rolvia.osm.merge.staging import DESCRIPTIVE_COLUMNS, create_place_id
+from rolvia.places.models import Place, PlaceStatus
+
+# An import that exceeds both limits needs the operator's confirmation.
+MAX_CLOSED_COUNT = 100
+MAX_CLOSED_PERCENT = 10
+
+# An edit of one column preserves its whole group, so that the group stays consistent.
+_COLUMN_GROUPS = (
+    ("name", "localized_names"),
+    ("lat", "lng"),
+    ("category_id", "function_type"),
+    ("address", "localized_addresses"),
+    ("city", "localized_cities"),
+)
+
+
+def _count_affected_rows(session: Session, statement: Executable) -> int:
+    options = {"preserve_rowcount": True}
+    return session.connection().execute(statement, execution_options=options).rowcount
+
+
+def _is_edited(column: str) -> ColumnElement[bool]:
+    group: Sequence[str] = next((group for group in _COLUMN_GROUPS if column in group), [column])
+    return Place.edited_columns.bool_op("&&")(list(group))
+
+
+def _parse_element_id(osm_id_column: Any) -> ColumnElement[int]:
+    return func.split_part(osm_id_column, "/", 2).cast(BigInteger)
+
+
+def insert_new_places(session: Session, staged: Table) -> int:
+    # Without osm_values, so that merge_measurements sees the values as changed.
+    columns = ("id", "osm_id", "osm_version", *DESCRIPTIVE_COLUMNS)
+    new_rows = select(*staged.c[columns]).where(~exists().where(Place.osm_id == staged.c.osm_id))
+    statement = insert(Place).from_select(columns, new_rows, include_defaults=False)
+    return _count_affected_rows(session, statement)
+
+
+def update_changed_places(session: Session, staged: Table) -> int:
+    place_columns = Place.__table__.c
+    values: dict[Any, ColumnElement[Any]] = {
+        place_columns[name]: case((_is_edited(name), place_columns[name]), else_=staged.c[name])
+        for name in DESCRIPTIVE_COLUMNS
+    }
+    values[place_columns.osm_version] = func.greatest(Place.osm_version, staged.c.osm_version)
+    has_changed = tuple_(*values).is_distinct_from(tuple_(*values.values()))
+    statement = update(Place).where(Place.osm_id == staged.c.osm_id, has_changed).values(values)
+    return _count_affected_rows(session, statement.values(updated_at=func.now()))
+
+
+def reopen_returned_places(session: Session, staged: Table) -> int:
+    statement = update(Place).where(
+        Place.osm_id == staged.c.osm_id, Place.status == PlaceStatus.CLOSED, ~_is_edited("status")
+    )
+    return _count_affected_rows(
+        session, statement.values(status=PlaceStatus.ACTIVE, updated_at=func.now())
+    )
+
+
+def close_missing_places(session: Session, staged: Table, *, allow_mass_closure: bool) -> int:
+    is_active_osm_place = Place.osm_id.is_not(None) & (Place.status == PlaceStatus.ACTIVE)
+    is_closable = is_active_osm_place & ~_is_edited("status")
+    missing_places = session.execute(
+        select(Place.id, Place.osm_id, _parse_element_id(Place.osm_id).label("element_id")).where(
+            is_closable, ~exists().where(staged.c.osm_id == Place.osm_id)
+        )
+    )
+    highest_node_id = session.scalar(
+        select(func.max(_parse_element_id(staged.c.osm_id))).where(
+            staged.c.osm_id.startswith("node/")
+        )
+    )
+    # A user's place has a random id, and a node that our push created. OSM assigns node ids in
+    # ascending order, so only an extract with a higher one is known to be newer than that push.
+    place_ids = [
+        place.id
+        for place in missing_places
+        if place.id == create_place_id(place.osm_id) or place.element_id < (highest_node_id or 0)
+    ]
+    if len(place_ids) > MAX_CLOSED_COUNT and not allow_mass_closure:
+        active_count = session.scalars(select(func.count()).where(is_active_osm_place)).one()
+        if 100 * len(place_ids) > MAX_CLOSED_PERCENT * active_count:
+            raise MassClosureError(
+                f"the extract would close {len(place_ids)} of {active_count} imported places,"
+                f" more than {MAX_CLOSED_PERCENT}%; pass --allow-mass-closure to confirm"
+            )
+    statement = update(Place).where(Place.id == any_(literal(place_ids, ARRAY(Uuid))), is_closable)
+    return _count_affected_rows(
+        session, statement.values(status=PlaceStatus.CLOSED, updated_at=func.now())
+    )

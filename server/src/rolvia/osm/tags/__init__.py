@@ -1,0 +1,1 @@
+"""The meaning of OSM tags, as tables and pure functions."""
