@@ -10,6 +10,8 @@ from rolvia.settings import EnvironmentSettings
 
 RUN_JOB_TASK = "rolvia.run_job"
 BROKER_TIMEOUT_S = 1
+# Each sweep enqueues every due row again. Expiry bounds the backlog during a long outage.
+MESSAGE_LIFETIME_S = 300
 
 
 class CelerySettings(EnvironmentSettings):
@@ -36,7 +38,9 @@ class CeleryJobQueue:
 
     def enqueue_job(self, job: Job, row_id: UUID) -> None:
         try:
-            self._app.send_task(RUN_JOB_TASK, args=(job.name, str(row_id)))
+            self._app.send_task(
+                RUN_JOB_TASK, args=(job.name, str(row_id)), expires=MESSAGE_LIFETIME_S
+            )
         except OperationalError as error:
             detail = f"job {job.name} could not be published to Redis"
             raise ServiceUnavailableError("broker_unavailable", detail) from error
