@@ -20,6 +20,7 @@ export function FakeMapView({
   markers = [],
   polylines = [],
   userPosition = null,
+  isStatic = false,
   onViewportChange,
   onMarkerPress,
   onMapPress,
@@ -44,6 +45,9 @@ export function FakeMapView({
   const mapState: FakeMapState = {camera, markers, polylines, userPosition};
   const testProps = {mapState, onCameraChange: setCamera, onMapPress};
 
+  if (isStatic) {
+    return <View testID="fake-static-map-view" {...testProps} />;
+  }
   return (
     <View testID={TEST_ID} {...testProps}>
       {markers.map(({id, label}) => (

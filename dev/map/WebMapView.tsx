@@ -57,6 +57,7 @@ export function WebMapView({
   markers = [],
   polylines,
   userPosition,
+  isStatic = false,
   onViewportChange,
   onMarkerPress,
   onMapPress,
@@ -89,6 +90,8 @@ export function WebMapView({
       trackResize: false,
       locale: {'Map.Title': label},
     });
+    // The list view hides the map with aria-hidden, which allows no tab stop inside.
+    map.getCanvas().tabIndex = -1;
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
     map.once('style.load', () => {
@@ -148,7 +151,7 @@ export function WebMapView({
   );
 
   return (
-    <div ref={containerRef} style={containerStyle}>
+    <div ref={containerRef} style={containerStyle} inert={isStatic}>
       {loadedMap && userPosition && (
         <UserPositionMarker map={loadedMap} position={userPosition} />
       )}

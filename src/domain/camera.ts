@@ -20,9 +20,11 @@ export type WorldPoint = {x: number; y: number};
 
 export const MIN_ZOOM = 6;
 export const MAX_ZOOM = 19;
-export const ZOOM_LEVELS = {district: 14, neighbourhood: 16, street: 18};
+export const ZOOM_LEVELS = {district: 15, neighborhood: 17, street: 18};
 
 const WORLD_SIZE_AT_ZOOM_0_PT = 256;
+// A map provider reports an integer zoom with a rounding error.
+const ZOOM_TOLERANCE = 0.05;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 function clampValue(value: number, min: number, max: number): number {
@@ -31,6 +33,10 @@ function clampValue(value: number, min: number, max: number): number {
 
 export function clampZoom(zoom: number): number {
   return clampValue(zoom, MIN_ZOOM, MAX_ZOOM);
+}
+
+export function floorZoom(zoom: number): number {
+  return Math.floor(zoom + ZOOM_TOLERANCE);
 }
 
 export function projectPoint({lat, lng}: LatLng, zoom: number): WorldPoint {

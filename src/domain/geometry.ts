@@ -53,3 +53,18 @@ export function calculateBbox(points: readonly LatLng[]): BoundingBox {
 export function serializeBbox(bbox: BoundingBox): string {
   return [bbox.minLng, bbox.minLat, bbox.maxLng, bbox.maxLat].join(',');
 }
+
+/** Adds marginRatio times the width and height of bbox to each of its sides. */
+export function expandBbox(
+  bbox: BoundingBox,
+  marginRatio: number,
+): BoundingBox {
+  const lngMargin = (bbox.maxLng - bbox.minLng) * marginRatio;
+  const latMargin = (bbox.maxLat - bbox.minLat) * marginRatio;
+  return {
+    minLng: Math.max(bbox.minLng - lngMargin, -180),
+    minLat: Math.max(bbox.minLat - latMargin, -90),
+    maxLng: Math.min(bbox.maxLng + lngMargin, 180),
+    maxLat: Math.min(bbox.maxLat + latMargin, 90),
+  };
+}

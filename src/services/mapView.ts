@@ -1,6 +1,5 @@
 import type {ReactNode, Ref} from 'react';
 
-import type {MarkerImageName} from '@/assets/markers';
 import {
   type Camera,
   fitCamera,
@@ -10,6 +9,7 @@ import {
   type Viewport,
 } from '@/domain/camera';
 import type {BoundingBox, LatLng} from '@/domain/geometry';
+import type {MarkerImageName} from '@/domain/markerImages';
 
 export type MapMarker = {
   id: string;
@@ -46,6 +46,8 @@ export type MapViewProps = {
   polylines?: readonly MapPolyline[];
   /** Pass it only with location permission: a phone then tracks the position itself. */
   userPosition?: LatLng | null;
+  /** A static map is a picture: it takes no gestures, presses or focus. */
+  isStatic?: boolean;
   /** Replaces the map in a build that has no key for the map provider. */
   fallback?: ReactNode;
   /** Called when the map is ready and after each move ends. */

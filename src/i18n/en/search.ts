@@ -1,1 +1,22 @@
-export const search = {};
+export const search = {
+  placeholder: 'Place or address',
+  label: 'Search for a place or address',
+  clearText: 'Clear the search',
+  loading: 'Searching',
+  resultCount_one: '{{count, number}} result',
+  resultCount_other: '{{count, number}} results',
+  resultType: {address: 'Address', postal_code: 'Postal code'},
+  failed: 'The search didn’t work',
+  empty: {
+    title: 'Nothing found for “{{text}}”',
+    message:
+      'Check the spelling, or try a street, a postal code or a kind of place.',
+    action: 'Start a new search',
+  },
+  recent: {
+    title: 'Recent',
+    clear: 'Clear',
+    clearLabel: 'Clear recent searches',
+  },
+  suggestionsTitle: 'Find nearby',
+};

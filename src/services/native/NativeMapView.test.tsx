@@ -10,6 +10,8 @@ import {NativeMapView} from './NativeMapView';
 const mockAnimateToRegion = jest.fn();
 
 jest.mock('react-native-config', () => ({GOOGLE_MAPS_API_KEY: ''}));
+// Only Metro resolves the density suffixes of the image files.
+jest.mock('@/assets/markers', () => ({markerImages: {cluster_2: 1}}));
 // react-native-maps ships no Jest mock.
 jest.mock('react-native-maps', () => {
   const React = require('react');

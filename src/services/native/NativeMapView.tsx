@@ -1,5 +1,4 @@
 import {
-  memo,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -30,7 +29,6 @@ import {MOTION_DURATION_MS} from '@/theme/tokens';
 import {
   type CameraResolver,
   createMapViewHandle,
-  type MapMarker,
   type MapViewProps,
 } from '../mapView';
 
@@ -59,28 +57,6 @@ function convertDashLength(lengthPt: number): number {
   return Platform.OS === 'android' ? lengthPt * PixelRatio.get() : lengthPt;
 }
 
-const ImageMarker = memo(
-  ({
-    marker,
-    onPress,
-  }: {
-    marker: MapMarker;
-    onPress: MapViewProps['onMarkerPress'];
-  }) => (
-    // No `title`: it opens a callout. The list view serves screen readers.
-    <Marker
-      coordinate={createCoordinate(marker.position)}
-      image={markerImages[marker.imageName]}
-      anchor={{x: 0.5, y: 0.5}}
-      zIndex={marker.zIndex}
-      tracksViewChanges={false}
-      accessibilityRole="button"
-      accessibilityLabel={marker.label}
-      onPress={() => onPress?.(marker.id)}
-    />
-  ),
-);
-
 export function NativeMapView({
   ref,
   label,
@@ -88,6 +64,7 @@ export function NativeMapView({
   markers = [],
   polylines = [],
   userPosition,
+  isStatic = false,
   fallback,
   onViewportChange,
   onMarkerPress,
@@ -148,6 +125,7 @@ export function NativeMapView({
   return (
     <View
       style={StyleSheet.absoluteFill}
+      pointerEvents={isStatic ? 'none' : 'auto'}
       onLayout={event => setSize(event.nativeEvent.layout)}>
       {!hasProvider && fallback}
       {hasProvider && size && (
@@ -158,6 +136,7 @@ export function NativeMapView({
           initialRegion={createRegion(initialCamera, size)}
           customMapStyle={GOOGLE_MAP_STYLE}
           mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
+          liteMode={isStatic}
           userInterfaceStyle="light"
           showsUserLocation={Boolean(userPosition)}
           showsMyLocationButton={false}
@@ -183,10 +162,17 @@ export function NativeMapView({
             />
           ))}
           {markers.map(marker => (
-            <ImageMarker
+            // No `title`: it opens a callout. The list view serves screen readers.
+            <Marker
               key={marker.id}
-              marker={marker}
-              onPress={onMarkerPress}
+              coordinate={createCoordinate(marker.position)}
+              image={markerImages[marker.imageName]}
+              anchor={{x: 0.5, y: 0.5}}
+              zIndex={marker.zIndex}
+              tracksViewChanges={false}
+              accessibilityRole="button"
+              accessibilityLabel={marker.label}
+              onPress={() => onMarkerPress?.(marker.id)}
             />
           ))}
         </MapView>

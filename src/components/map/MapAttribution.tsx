@@ -1,0 +1,16 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {AppText} from '@/components/AppText';
+
+/** Aligned right, since Google and Apple draw their logo at the bottom left. */
+export function MapAttribution() {
+  const {t} = useTranslation('map');
+  return (
+    <View className="self-end rounded-badge bg-background px-1.5">
+      <AppText size="footnote" color="textSecondary">
+        {t('attribution')}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {IconButton} from '@/components/IconButton';
+import {floorZoom, MAX_ZOOM, MIN_ZOOM} from '@/domain/camera';
+import {useShadowStyle} from '@/theme/useShadowStyle';
+
+type Props = {zoom: number; onZoomChange: (levelCount: number) => void};
+
+export function ZoomButtons({zoom, onZoomChange}: Props) {
+  const {t} = useTranslation('map');
+  const shadowStyle = useShadowStyle('floating');
+  return (
+    <View
+      className="w-[52px] items-center rounded-full border-2 border-outline bg-background"
+      style={shadowStyle}>
+      <IconButton
+        icon={Plus}
+        label={t('controls.zoomIn')}
+        isDisabled={floorZoom(zoom) >= MAX_ZOOM}
+        onPress={() => onZoomChange(1)}
+      />
+      <View className="h-px w-6 bg-divider" />
+      <IconButton
+        icon={Minus}
+        label={t('controls.zoomOut')}
+        isDisabled={floorZoom(zoom) <= MIN_ZOOM}
+        onPress={() => onZoomChange(-1)}
+      />
+    </View>
+  );
+}

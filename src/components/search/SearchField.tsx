@@ -1,0 +1,56 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type {Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type TextInputInstance, View} from 'react-native';
+
+import {zSearchTextQuery} from '@/api/generated/zod.gen';
+import {AppTextInput} from '@/components/AppTextInput';
+import {Icon} from '@/components/Icon';
+import {IconButton} from '@/components/IconButton';
+
+type Props = {
+  ref?: Ref<TextInputInstance>;
+  text: string;
+  onChangeText: (text: string) => void;
+  onSubmit?: () => void;
+  onClear: () => void;
+};
+
+export function SearchField({
+  ref,
+  text,
+  onChangeText,
+  onSubmit,
+  onClear,
+}: Props) {
+  const {t} = useTranslation('search');
+  return (
+    <View className="flex-1 flex-row items-center gap-2.5 rounded-button border-2 border-primary bg-background pl-3.5">
+      <Icon icon={Search} color="textSecondary" />
+      <AppTextInput
+        ref={ref}
+        role="searchbox"
+        label={t('label')}
+        placeholder={t('placeholder')}
+        value={text}
+        onChangeText={onChangeText}
+        maxLength={zSearchTextQuery.shape.q.maxLength ?? undefined}
+        onSubmitEditing={onSubmit}
+        autoFocus
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        className="min-h-12 min-w-0 flex-1 py-2"
+      />
+      {text !== '' && (
+        <IconButton
+          icon={X}
+          color="textSecondary"
+          label={t('clearText')}
+          onPress={onClear}
+        />
+      )}
+    </View>
+  );
+}

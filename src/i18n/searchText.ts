@@ -1,0 +1,14 @@
+import type {i18n as I18n} from 'i18next';
+
+import type {SearchResult} from '@/api/generated';
+
+import {formatPlaceName} from './placeText';
+
+export function formatSearchResultName(
+  result: SearchResult,
+  i18n: I18n,
+): string {
+  return result.place
+    ? formatPlaceName(result.place, i18n)
+    : (result.localizedLabels[i18n.language] ?? result.label);
+}

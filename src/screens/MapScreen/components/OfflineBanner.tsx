@@ -1,0 +1,33 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {AppText} from '@/components/AppText';
+import {Icon} from '@/components/Icon';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+
+/** Extends under the status bar. */
+export function OfflineBanner({hasPlaces}: {hasPlaces: boolean}) {
+  const {t} = useTranslation('map');
+  const insets = useSafeAreaInsets();
+  useAnnouncement(t('offline.title'));
+
+  return (
+    <View
+      className="border-b-2 border-outline bg-unknownTint"
+      style={{paddingTop: insets.top}}>
+      <View accessible className="flex-row items-center gap-3 px-5 py-2">
+        <Icon icon={CloudOff} color="unknown" />
+        <View className="flex-1">
+          <AppText size="secondary" weight="bold" color="unknown">
+            {t('offline.title')}
+          </AppText>
+          <AppText size="caption" color="unknown">
+            {t(hasPlaces ? 'offline.withPlaces' : 'offline.withoutPlaces')}
+          </AppText>
+        </View>
+      </View>
+    </View>
+  );
+}

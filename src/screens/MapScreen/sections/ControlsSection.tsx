@@ -1,0 +1,70 @@
+import List from 'lucide-react-native/icons/list';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {IconButton} from '@/components/IconButton';
+import {MapAttribution} from '@/components/map/MapAttribution';
+import {overlayStyles} from '@/components/map/overlayStyles';
+import {ZoomButtons} from '@/components/map/ZoomButtons';
+import {ToastAnchor} from '@/components/ToastAnchor';
+import {useUserLocation} from '@/hooks/useUserLocation';
+import {useIsLargeText} from '@/theme/useIsLargeText';
+
+import {ViewToggleButton} from '../components/ViewToggleButton';
+
+type Props = {
+  accessibleCount: number;
+  zoom: number;
+  onZoomChange: (levelCount: number) => void;
+  onLocate: () => void;
+  onShowList: () => void;
+};
+
+export function ControlsSection({
+  accessibleCount,
+  zoom,
+  onZoomChange,
+  onLocate,
+  onShowList,
+}: Props) {
+  const {t} = useTranslation('map');
+  const {isDenied} = useUserLocation();
+  const isLargeText = useIsLargeText();
+  const listLabel =
+    accessibleCount > 0 && !isLargeText
+      ? t('controls.listWithCount', {count: accessibleCount})
+      : t('controls.list');
+
+  return (
+    <>
+      <View className="mb-2.5 mr-4 self-end">
+        <ZoomButtons zoom={zoom} onZoomChange={onZoomChange} />
+      </View>
+      <ToastAnchor
+        className="gap-1.5 px-1 pb-1"
+        style={overlayStyles.container}>
+        <View
+          className="flex-row items-center justify-between gap-2 px-3"
+          style={overlayStyles.container}>
+          {/* This spacer balances the locate button, which centres the list button. */}
+          <View className="max-w-[52px] flex-1" />
+          <ViewToggleButton
+            icon={List}
+            label={listLabel}
+            onPress={onShowList}
+          />
+          <IconButton
+            variant="floating"
+            icon={isDenied ? LocateOff : LocateFixed}
+            color={isDenied ? 'textSecondary' : 'primary'}
+            label={t('controls.locate')}
+            onPress={onLocate}
+          />
+        </View>
+        <MapAttribution />
+      </ToastAnchor>
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+import {View} from 'react-native';
+
+import type {PlaceSummary} from '@/api/generated';
+import {MapAttribution} from '@/components/map/MapAttribution';
+import {PlaceSheet} from '@/components/place/PlaceSheet';
+import {useUserLocation} from '@/hooks/useUserLocation';
+
+type Props = {
+  place: PlaceSummary;
+  onClose: () => void;
+  /** Asks the map to show place above a sheet of that height. */
+  onReveal: (sheetHeight: number) => void;
+};
+
+export function SelectedPlaceSection({place, onClose, onReveal}: Props) {
+  const {getDistanceM} = useUserLocation();
+  const [sheetHeight, setSheetHeight] = useState(0);
+
+  const revealPlace = useEffectEvent(onReveal);
+  useEffect(() => {
+    if (sheetHeight > 0) {
+      revealPlace(sheetHeight);
+    }
+  }, [place.id, sheetHeight]);
+
+  return (
+    <>
+      <PlaceSheet
+        place={place}
+        distanceM={getDistanceM(place)}
+        onClose={onClose}
+        onHeightChange={setSheetHeight}
+      />
+      <View
+        className="pointer-events-none absolute right-5 -mb-4"
+        style={{bottom: sheetHeight}}>
+        <MapAttribution />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import {useSetAtom} from 'jotai';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+
+import {mapCenterAtom} from '@/atoms/mapCenter';
+import {
+  type Camera,
+  clampZoom,
+  floorZoom,
+  type Padding,
+  type Viewport,
+  ZOOM_LEVELS,
+} from '@/domain/camera';
+import {
+  BRUSSELS_CENTER,
+  calculateDistanceM,
+  type LatLng,
+} from '@/domain/geometry';
+import {useUserLocation} from '@/hooks/useUserLocation';
+import type {TabParamList} from '@/navigation/routeParams';
+import type {MapViewHandle} from '@/services/mapView';
+
+export type MapFocus = NonNullable<TabParamList['Map']>['focus'];
+
+export const INITIAL_CAMERA: Camera = {
+  center: BRUSSELS_CENTER,
+  zoom: ZOOM_LEVELS.neighborhood,
+};
+
+const MIN_PAN_DISTANCE_M = 20;
+
+export function useMapCamera(focus: MapFocus) {
+  const mapRef = useRef<MapViewHandle>(null);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const setMapCenter = useSetAtom(mapCenterAtom);
+  const {position} = useUserLocation();
+  const {center, zoom} = viewport ?? INITIAL_CAMERA;
+
+  function moveCamera(changes: Partial<Camera>, padding?: Padding) {
+    mapRef.current?.moveCamera({center, zoom, ...changes}, padding);
+  }
+
+  // The first fix can take seconds, and must not undo a move made meanwhile.
+  const centerOnFirstFix = useEffectEvent(() => {
+    const hasPanned =
+      calculateDistanceM(center, INITIAL_CAMERA.center) > MIN_PAN_DISTANCE_M;
+    if (position && !focus && !hasPanned) {
+      moveCamera({center: {lat: position.lat, lng: position.lng}});
+    }
+  });
+  const hasPosition = position !== null;
+  useEffect(() => {
+    if (hasPosition) {
+      centerOnFirstFix();
+    }
+  }, [hasPosition]);
+
+  useEffect(() => {
+    if (focus) {
+      const {lat, lng, zoomLevel} = focus;
+      mapRef.current?.moveCamera({
+        center: {lat, lng},
+        zoom: ZOOM_LEVELS[zoomLevel],
+      });
+    }
+  }, [focus]);
+
+  return {
+    mapRef,
+    viewport,
+    moveCamera,
+    updateViewport(nextViewport: Viewport) {
+      setViewport(nextViewport);
+      setMapCenter(nextViewport.center);
+    },
+    changeZoom(levelCount: number, target: LatLng = center) {
+      moveCamera({
+        center: target,
+        zoom: clampZoom(floorZoom(zoom) + levelCount),
+      });
+    },
+    showPosition({lat, lng}: LatLng) {
+      moveCamera({
+        center: {lat, lng},
+        zoom: Math.max(zoom, INITIAL_CAMERA.zoom),
+      });
+    },
+  };
+}
