@@ -3,7 +3,7 @@ import react from '@vitejs/plugin-react';
 import tailwindcss from 'tailwindcss';
 import {defineConfig} from 'vite';
 
-import {API_URL, PREVIEW_PORT} from './dev/addresses';
+import {API_URL, PREVIEW_PORT} from './dev/addresses.mts';
 
 // Libraries ship their browser implementations as .web.js files.
 const extensions = [

@@ -2,7 +2,7 @@
 import {spawnSync} from 'node:child_process';
 import {existsSync, mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 
-import {API_PORT, API_URL, METRO_PORT} from '../addresses';
+import {API_PORT, API_URL, METRO_PORT} from '../addresses.mts';
 
 const ENV_FILE_PATH = 'build/development.env';
 

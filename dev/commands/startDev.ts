@@ -5,7 +5,7 @@ import {
   waitForExit,
   waitUntilServing,
 } from './processes';
-import {API_PORT, API_URL, METRO_PORT, PREVIEW_PORT} from '../addresses';
+import {API_PORT, API_URL, METRO_PORT, PREVIEW_PORT} from '../addresses.mts';
 
 // WebAuthn accepts localhost as a relying party, and no IP address.
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;

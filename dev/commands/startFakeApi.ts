@@ -2,7 +2,7 @@
 import {parseArgs} from 'node:util';
 import {z} from 'zod';
 
-import {API_HOST, API_PORT, API_URL} from '../addresses';
+import {API_HOST, API_PORT, API_URL} from '../addresses.mts';
 import {createFakeApiServer, switchesSchema} from '../fakeApiServer';
 
 const {values} = parseArgs({

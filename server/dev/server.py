@@ -3,15 +3,20 @@
 import signal
 import sys
 from contextlib import ExitStack
+from pathlib import Path
 from typing import Annotated
 
 import typer
 import uvicorn
+from fastapi import FastAPI
 
+from dev.basemap_router import create_basemap_router
 from dev.databases import create_temporary_database
+from dev.extract import compute_digest, is_imported, record_import, run_import
 from dev.job_queue import ThreadJobQueue
 from dev.logins import create_test_users, format_test_logins
 from dev.prerequisites import bind_api_socket, check_database_server, create_missing_database
+from dev.seed_data import write_seed_extract
 from dev.settings import DevSettings, create_settings, get_database_url
 from dev.smtp_sink import SMTP_SINK_HOST, run_smtp_sink
 from dev.storage import FileSystemStorage
@@ -19,6 +24,7 @@ from rolvia.adapters.smtp_mailer import SmtpMailer, SmtpSettings
 from rolvia.main import create_app
 from rolvia.migration import migrate_database
 from rolvia.services import Services
+from rolvia.settings import Settings
 
 
 def create_mailer(smtp_port: int) -> SmtpMailer:
@@ -31,6 +37,35 @@ def create_mailer(smtp_port: int) -> SmtpMailer:
             smtp_sender="Rolvia <no-reply@rolvia.test>",
         )
     )
+
+
+def prepare_extract(settings: Settings, osm_extract: Path | None) -> tuple[Path, str]:
+    """Import osm_extract, or else the seed data, if needed. Return its path and digest."""
+    extract_path = osm_extract or settings.data_directory / "seed_data.osm"
+    if osm_extract is None:
+        write_seed_extract(extract_path)
+    digest = compute_digest(extract_path)
+    if not is_imported(settings, digest):
+        # A real extract may replace another area. The seed data may not replace a real one.
+        run_import(settings, extract_path, allow_mass_closure=osm_extract is not None)
+        record_import(settings, digest)
+    return extract_path, digest
+
+
+def create_dev_app(settings: Settings, stack: ExitStack) -> FastAPI:
+    """Return the app with its test users. Its SMTP sink and worker run until stack exits."""
+    smtp_port = stack.enter_context(run_smtp_sink(settings.data_directory / "mail"))
+    job_queue = ThreadJobQueue()
+    services = Services(
+        storage=FileSystemStorage(settings.data_directory / "objects"),
+        mailer=create_mailer(smtp_port),
+        job_queue=job_queue,
+    )
+    app = create_app(settings, services)
+    with app.state.context.session_factory.begin() as session:
+        create_test_users(session)
+    stack.enter_context(job_queue.run_worker(app.state.context))
+    return app
 
 
 def run_server(
@@ -57,17 +92,10 @@ def run_server(
         migrate_database(database_url)
 
         settings = create_settings(dev_settings, database_url)
-        smtp_port = stack.enter_context(run_smtp_sink(settings.data_directory / "mail"))
-        job_queue = ThreadJobQueue()
-        services = Services(
-            storage=FileSystemStorage(settings.data_directory / "objects"),
-            mailer=create_mailer(smtp_port),
-            job_queue=job_queue,
-        )
-        app = create_app(settings, services)
-        with app.state.context.session_factory.begin() as session:
-            create_test_users(session)
-        stack.enter_context(job_queue.run_worker(app.state.context))
+        extract_path, digest = prepare_extract(settings, dev_settings.osm_extract)
+        app = create_dev_app(settings, stack)
+        basemap_path = settings.data_directory / f"basemap-{digest}.geojson"
+        app.include_router(create_basemap_router(extract_path, basemap_path))
 
         print(format_test_logins())
         print(f"API: http://{dev_settings.api_host}:{dev_settings.api_port}", flush=True)
