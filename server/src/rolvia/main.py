@@ -8,6 +8,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from rolvia.adapters.production import create_production_services
 from rolvia.auth.router import router as auth_router
 from rolvia.body_limit import BodyLimitMiddleware
 from rolvia.contributions.router import router as contributions_router
@@ -80,3 +81,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     session_factory = create_session_factory(create_database_engine(settings.database_url))
     app.state.context = AppContext(settings, services, session_factory)
     return app
+
+
+def create_production_app() -> FastAPI:
+    """Serve it with `uvicorn --factory rolvia.main:create_production_app`."""
+    return create_app(Settings(), create_production_services())

@@ -1,9 +1,12 @@
 """Configuration, read from environment variables."""
 
 from pathlib import Path
+from typing import Annotated
 
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+Sha256Fingerprint = Annotated[str, Field(pattern=r"^([0-9A-Fa-f]{2}:?){32}$")]
 
 
 class EnvironmentSettings(BaseSettings):
@@ -28,7 +31,7 @@ class Settings(DataSettings):
     passkey_extra_origins: list[str] = []
     ios_app_id: str | None = None
     android_package_name: str = "be.rolvia.app"
-    android_certificate_fingerprints: list[str] = []
+    android_certificate_fingerprints: list[Sha256Fingerprint] = []
 
     # OpenStreetMap linking is unavailable unless all of these are set.
     osm_auth_url: str | None = None
