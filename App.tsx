@@ -11,6 +11,7 @@ import {i18nAtom} from '@/atoms/i18n';
 import {queryClientAtom} from '@/atoms/queryClient';
 import {createAppStore} from '@/atoms/services';
 import {AppErrorBoundary} from '@/components/AppErrorBoundary';
+import {BackgroundTasks} from '@/components/BackgroundTasks';
 import {ToastHost} from '@/components/ToastHost';
 import {RootNavigator} from '@/navigation/RootNavigator';
 import type {Services} from '@/services/types';
@@ -33,6 +34,7 @@ export function App({services}: {services: Services}) {
                 <AppErrorBoundary>
                   <RootNavigator />
                   <ToastHost />
+                  <BackgroundTasks />
                 </AppErrorBoundary>
               </ThemeProvider>
             </SafeAreaProvider>

@@ -11,12 +11,18 @@ export type RequestFailure = {
   retryAfterMs?: number;
 };
 
+/** An authenticated request was not sent, because its account is not signed in. */
+export class SignedOutError extends Error {}
+
 const TIMEOUT_CODES: unknown[] = [
   AxiosError.ECONNABORTED,
   AxiosError.ETIMEDOUT,
 ];
 
 export function parseRequestFailure(error: unknown): RequestFailure {
+  if (error instanceof SignedOutError) {
+    return {code: 'signed_out', status: 401};
+  }
   if (!isAxiosError(error)) {
     return {code: 'unexpected_error', status: null};
   }

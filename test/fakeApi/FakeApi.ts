@@ -1,3 +1,5 @@
+import {createAccountHandlers} from './accountHandlers';
+import {createContributionHandlers} from './contributionHandlers';
 import {
   FakeApiError,
   type FakeDatabase,
@@ -5,23 +7,47 @@ import {
   type FakeResponse,
   type Handler,
 } from './handler';
+import {createModerationHandlers} from './moderationHandlers';
+import {createOsmHandlers} from './osmHandlers';
 import {createPlaceHandlers} from './placeHandlers';
+import {createRouteHandlers} from './routeHandlers';
 import {createSearchHandlers} from './searchHandlers';
+import {createTokenHandlers} from './tokenHandlers';
+import {createWriteHandlers} from './writeHandlers';
 import {listFixturePlaces} from '../fixtures/places';
+
+const HANDLER_FACTORIES = [
+  createAccountHandlers,
+  createContributionHandlers,
+  createModerationHandlers,
+  createOsmHandlers,
+  createPlaceHandlers,
+  createRouteHandlers,
+  createSearchHandlers,
+  createTokenHandlers,
+  createWriteHandlers,
+];
 
 /** An in-memory API, behind an axios adapter in Jest and behind HTTP in dev/. */
 export class FakeApi {
-  readonly database: FakeDatabase = {places: listFixturePlaces()};
+  readonly database: FakeDatabase = {
+    places: listFixturePlaces(),
+    measurements: [],
+    photos: [],
+    reports: [],
+    authorIds: new Map(),
+    accountsByAccessToken: new Map(),
+    accountsByRefreshToken: new Map(),
+  };
   readonly requests: FakeRequest[] = [];
 
   /** Runs before the handlers. It can delay the response or throw a FakeApiError. */
   interceptRequest: ((request: FakeRequest) => void | Promise<void>) | null =
     null;
 
-  private readonly handlers: Handler[] = [
-    ...createPlaceHandlers(this.database),
-    ...createSearchHandlers(this.database),
-  ];
+  private readonly handlers: Handler[] = HANDLER_FACTORIES.flatMap(
+    createHandlers => createHandlers(this.database),
+  );
 
   async handleRequest(request: FakeRequest): Promise<FakeResponse> {
     this.requests.push(request);
@@ -32,6 +58,7 @@ export class FakeApi {
       if (error instanceof FakeApiError) {
         return {
           status: error.status,
+          headers: error.headers,
           body: {code: error.code, detail: error.message},
         };
       }

@@ -4,6 +4,13 @@ import type {NetworkService} from '@/services/types';
 
 import type {FakeApi} from './FakeApi';
 
+function parseBody(data: unknown): unknown {
+  if (data instanceof FormData) {
+    return Object.fromEntries(data.entries());
+  }
+  return typeof data === 'string' ? JSON.parse(data) : data;
+}
+
 export function createAxiosAdapter(
   fakeApi: FakeApi,
   network: NetworkService,
@@ -19,8 +26,7 @@ export function createAxiosAdapter(
     } = await fakeApi.handleRequest({
       method: String(config.method).toUpperCase(),
       url: new URL(String(config.url), config.baseURL || undefined),
-      body:
-        typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+      body: parseBody(config.data),
       accessToken:
         config.headers.Authorization?.toString().replace('Bearer ', '') ?? null,
     });

@@ -1,4 +1,10 @@
-import type {PlaceDetail} from '@/api/generated';
+import type {
+  Account,
+  MeasurementRead,
+  PhotoRead,
+  PlaceDetail,
+  ReportRead,
+} from '@/api/generated';
 
 export type FakeRequest = {
   method: string;
@@ -14,13 +20,23 @@ export type FakeResponse = {
 };
 
 /** The data that the handlers of several features share. */
-export type FakeDatabase = {places: PlaceDetail[]};
+export type FakeDatabase = {
+  places: PlaceDetail[];
+  measurements: MeasurementRead[];
+  photos: PhotoRead[];
+  reports: ReportRead[];
+  /** The account id of each record's author, by record id. */
+  authorIds: Map<string, string>;
+  accountsByAccessToken: Map<string, Account>;
+  accountsByRefreshToken: Map<string, Account>;
+};
 
 /** Thrown by a handler to answer with an error. */
 export class FakeApiError extends Error {
   constructor(
     readonly status: number,
     readonly code: string,
+    readonly headers?: Record<string, string>,
   ) {
     super(`fake API answered ${status} ${code}`);
   }

@@ -7,7 +7,9 @@ import {map} from './map';
 import {onboarding} from './onboarding';
 import {openingHours} from './openingHours';
 import {place} from './place';
+import {placeTypes} from './placeTypes';
 import {profile} from './profile';
+import {queue} from './queue';
 import {search} from './search';
 
 /** One namespace a file. */
@@ -21,6 +23,8 @@ export const en = {
   onboarding,
   openingHours,
   place,
+  placeTypes,
   profile,
+  queue,
   search,
 };

@@ -1,0 +1,91 @@
+import {atom} from 'jotai';
+import {z} from 'zod';
+
+import {createAuthenticatedClient} from '@/api/authenticatedClient';
+import {type Account, logOut, type TokenResponse} from '@/api/generated';
+import {zAccount} from '@/api/generated/zod.gen';
+
+import {apiClientAtom} from './apiClient';
+import {createPersistedAtom} from './createPersistedAtom';
+import {queryClientAtom} from './queryClient';
+import {servicesAtom, storeAtom} from './services';
+
+/** The first element of the key of every query that is sent with a token. */
+export const ACCOUNT_QUERY_KEY = 'account';
+
+const sessionAtom = createPersistedAtom(
+  {
+    key: 'session',
+    version: 1,
+    schema: z.object({account: zAccount, isExpired: z.boolean()}).nullable(),
+  },
+  null,
+);
+
+/** The signed-in account. Writing replaces its details, such as the role. */
+export const accountAtom = atom(
+  get => {
+    const session = get(sessionAtom);
+    return session && !session.isExpired ? session.account : null;
+  },
+  (get, set, account: Account) => {
+    const session = get(sessionAtom);
+    if (session?.account.id === account.id) {
+      set(sessionAtom, {...session, account});
+    }
+  },
+);
+
+/** The account whose tokens the server refused. Its queue waits for a sign-in. */
+export const expiredAccountAtom = atom(get => {
+  const session = get(sessionAtom);
+  return session?.isExpired ? session.account : null;
+});
+
+export const accountIdAtom = atom(get => get(accountAtom)?.id ?? null);
+
+const expireSessionAtom = atom(null, (get, set) => {
+  const account = get(accountAtom);
+  set(sessionAtom, account && {account, isExpired: true});
+});
+
+/** Its requests fail with a 401 while nobody is signed in. */
+export const authenticatedClientAtom = atom(get => {
+  const accountId = get(accountIdAtom);
+  const store = get(storeAtom);
+  const {api, tokenStore} = get(servicesAtom);
+  return createAuthenticatedClient({
+    api,
+    tokenStore,
+    isSessionActive: () =>
+      accountId !== null && store.get(accountIdAtom) === accountId,
+    onSessionExpired: () => store.set(expireSessionAtom),
+  });
+});
+
+const clearSessionAtom = atom(null, (get, set) => {
+  set(sessionAtom, null);
+  get(queryClientAtom).removeQueries({queryKey: [ACCOUNT_QUERY_KEY]});
+});
+
+export const startSessionAtom = atom(
+  null,
+  async (get, set, {user, ...tokens}: TokenResponse) => {
+    set(clearSessionAtom);
+    await get(servicesAtom).tokenStore.writeTokens(tokens);
+    set(sessionAtom, {account: user, isExpired: false});
+  },
+);
+
+/** The account's queue stays in storage, and continues at its next sign-in. */
+export const endSessionAtom = atom(null, async (get, set) => {
+  const {tokenStore} = get(servicesAtom);
+  set(clearSessionAtom);
+  const tokens = await tokenStore.readTokens();
+  await tokenStore.deleteTokens();
+  if (tokens) {
+    const body = {refreshToken: tokens.refreshToken};
+    // Not awaited, so that signing out works offline.
+    logOut({client: get(apiClientAtom), body, throwOnError: false});
+  }
+});

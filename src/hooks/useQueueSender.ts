@@ -1,0 +1,41 @@
+import {useAtomValue, useStore} from 'jotai';
+import {useEffect} from 'react';
+
+import {actionQueueAtom, uploadProgressAtom} from '@/atoms/actionQueue';
+import {i18nAtom} from '@/atoms/i18n';
+import {queryClientAtom} from '@/atoms/queryClient';
+import {servicesAtom} from '@/atoms/services';
+import {accountIdAtom, authenticatedClientAtom} from '@/atoms/session';
+import {showToastAtom} from '@/atoms/toast';
+import {startQueueSender} from '@/offline/queue/startQueueSender';
+
+/** Sends the signed-in account's queue for as long as the caller is mounted. */
+export function useQueueSender(): void {
+  const store = useStore();
+  const accountId = useAtomValue(accountIdAtom);
+  const queue = useAtomValue(actionQueueAtom);
+  const client = useAtomValue(authenticatedClientAtom);
+
+  useEffect(() => {
+    if (accountId === null || queue === null) {
+      return;
+    }
+    const {files, network} = store.get(servicesAtom);
+    const {t} = store.get(i18nAtom);
+    return startQueueSender({
+      queue,
+      client,
+      files,
+      network,
+      onUploadProgress: (photoId, fraction) =>
+        store.set(uploadProgressAtom, {photoId, fraction}),
+      onActionSent: () => store.get(queryClientAtom).invalidateQueries(),
+      onActionFailed: () =>
+        store.set(showToastAtom, {
+          kind: 'error',
+          title: t('queue:notSent.title'),
+          message: t('queue:notSent.message'),
+        }),
+    });
+  }, [accountId, client, queue, store]);
+}

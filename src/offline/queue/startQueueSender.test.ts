@@ -1,0 +1,159 @@
+import {AxiosError} from 'axios';
+
+import {FakeApiError} from '@test/fakeApi/handler';
+import {createFakeServices, type FakeServices} from '@test/fakeServices';
+import {
+  createMeasurementInput,
+  createPhotoInput,
+  createPlaceInput,
+  createReportInput,
+} from '@test/fixtures/actions';
+import {fixturePlaces} from '@test/fixtures/places';
+import {launchQueue} from '@test/launchQueue';
+import {storeSession} from '@test/storeSession';
+
+const HOUR_MS = 3_600_000;
+const place = fixturePlaces.unknown;
+
+let services: FakeServices;
+let app: ReturnType<typeof launchQueue>;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  services = await storeSession(createFakeServices());
+  app = launchQueue(services);
+});
+
+afterEach(() => app.stopSender());
+
+function failRequests(pathname: string, error: Error) {
+  services.fakeApi.interceptRequest = ({url}) => {
+    if (url.pathname === pathname) {
+      throw error;
+    }
+  };
+}
+
+function listRequestPaths() {
+  return services.fakeApi.requests.map(({url}) => url.pathname);
+}
+
+it('sends the actions in order on reconnect', async () => {
+  services.network.setConnectivity('offline');
+  const input = createPlaceInput();
+  app.queue.enqueueAction(input);
+  app.queue.enqueueAction(createPhotoInput(services, input.place));
+  app.queue.enqueueAction(createMeasurementInput(input.place));
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  services.network.setConnectivity('online');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listRequestPaths()).toEqual(['/places', '/photos', '/measurements']);
+});
+
+it('deletes the file of an uploaded photo', async () => {
+  app.queue.enqueueAction(createPhotoInput(services, place));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(await services.files.listFileNames()).toEqual([]);
+});
+
+it('does not count an unreachable server as an attempt', async () => {
+  failRequests(
+    '/reports',
+    new AxiosError('Network Error', AxiosError.ERR_NETWORK),
+  );
+
+  app.queue.enqueueAction(createReportInput(place));
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(app.queue.listActions()).toMatchObject([
+    {status: 'pending', attempts: 0},
+  ]);
+});
+
+it.each([
+  ['503', new FakeApiError(503, 'database_unavailable'), 5],
+  ['a timeout', new AxiosError('timeout', AxiosError.ECONNABORTED), 5],
+  ['422', new FakeApiError(422, 'validation_error'), 1],
+])('fails an action after %s', async (_name, error, expectedRequestCount) => {
+  failRequests('/reports', error);
+
+  app.queue.enqueueAction(createReportInput(place));
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(listRequestPaths()).toHaveLength(expectedRequestCount);
+  expect(app.onActionFailed.mock.calls).toEqual([app.queue.listActions()]);
+});
+
+it('holds back later actions during a backoff', async () => {
+  failRequests('/reports', new FakeApiError(503, 'database_unavailable'));
+
+  app.queue.enqueueAction(createReportInput(place));
+  app.queue.enqueueAction(createMeasurementInput(place));
+  await jest.advanceTimersByTimeAsync(7999);
+
+  expect(listRequestPaths()).toEqual(['/reports', '/reports']);
+});
+
+it('waits for Retry-After on 429', async () => {
+  failRequests(
+    '/reports',
+    new FakeApiError(429, 'rate_limited', {'retry-after': '600'}),
+  );
+
+  app.queue.enqueueAction(createReportInput(place));
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(listRequestPaths()).toHaveLength(7);
+});
+
+it('keeps an action pending on 401', async () => {
+  failRequests('/reports', new FakeApiError(401, 'invalid_token'));
+
+  app.queue.enqueueAction(createReportInput(place));
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(app.queue.listActions()).toMatchObject([
+    {status: 'pending', attempts: 0},
+  ]);
+});
+
+it.each([
+  [
+    'an interrupted upload',
+    new AxiosError('Network Error', AxiosError.ERR_NETWORK),
+    'failed',
+  ],
+  [
+    'a photo in backoff',
+    new FakeApiError(503, 'storage_unavailable'),
+    'pending',
+  ],
+])(
+  'sends the action behind %s at once',
+  async (_name, error, expectedStatus) => {
+    failRequests('/photos', error);
+
+    app.queue.enqueueAction(createPhotoInput(services, place));
+    app.queue.enqueueAction(createMeasurementInput(place));
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(app.queue.listActions()).toMatchObject([
+      {type: 'photo.create', status: expectedStatus},
+    ]);
+  },
+);
+
+it('fails a photo whose file is missing', async () => {
+  const input = createPhotoInput(services, place);
+  services.files.sourceByFileName.clear();
+
+  app.queue.enqueueAction(input);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(app.queue.listActions()).toMatchObject([
+    {status: 'failed', lastError: {code: 'photo_file_missing'}},
+  ]);
+});
