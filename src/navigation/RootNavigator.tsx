@@ -6,11 +6,15 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {connectivityAtom} from '@/atoms/connectivity';
 import {hasSeenOnboardingAtom} from '@/atoms/preferences';
 import {AboutScreen} from '@/screens/AboutScreen';
+import {AccountScreen} from '@/screens/AccountScreen';
 import {CategoryFilterScreen} from '@/screens/CategoryFilterScreen';
 import {LicensesScreen} from '@/screens/LicensesScreen';
 import {OnboardingScreen} from '@/screens/OnboardingScreen';
+import {PasswordResetScreen} from '@/screens/PasswordResetScreen';
 import {PlaceDetailScreen} from '@/screens/PlaceDetailScreen';
 import {SearchScreen} from '@/screens/SearchScreen';
+import {SignInScreen} from '@/screens/SignInScreen';
+import {SignUpScreen} from '@/screens/SignUpScreen';
 
 import type {StackParamList} from './routeParams';
 import {TabNavigator} from './TabNavigator';
@@ -43,6 +47,10 @@ export function RootNavigator() {
         <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="SignUp" component={SignUpScreen} />
+        <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

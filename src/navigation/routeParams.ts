@@ -19,6 +19,10 @@ export type StackParamList = {
   PlaceDetail: {placeId: string};
   About: undefined;
   Licenses: undefined;
+  SignIn: undefined;
+  SignUp: {email?: string} | undefined;
+  PasswordReset: {email?: string} | undefined;
+  Account: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParamList> =

@@ -1,4 +1,6 @@
 import {about} from './about';
+import {account} from './account';
+import {auth} from './auth';
 import {categories} from './categories';
 import {common} from './common';
 import {errors} from './errors';
@@ -15,6 +17,8 @@ import {search} from './search';
 /** One namespace a file. */
 export const en = {
   about,
+  account,
+  auth,
   categories,
   common,
   errors,
