@@ -1,0 +1,59 @@
+"""The parking bays around a place, each with its route to the place."""
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from rolvia.geometry import build_distance_sql, build_radius_filter
+from rolvia.places.categories import CategoryId
+from rolvia.places.models import Place, PlaceStatus
+from rolvia.routing.graph import Graph
+from rolvia.routing.line import build_route_line
+from rolvia.routing.obstacles import list_obstacles
+from rolvia.routing.paths import PathFinder, create_search_bbox
+from rolvia.routing.rules import RouteProfile
+from rolvia.routing.schemas import ParkingOption
+from rolvia.routing.service import summarize_route
+from rolvia.routing.snapping import snap_endpoint
+from rolvia.routing.spatial_index import EdgePosition
+
+PARKING_RADIUS_M = 600
+
+
+def _list_nearby_bays(session: Session, place: Place) -> list[Place]:
+    statement = (
+        select(Place)
+        .where(
+            Place.category_id == CategoryId.PARKING,
+            Place.status == PlaceStatus.ACTIVE,
+            Place.id != place.id,
+            build_radius_filter(Place.geom, place.point, PARKING_RADIUS_M),
+        )
+        .order_by(build_distance_sql(Place.geom, place.point), Place.id)
+    )
+    return list(session.scalars(statement))
+
+
+def _build_option(
+    finder: PathFinder, bay: Place, destination: EdgePosition | None
+) -> ParkingOption:
+    origin = snap_endpoint(finder.graph, bay.point, finder.profile)
+    path = finder.find_path(origin, destination) if origin and destination else None
+    if path is None:
+        return ParkingOption(place=bay)
+    summary = summarize_route(finder, build_route_line(finder.graph.arrays, path))
+    blocking_kinds = {warning.kind for warning in summary.warnings if warning.is_blocking}
+    return ParkingOption(
+        **summary.model_dump(exclude={"warnings"}),
+        place=bay,
+        warning_kinds=sorted({warning.kind for warning in summary.warnings}),
+        blocking_warning_kinds=sorted(blocking_kinds),
+    )
+
+
+def list_parking_options(
+    session: Session, graph: Graph, place: Place, profile: RouteProfile
+) -> list[ParkingOption]:
+    obstacles = list_obstacles(session, create_search_bbox(place.point, 2 * PARKING_RADIUS_M))
+    finder = PathFinder(graph, profile, obstacles)
+    destination = snap_endpoint(graph, place.point, profile)
+    return [_build_option(finder, bay, destination) for bay in _list_nearby_bays(session, place)]

@@ -1,0 +1,145 @@
+from enum import StrEnum
+from uuid import UUID
+
+from pydantic import Field
+
+from rolvia.places.schemas import PlaceSummary
+from rolvia.schemas import ApiModel, LatLng, LocalizedText
+
+
+class RouteMode(StrEnum):
+    WALK = "walk"
+    BIKE = "bike"
+
+
+class WarningKind(StrEnum):
+    STEPS = "steps"
+    KERB = "kerb"
+    NARROW = "narrow"
+    BARRIER = "barrier"
+    IMPASSABLE = "impassable"
+    OBSTACLE = "obstacle"
+    UNKNOWN_KERB = "unknown_kerb"
+    ROUGH_SURFACE = "rough_surface"
+    STEEP = "steep"
+    ROADWAY = "roadway"
+    ELEVATOR = "elevator"
+
+
+class WarningCause(StrEnum):
+    """Refines a warning's kind, where the data allows it."""
+
+    # steps
+    ESCALATOR = "escalator"
+    # barrier
+    STILE = "stile"
+    TURNSTILE = "turnstile"
+    KISSING_GATE = "kissing_gate"
+    LOG = "log"
+    WALL = "wall"
+    FENCE = "fence"
+    HEDGE = "hedge"
+    # impassable
+    LISTED_NOT_ACCESSIBLE = "listed_not_accessible"
+    # impassable and rough_surface
+    UNEVEN = "uneven"
+    # rough_surface
+    COBBLES = "cobbles"
+    GRAVEL = "gravel"
+    UNPAVED = "unpaved"
+    SOFT_GROUND = "soft_ground"
+    # unknown_kerb
+    SIDE_STREET = "side_street"
+    LOWERED_KERB = "lowered_kerb"
+    # roadway
+    NO_SIDEWALK = "no_sidewalk"
+    SEPARATE_SIDEWALK = "separate_sidewalk"
+
+
+class Maneuver(StrEnum):
+    DEPART = "depart"
+    STRAIGHT = "straight"
+    SLIGHT_LEFT = "slight_left"
+    LEFT = "left"
+    SHARP_LEFT = "sharp_left"
+    SLIGHT_RIGHT = "slight_right"
+    RIGHT = "right"
+    SHARP_RIGHT = "sharp_right"
+    U_TURN = "u_turn"
+    ARRIVE = "arrive"
+
+
+class WayType(StrEnum):
+    """`street` includes its sidewalks. The name of a `crossing` is that of the street crossed."""
+
+    STREET = "street"
+    PATH = "path"
+    CYCLEWAY = "cycleway"
+    CROSSING = "crossing"
+    STEPS = "steps"
+
+
+class GeometryRange(ApiModel):
+    start_index: int = Field(description="An index into the route's geometry.")
+    end_index: int = Field(description="Inclusive. It equals startIndex for a single point.")
+
+
+class RouteWarning(GeometryRange, LatLng):
+    """lat and lng are where the warning starts."""
+
+    kind: WarningKind
+    cause: WarningCause | None
+    is_blocking: bool = Field(description="It breaks a limit, so the route is not compliant.")
+    distance_from_start_m: int
+    length_m: int = Field(description="0 for a point, such as a kerb.")
+    width_cm: int | None
+    height_cm: int | None
+    is_estimated: bool = Field(description="heightCm is assumed from the kerb's type.")
+    step_count: int | None
+    incline_percent: int | None
+    place_id: UUID | None = Field(description="The place of an `obstacle` warning.")
+
+
+class RouteStep(ApiModel):
+    maneuver: Maneuver
+    way_type: WayType
+    street_name: str | None
+    localized_street_names: LocalizedText
+    bearing_deg: int = Field(description="The direction after the maneuver, clockwise from north.")
+    distance_m: int = Field(description="From this maneuver to the next.")
+    distance_from_start_m: int
+    geometry_index: int
+
+
+class RouteSummary(ApiModel):
+    distance_m: int
+    duration_s: int
+    is_compliant: bool = Field(description="No known limit is broken.")
+    unknown_kerb_count: int = Field(description="Crossings and side streets with unknown kerbs.")
+    warnings: list[RouteWarning] = Field(description="In order of distance from the start.")
+
+
+class Route(RouteSummary):
+    geometry: list[LatLng]
+    problem_segments: list[GeometryRange] = Field(
+        description="The parts of the line to mark. Each has at least two points."
+    )
+    steps: list[RouteStep]
+    origin_offset_m: int = Field(description="The unchecked distance from `from` to the line.")
+    destination_offset_m: int = Field(description="The unchecked distance from the line to `to`.")
+
+
+class ParkingOption(ApiModel):
+    """A bay and its walking route to the place. The nullable fields are null without a route."""
+
+    place: PlaceSummary
+    distance_m: int | None = None
+    duration_s: int | None = None
+    is_compliant: bool | None = None
+    unknown_kerb_count: int | None = None
+    warning_kinds: list[WarningKind] = Field(default=[], description="The blocking ones included.")
+    blocking_warning_kinds: list[WarningKind] = []
+
+
+class ParkingOptionList(ApiModel):
+    items: list[ParkingOption] = Field(description="In order of straight-line distance.")
