@@ -5,6 +5,7 @@ import typer
 from rolvia.command_support import load_data_settings, report_system_errors
 from rolvia.migration import migrate_database
 from rolvia.osm.commands import import_osm
+from rolvia.places.commands import export_places
 from rolvia.users.commands import grant_moderator
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
@@ -23,4 +24,5 @@ def run_migrations() -> None:
 
 
 app.command("import-osm")(import_osm)
+app.command("export-places")(export_places)
 app.command("grant-moderator")(grant_moderator)

@@ -1,5 +1,6 @@
 """The `rolvia import-osm` command."""
 
+import gc
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -12,14 +13,13 @@ from rich.progress import BarColumn, MofNCompleteColumn, Progress, TimeElapsedCo
 from rolvia.command_support import exit_with_error, load_data_settings, open_migrated_database
 from rolvia.osm.import_errors import OsmImportError
 from rolvia.osm.import_steps import ImportStep, StepReporter
-from rolvia.osm.importer import ImportSummary, import_extract
-from rolvia.osm.merge.places import MAX_CLOSED_COUNT, MAX_CLOSED_PERCENT
-from rolvia.osm.tags.categories import SkipReason
+from rolvia.osm.import_summary import format_summary
 
-_MASS_CLOSURE_HELP = (
-    f"Confirm closing more than {MAX_CLOSED_PERCENT}% of the imported places"
-    f" and more than {MAX_CLOSED_COUNT}."
-)
+# An import keeps millions of objects alive. At the default threshold, the garbage collector
+# traverses them again and again.
+GC_ALLOCATION_THRESHOLD = 200_000
+
+_MASS_CLOSURE_HELP = "Confirm an import that was refused because it closes many places."
 
 
 @contextmanager
@@ -41,22 +41,6 @@ def _show_progress() -> Iterator[StepReporter]:
         yield report_step
 
 
-def _format_summary(summary: ImportSummary) -> str:
-    rows = [
-        ("Places", sum(summary.place_counts.values())),
-        ("  new", summary.inserted_count),
-        ("  updated", summary.updated_count),
-        ("  reopened", summary.reopened_count),
-        ("Closed places", summary.closed_count),
-        ("New measurements", summary.new_measurement_count),
-        ("Addresses", summary.address_count),
-        ("Postal codes", summary.postal_code_count),
-        ("Skipped places", sum(summary.skipped_counts.values())),
-        *((f"  {reason}", summary.skipped_counts.get(reason, 0)) for reason in SkipReason),
-    ]
-    return "\n".join(f"{label:<36}{count:>10,}" for label, count in rows)
-
-
 def import_osm(
     file: Annotated[Path, typer.Argument(help="An .osm.pbf or .osm extract.")],
     allow_mass_closure: Annotated[
@@ -64,7 +48,11 @@ def import_osm(
     ] = False,
 ) -> None:
     """Import an OpenStreetMap extract. It defines the whole covered area."""
+    # Loaded here, because numba and scipy would double the startup time of the other commands.
+    from rolvia.osm.importer import import_extract
+
     settings = load_data_settings()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     try:
         with open_migrated_database(settings) as session_factory, _show_progress() as report_step:
             summary = import_extract(
@@ -76,4 +64,4 @@ def import_osm(
             )
     except OsmImportError as error:
         exit_with_error(str(error))
-    typer.echo(_format_summary(summary))
+    typer.echo(format_summary(summary))

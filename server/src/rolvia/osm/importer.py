@@ -1,9 +1,7 @@
 """Imports an OpenStreetMap extract: places, measurements, addresses and the routing graph."""
 
-from collections import Counter
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterator
 from contextlib import contextmanager
-from dataclasses import dataclass
 from pathlib import Path
 
 from sqlalchemy import func, select, text
@@ -13,6 +11,7 @@ from rolvia.osm.extract.contents import ExtractContents, read_extract
 from rolvia.osm.extract.files import validate_extract
 from rolvia.osm.import_errors import ConcurrentImportError
 from rolvia.osm.import_steps import ImportStep, StepReporter
+from rolvia.osm.import_summary import ImportSummary
 from rolvia.osm.merge.measurements import merge_measurements
 from rolvia.osm.merge.places import (
     close_missing_places,
@@ -21,24 +20,11 @@ from rolvia.osm.merge.places import (
     update_changed_places,
 )
 from rolvia.osm.merge.staging import stage_places
-from rolvia.osm.tags.categories import SkipReason
-from rolvia.places.categories import CategoryId
+from rolvia.routing.building.builder import build_graph_directory
+from rolvia.routing.storage import activate_graph
 from rolvia.search.indexing import index_places, replace_addresses, replace_postal_codes
 
 IMPORT_LOCK_NAME = "rolvia.osm.importer"
-
-
-@dataclass(frozen=True)
-class ImportSummary:
-    place_counts: Mapping[CategoryId, int]
-    closed_count: int
-    reopened_count: int
-    updated_count: int
-    inserted_count: int
-    new_measurement_count: int
-    address_count: int
-    postal_code_count: int
-    skipped_counts: Mapping[SkipReason, int]
 
 
 @contextmanager
@@ -61,7 +47,7 @@ def _write_places(
     inserted_count = insert_new_places(session, staged)
     new_measurement_count = merge_measurements(session, staged, contents.places)
     return ImportSummary(
-        place_counts=Counter(place.category_id for place in contents.places),
+        place_count=len(contents.places),
         closed_count=closed_count,
         reopened_count=reopened_count,
         updated_count=updated_count,
@@ -85,7 +71,8 @@ def import_extract(
     with _acquire_import_lock(session_factory):
         report_step(ImportStep.VALIDATE_FILE)
         validate_extract(extract_path)
-        data_directory.mkdir(parents=True, exist_ok=True)
+        report_step(ImportStep.BUILD_GRAPH)
+        graph_directory = build_graph_directory(extract_path, data_directory)
         contents = read_extract(extract_path, report_step)
 
         with session_factory.begin() as session:
@@ -100,4 +87,5 @@ def import_extract(
             session.execute(
                 text("ANALYZE places, measurements, addresses, search_entries, search_words")
             )
+        activate_graph(graph_directory)
     return summary

@@ -6,13 +6,15 @@ from typing import NamedTuple
 
 from osmium.filter import InvertFilter, KeyFilter, TagFilter
 
-from rolvia.osm.extract.localities import Locality, LocalityResolver, parse_locality
+from rolvia.osm.extract.localities import LOCALITY_KEYS, Locality, LocalityResolver, parse_locality
 from rolvia.osm.extract.reader import Element, ExtractReader, match_any_filter
 from rolvia.osm.tags.descriptions import parse_localized_names
 from rolvia.osm.tags.values import Tags, get_first_text
 from rolvia.schemas import LocalizedText
 from rolvia.search.indexing import AddressRecord
 
+_STREET_KEYS = ("addr:street", "addr:place")
+ADDRESS_KEYS = (*_STREET_KEYS, "addr:housenumber", *LOCALITY_KEYS)
 _NON_STREET_HIGHWAYS = ("platform", "bus_stop", "elevator", "motorway", "motorway_link", "proposed")
 
 
@@ -41,7 +43,7 @@ class AddressResolver:
         addresses = []
         for element, locality in self._pair_with_localities(elements):
             street_name = (
-                get_first_text(element.tags, ("addr:street", "addr:place"))
+                get_first_text(element.tags, _STREET_KEYS)
                 or self._get_street_relation(element).name
             )
             house_number = get_first_text(element.tags, ("addr:housenumber",))

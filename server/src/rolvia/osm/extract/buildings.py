@@ -6,6 +6,7 @@ from typing import NamedTuple
 
 import shapely
 from osmium.filter import InvertFilter, KeyFilter, TagFilter
+from osmium.osm import RELATION, WAY
 
 from rolvia.osm.extract.candidates import PlaceCandidate
 from rolvia.osm.extract.reader import Element, ExtractReader
@@ -28,7 +29,7 @@ def find_buildings(
     )
     buildings: list[Building | None] = [None] * len(candidates)
     filters = KeyFilter("building"), InvertFilter(TagFilter(("building", "no")))
-    for batch in reader.read_batches(*filters):
+    for batch in reader.read_batches(*filters, entities=WAY | RELATION, keys=()):
         geometries = create_geometry_array([element.geometry for element in batch])
         areas = shapely.area(geometries).tolist()
         index_pairs = tree.query(geometries, predicate="intersects").T.tolist()

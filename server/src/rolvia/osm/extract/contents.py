@@ -9,7 +9,7 @@ from typing import NamedTuple
 from osmium.filter import KeyFilter
 
 from rolvia.geometry import Point
-from rolvia.osm.extract.addresses import AddressResolver
+from rolvia.osm.extract.addresses import ADDRESS_KEYS, AddressResolver
 from rolvia.osm.extract.buildings import find_buildings
 from rolvia.osm.extract.candidates import PlaceCandidate, read_place_candidates
 from rolvia.osm.extract.entrances import find_entrances
@@ -96,7 +96,7 @@ def _read_addresses(
     """Return all addresses and street points, and pass the addresses to matcher."""
     resolver = AddressResolver(reader, localities)
     addresses = list(resolver.street_points)
-    for elements in reader.read_batches(KeyFilter("addr:housenumber")):
+    for elements in reader.read_batches(KeyFilter("addr:housenumber"), keys=ADDRESS_KEYS):
         if batch := resolver.resolve_addresses(elements):
             matcher.add_batch(batch)
             addresses.extend(address for _, address in batch)

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from itertools import chain
 
 from osmium.filter import TagFilter
+from osmium.osm import NODE
 
 from rolvia.osm.extract.buildings import Building
 from rolvia.osm.extract.candidates import PlaceCandidate
@@ -46,11 +47,13 @@ def find_entrances(
     buildings: Sequence[Building | None],
 ) -> list[Element | None]:
     """Return the entrance node of each candidate."""
-    batches = reader.read_batches(TagFilter(*(("entrance", value) for value in ENTRANCE_TYPES)))
+    batches = reader.read_batches(
+        TagFilter(*(("entrance", value) for value in ENTRANCE_TYPES)), entities=NODE
+    )
     nodes_by_id = {
         element.id: element
         for element in chain.from_iterable(batches)
-        if element.is_node and not is_private(element.tags)
+        if not is_private(element.tags)
     }
     outlines = list(map(_select_outline, candidates, buildings))
     node_ids_by_osm_id = reader.find_outline_nodes(list(filter(None, outlines)), nodes_by_id)

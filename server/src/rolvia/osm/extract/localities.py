@@ -8,6 +8,7 @@ from typing import NamedTuple
 
 import shapely
 from osmium.filter import KeyFilter, TagFilter
+from osmium.osm import RELATION, WAY
 
 from rolvia.geometry import Point
 from rolvia.osm.extract.reader import Element, ExtractReader
@@ -16,6 +17,8 @@ from rolvia.osm.tags.descriptions import parse_localized_names, parse_postal_cod
 from rolvia.osm.tags.values import Tags, get_first_text
 from rolvia.schemas import LocalizedText
 from rolvia.search.indexing import AddressRecord, PostalCodeRecord
+
+LOCALITY_KEYS = ("addr:postcode", "addr:city")
 
 
 class Locality(NamedTuple):
@@ -57,7 +60,9 @@ class BoundaryIndex:
 class LocalityResolver:
     def __init__(self, reader: ExtractReader) -> None:
         self._localized_cities_by_name = defaultdict[str | None, LocalizedText](dict)
-        postal_batches = reader.read_batches(TagFilter(("boundary", "postal_code")))
+        postal_batches = reader.read_batches(
+            TagFilter(("boundary", "postal_code")), entities=WAY | RELATION
+        )
         self.postal_codes = BoundaryIndex(
             (code, element)
             for element in chain.from_iterable(postal_batches)
@@ -67,6 +72,7 @@ class LocalityResolver:
             TagFilter(("boundary", "administrative")),
             TagFilter(("admin_level", "8")),
             KeyFilter("name"),
+            entities=WAY | RELATION,
             report_incomplete=self._store_city_names,
         )
         cities = list(chain.from_iterable(city_batches))

@@ -4,12 +4,18 @@ from collections import defaultdict
 from collections.abc import Sequence
 from enum import IntEnum
 
+import numpy as np
 import shapely
+from scipy.spatial import KDTree
 
-from rolvia.geometry import calculate_distance_m, create_bbox_around
+from rolvia.geometry import calculate_distance_m
 from rolvia.osm.extract.buildings import Building
 from rolvia.osm.extract.reader import Element
-from rolvia.osm.extract.shapes import create_geometry_array, create_point_array
+from rolvia.osm.extract.shapes import (
+    convert_to_cartesian_m,
+    create_geometry_array,
+    create_point_array,
+)
 from rolvia.search.indexing import AddressRecord
 
 MAX_ADDRESS_DISTANCE_M = 30
@@ -33,7 +39,7 @@ class PlaceAddressMatcher:
         self.addresses: list[AddressRecord | None] = [None] * len(place_elements)
         self._ranks: dict[int, tuple[_AddressSource, float]] = {}
         self._points = [element.point for element in place_elements]
-        self._point_tree = shapely.STRtree(create_point_array(self._points))
+        self._point_tree = KDTree(convert_to_cartesian_m(self._points))
         self._building_tree = shapely.STRtree(
             create_geometry_array(
                 [building.element.geometry if building else None for building in buildings]
@@ -63,20 +69,23 @@ class PlaceAddressMatcher:
             if element.is_node:
                 self._keep_best(index, _AddressSource.NODE_IN_BUILDING, element, address)
 
-        # In degrees of longitude, which exceed the degrees of latitude of the same distance.
-        radii = [
-            create_bbox_around(element.point, MAX_ADDRESS_DISTANCE_M).max_lng - element.point.lng
-            for element, _ in batch
-        ]
-        for batch_index, index in self._point_tree.query(points, "dwithin", radii).T.tolist():
+        self._match_nearby_addresses(batch)
+
+    def _match_nearby_addresses(self, batch: Sequence[tuple[Element, AddressRecord]]) -> None:
+        batch_tree = KDTree(convert_to_cartesian_m([element.point for element, _ in batch]))
+        # Only the places near this batch are queried, so the total time stays linear.
+        pairs = batch_tree.sparse_distance_matrix(
+            self._point_tree, MAX_ADDRESS_DISTANCE_M, output_type="ndarray"
+        )
+        indexes = np.unique(pairs["j"])
+        _, batch_indexes = batch_tree.query(self._point_tree.data[indexes])
+        for index, batch_index in zip(indexes.tolist(), batch_indexes.tolist(), strict=True):
             self._keep_best(index, _AddressSource.NEARBY, *batch[batch_index])
 
     def _keep_best(
         self, index: int, source: _AddressSource, element: Element, address: AddressRecord
     ) -> None:
         distance_m = calculate_distance_m(self._points[index], element.point)
-        if source is _AddressSource.NEARBY and distance_m > MAX_ADDRESS_DISTANCE_M:
-            return
         if index not in self._ranks or (source, distance_m) < self._ranks[index]:
             self._ranks[index] = source, distance_m
             self.addresses[index] = address

@@ -11,7 +11,7 @@ import osmium
 import shapely
 from osmium.filter import EntityFilter, InvertFilter, TagFilter
 from osmium.geom import WKBFactory, use_nodes
-from osmium.osm import NODE, NOTHING, RELATION, WAY, TagList
+from osmium.osm import NODE, NOTHING, OBJECT, RELATION, WAY, TagList, osm_entity_bits
 
 from rolvia.geometry import Point
 from rolvia.osm.extract.files import scan_file
@@ -62,7 +62,9 @@ def match_any_filter(*filters: osmium.BaseFilter) -> osmium.BaseFilter:
     return InvertFilter(*map(InvertFilter, filters))
 
 
-def _copy_tags(tags: TagList) -> Tags:
+def _copy_tags(tags: TagList, keys: Sequence[str] | None = None) -> Tags:
+    if keys is not None:
+        return {key: sys.intern(value) for key in keys if (value := tags.get(key))}
     # islice avoids the end of the iterator, where pyosmium throws a slow C++ exception.
     return {sys.intern(key): sys.intern(value) for key, value in islice(tags, len(tags))}
 
@@ -106,13 +108,16 @@ class ExtractReader:
     def read_batches(
         self,
         *filters: osmium.BaseFilter,
+        entities: osm_entity_bits = OBJECT,
+        keys: Sequence[str] | None = None,
         report_incomplete: Callable[[Tags], None] = lambda _tags: None,
     ) -> Iterator[list[Element]]:
         """Yield the nodes, ways and area relations that pass all filters.
 
+        keys limits the tags that are copied, which takes most of the time for an element.
         An element whose geometry the extract cuts off goes to report_incomplete instead.
         """
-        rows = self._read_rows(filters, report_incomplete)
+        rows = self._read_rows(self._scan_entities(entities, filters), keys, report_incomplete)
         while batch := list(islice(rows, BATCH_SIZE)):
             geometries = parse_geometries([wkb for _, wkb in batch])
             points = find_representative_points(geometries)
@@ -142,17 +147,25 @@ class ExtractReader:
             for osm_id, way_ids in way_ids_by_osm_id.items()
         }
 
+    def _scan_entities(
+        self, entities: osm_entity_bits, filters: Sequence[osmium.BaseFilter]
+    ) -> Iterator[Any]:
+        if entities & NODE:
+            yield from scan_file(self._path, NODE, *filters)
+        if other_entities := entities & (WAY | RELATION):
+            yield from scan_file(self._path, other_entities, *filters, self._location_handler)
+
     def _read_rows(
-        self, filters: Sequence[osmium.BaseFilter], report_incomplete: Callable[[Tags], None]
+        self,
+        entities: Iterator[Any],
+        keys: Sequence[str] | None,
+        report_incomplete: Callable[[Tags], None],
     ) -> Iterator[tuple[tuple[str, int, int, datetime, Tags], bytes]]:
-        for entity in chain(
-            scan_file(self._path, NODE, *filters),
-            scan_file(self._path, WAY | RELATION, *filters, self._location_handler),
-        ):
+        for entity in entities:
             type_name = _TYPE_NAMES[entity.type_str()]
             if type_name == "relation" and entity.id not in self._way_ids_by_area_id:
                 continue
-            tags = _copy_tags(entity.tags)
+            tags = _copy_tags(entity.tags, keys)
             if wkb := self._create_wkb(entity):
                 yield (type_name, entity.id, entity.version, entity.timestamp, tags), wkb
             else:

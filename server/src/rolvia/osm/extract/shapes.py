@@ -6,10 +6,11 @@ import numpy as np
 import shapely
 from numpy.typing import NDArray
 
-from rolvia.geometry import Point
+from rolvia.geometry import METRES_PER_DEGREE, Point
 
 OSM_COORDINATE_DECIMALS = 7
 MIN_RING_POINT_COUNT = 4
+EARTH_RADIUS_M = METRES_PER_DEGREE * 180 / np.pi
 
 GeometryArray = NDArray[np.object_]
 
@@ -21,6 +22,13 @@ def create_geometry_array(geometries: Sequence[shapely.Geometry | None]) -> Geom
 def create_point_array(points: Sequence[Point]) -> GeometryArray:
     longitudes, latitudes = [point.lng for point in points], [point.lat for point in points]
     return np.asarray(shapely.points(longitudes, latitudes))
+
+
+def convert_to_cartesian_m(points: Sequence[Point]) -> NDArray[np.float64]:
+    """Return geocentric x, y and z, in which short Euclidean distances are distances in metres."""
+    lat, lng = np.radians(points).reshape(-1, 2).T
+    unit_vectors = [np.cos(lat) * np.cos(lng), np.cos(lat) * np.sin(lng), np.sin(lat)]
+    return np.column_stack([EARTH_RADIUS_M * axis for axis in unit_vectors])
 
 
 def assemble_area(member_wkbs: Sequence[bytes | None]) -> bytes | None:
