@@ -2,6 +2,8 @@ import pytest
 from sqlalchemy import select
 
 from rolvia.places.models import Place, PlaceStatus
+from tests.auth.requests import get_error
+from tests.contributions.api_calls import post_place
 from tests.contributions.factories import create_photo, create_report
 from tests.factories import create_measurement, create_place
 
@@ -61,3 +63,13 @@ def test_repeated_delete_keeps_place_with_osm_id_hidden(session, user, delete_pl
     place = create_place(session, created_by=user.id, osm_id="node/1")
 
     assert delete_place(place) is delete_place(place) is PlaceStatus.HIDDEN
+
+
+def test_repeated_post_does_not_undo_deletion_by_moderator(
+    client, auth_headers, moderator_headers, own_place
+):
+    client.delete(f"/places/{own_place.id}", headers=moderator_headers)
+
+    response = post_place(client, auth_headers, id=str(own_place.id))
+
+    assert get_error(response) == (409, "contribution_deleted")

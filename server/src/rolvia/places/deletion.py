@@ -49,6 +49,9 @@ def delete_place(session: Session, job_queue: JobQueue, place_id: UUID, *, user:
             place_id=None,
             previous_values={"name": place.name, "category_id": place.category_id},
         )
+    if place.created_by is not None:
+        # After a moderator's deletion, the creator may still repeat the POST.
+        record_tombstone(session, place_id, place.created_by)
     delete_matching_photos(session, job_queue, Photo.place_id == place_id)
     notify_place_change(session, place_id, place.point)
     session.delete(place)
