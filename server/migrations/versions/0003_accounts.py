@@ -5,6 +5,7 @@ from uuid import UUID
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0003"
 down_revision = "0002"
@@ -68,6 +69,7 @@ def upgrade() -> None:
         sa.Column("max_step_cm", sa.Integer(), nullable=False),
         sa.Column("park_width_cm", sa.Integer()),
         sa.Column("park_length_cm", sa.Integer()),
+        sa.Column("change_timestamps", postgresql.JSONB(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
     )
     op.create_table(

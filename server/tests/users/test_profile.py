@@ -1,5 +1,6 @@
 import pytest
 
+from rolvia.columns import get_current_time
 from tests.auth.requests import PROFILE, get_user_profile, sign_up
 
 NO_PROFILE = dict.fromkeys(PROFILE) | {"isProfileSynced": False}
@@ -49,3 +50,42 @@ def test_delete_profile_removes_only_the_callers_values(client, auth_headers, ot
 
     assert select_profile_values(client.get("/me", headers=auth_headers)) == NO_PROFILE
     assert client.get("/me", headers=other_auth_headers).json()["isProfileSynced"] is True
+
+
+def patch_profile(client, headers, changed_at, **changes):
+    body = {"profile": PROFILE | changes, "changedAt": dict.fromkeys(changes, changed_at)}
+    return client.patch("/me/profile", json=body, headers=headers)
+
+
+def test_patch_profile_does_not_enable_sync(client, auth_headers):
+    response = patch_profile(client, auth_headers, "2025-01-01T10:00:00Z", chairWidthCm=90)
+
+    assert select_profile_values(response) == NO_PROFILE
+
+
+@pytest.mark.parametrize("hours", [(10, 11), (11, 10)])
+def test_patch_profile_keeps_the_latest_change_in_either_order(client, auth_headers, hours):
+    client.put("/me/profile", json=PROFILE, headers=auth_headers)
+
+    for hour in hours:
+        patch_profile(client, auth_headers, f"2025-01-01T{hour}:00:00Z", maxStepCm=hour)
+
+    assert client.get("/me", headers=auth_headers).json()["maxStepCm"] == 11
+
+
+def test_patch_profile_keeps_an_older_change_of_another_value(client, auth_headers):
+    client.put("/me/profile", json=PROFILE, headers=auth_headers)
+    patch_profile(client, auth_headers, "2025-01-01T11:00:00Z", maxStepCm=11)
+
+    response = patch_profile(client, auth_headers, "2025-01-01T10:00:00Z", chairWidthCm=90)
+
+    assert response.json().items() >= {"maxStepCm": 11, "chairWidthCm": 90}.items()
+
+
+def test_patch_profile_caps_changed_at_to_the_time_of_receipt(client, auth_headers):
+    client.put("/me/profile", json=PROFILE, headers=auth_headers)
+    patch_profile(client, auth_headers, "2999-01-01T10:00:00Z", chairWidthCm=90)
+
+    response = patch_profile(client, auth_headers, get_current_time().isoformat(), chairWidthCm=91)
+
+    assert response.json()["chairWidthCm"] == 91

@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rolvia.columns import CreationTime
@@ -42,4 +43,6 @@ class SyncedProfile(Base):
     max_step_cm: Mapped[int]
     park_width_cm: Mapped[int | None]
     park_length_cm: Mapped[int | None]
+    # The POSIX timestamp of the latest merged change, by column name.
+    change_timestamps: Mapped[dict[str, float]] = mapped_column(JSONB)
     updated_at: Mapped[datetime]

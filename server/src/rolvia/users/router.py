@@ -9,7 +9,7 @@ from rolvia.auth.dependencies import (
 from rolvia.database import RequestSession
 from rolvia.services import RequestContext
 from rolvia.users import account_data, service
-from rolvia.users.profile import Profile
+from rolvia.users.profile import Profile, ProfileChanges
 from rolvia.users.schemas import AccountExport, UserProfile
 
 router = APIRouter(prefix="/me", tags=["users"])
@@ -26,6 +26,15 @@ def save_synced_profile(
 ) -> UserProfile:
     """Enable profile sync, or replace the stored values."""
     service.save_synced_profile(session, user.id, body)
+    return service.get_user_profile(session, user)
+
+
+@router.patch("/profile", dependencies=[WriteRateLimit])
+def merge_profile_changes(
+    body: ProfileChanges, user: AuthenticatedUser, session: RequestSession
+) -> UserProfile:
+    """Keep the latest change of each value. Stores nothing while profile sync is disabled."""
+    service.merge_profile_changes(session, user.id, body)
     return service.get_user_profile(session, user)
 
 

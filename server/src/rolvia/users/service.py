@@ -8,7 +8,7 @@ from rolvia.columns import get_current_time
 from rolvia.errors import ConflictError
 from rolvia.users.credentials import hash_password, normalize_email
 from rolvia.users.models import SyncedProfile, User, UserRole
-from rolvia.users.profile import Profile
+from rolvia.users.profile import Profile, ProfileChanges
 from rolvia.users.schemas import UserProfile
 
 
@@ -41,12 +41,30 @@ def get_user_profile(session: Session, user: User) -> UserProfile:
 
 
 def save_synced_profile(session: Session, user_id: UUID, profile: Profile) -> None:
-    values = profile.model_dump() | {"updated_at": get_current_time()}
+    values = profile.model_dump() | {"change_timestamps": {}, "updated_at": get_current_time()}
     session.execute(
         insert(SyncedProfile)
         .values(user_id=user_id, **values)
         .on_conflict_do_update(index_elements=[SyncedProfile.user_id], set_=values)
     )
+
+
+def merge_profile_changes(session: Session, user_id: UUID, changes: ProfileChanges) -> None:
+    synced_profile = session.get(SyncedProfile, user_id, with_for_update=True)
+    if synced_profile is None:
+        return
+    current_time = get_current_time()
+    timestamps = dict(synced_profile.change_timestamps)
+    for name, changed_at in changes.changed_at:
+        if changed_at is None:
+            continue
+        # The cap keeps a device whose clock is ahead from blocking later changes.
+        timestamp = min(changed_at, current_time).timestamp()
+        if name not in timestamps or timestamp >= timestamps[name]:
+            setattr(synced_profile, name, getattr(changes.profile, name))
+            timestamps[name] = timestamp
+    synced_profile.change_timestamps = timestamps
+    synced_profile.updated_at = current_time
 
 
 def delete_synced_profile(session: Session, user_id: UUID) -> None:
