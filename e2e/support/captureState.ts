@@ -11,6 +11,8 @@ import {listAxeViolations, listUndersizedTargets} from './accessibility';
 export async function captureState(page: Page, name: string) {
   // Reanimated runs on requestAnimationFrame, which Playwright cannot fast-forward.
   await page.waitForTimeout(2 * MOTION_DURATION_MS);
+  // WebMapView has this attribute until MapLibre is idle.
+  await expect(page.locator('[data-map-rendering]')).toHaveCount(0);
   await page.screenshot({
     path: `screenshots/${name}.png`,
     animations: 'disabled',
