@@ -25,6 +25,7 @@ export const account = {
     restored: 'Profile restored from your account',
     restoredValues: 'Width {{chairWidthCm}} cm, highest step {{maxStepCm}} cm',
     undo: 'Undo',
+    loadFailed: 'Your account settings didn’t load',
   },
   passkeys: {
     title: 'Passkeys',
@@ -41,6 +42,7 @@ export const account = {
       'It will no longer sign you in. Your password keeps working.',
     remove: 'Remove',
     removed: 'Passkey removed',
+    loadFailed: 'Your passkeys didn’t load',
   },
   dataExport: {
     title: 'Export my data',

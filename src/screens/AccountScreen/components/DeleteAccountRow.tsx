@@ -1,0 +1,70 @@
+import {useMutation} from '@tanstack/react-query';
+import {useAtomValue, useStore} from 'jotai';
+import Trash from 'lucide-react-native/icons/trash';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {deleteAccount} from '@/api/generated';
+import {actionQueueAtom, queuedActionsAtom} from '@/atoms/actionQueue';
+import {endSessionAtom} from '@/atoms/session';
+import {ConfirmationSheet} from '@/components/ConfirmationSheet';
+import {FieldError} from '@/components/FieldError';
+import {ListRow} from '@/components/ListRow';
+import {Notice} from '@/components/Notice';
+import {useAuthenticatedClient} from '@/hooks/useAuthenticatedClient';
+import {useShowToast} from '@/hooks/useShowToast';
+import {describeAuthError} from '@/i18n/describeAuthError';
+
+export function DeleteAccountRow() {
+  const {t} = useTranslation('account');
+  const store = useStore();
+  const client = useAuthenticatedClient();
+  const unsentCount = useAtomValue(queuedActionsAtom).length;
+  const showToast = useShowToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useMutation({
+    async mutationFn() {
+      const queue = store.get(actionQueueAtom);
+      await deleteAccount({client});
+      queue?.removeAllActions();
+      await store.set(endSessionAtom);
+      showToast({kind: 'success', title: t('deletion.done')});
+    },
+  });
+
+  function closeSheet() {
+    setIsConfirming(false);
+    deletion.reset();
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={Trash}
+        color="notAccessible"
+        title={t('deletion.title')}
+        trailing={null}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmationSheet
+        isDestructive
+        isVisible={isConfirming}
+        title={t('deletion.confirmTitle')}
+        message={t('deletion.confirmMessage')}
+        confirmLabel={t('deletion.confirm')}
+        isLoading={deletion.isPending}
+        onConfirm={deletion.mutate}
+        onClose={closeSheet}>
+        {unsentCount > 0 && (
+          <Notice
+            tone="warning"
+            message={t('deletion.unsent', {count: unsentCount})}
+          />
+        )}
+        {deletion.isError && (
+          <FieldError message={describeAuthError(deletion.error, t)} />
+        )}
+      </ConfirmationSheet>
+    </>
+  );
+}
