@@ -11,8 +11,8 @@ const textAtom = createPersistedAtom(
   'default',
 );
 
-it('returns the written value in a new store', () => {
-  fc.assert(
+it('returns the written value in a new store', async () => {
+  await fc.assert(
     fc.property(fc.string({unit: 'grapheme'}), text => {
       const services = createFakeServices();
 

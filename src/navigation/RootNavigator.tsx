@@ -7,11 +7,19 @@ import {connectivityAtom} from '@/atoms/connectivity';
 import {hasSeenOnboardingAtom} from '@/atoms/preferences';
 import {AboutScreen} from '@/screens/AboutScreen';
 import {AccountScreen} from '@/screens/AccountScreen';
+import {AddPhotosScreen} from '@/screens/AddPhotosScreen';
+import {AddPlaceScreen} from '@/screens/AddPlaceScreen';
 import {CategoryFilterScreen} from '@/screens/CategoryFilterScreen';
+import {EditPlaceScreen} from '@/screens/EditPlaceScreen';
 import {LicensesScreen} from '@/screens/LicensesScreen';
+import {MeasureScreen} from '@/screens/MeasureScreen';
+import {ModerationPlaceScreen} from '@/screens/ModerationPlaceScreen';
+import {ModerationScreen} from '@/screens/ModerationScreen';
 import {OnboardingScreen} from '@/screens/OnboardingScreen';
 import {PasswordResetScreen} from '@/screens/PasswordResetScreen';
+import {PhotoViewerScreen} from '@/screens/PhotoViewerScreen';
 import {PlaceDetailScreen} from '@/screens/PlaceDetailScreen';
+import {ReportIssueScreen} from '@/screens/ReportIssueScreen';
 import {SearchScreen} from '@/screens/SearchScreen';
 import {SignInScreen} from '@/screens/SignInScreen';
 import {SignUpScreen} from '@/screens/SignUpScreen';
@@ -51,6 +59,17 @@ export function RootNavigator() {
         <Stack.Screen name="SignUp" component={SignUpScreen} />
         <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="Measure" component={MeasureScreen} />
+        <Stack.Screen name="AddPlace" component={AddPlaceScreen} />
+        <Stack.Screen name="EditPlace" component={EditPlaceScreen} />
+        <Stack.Screen name="AddPhotos" component={AddPhotosScreen} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        <Stack.Screen name="ReportIssue" component={ReportIssueScreen} />
+        <Stack.Screen name="Moderation" component={ModerationScreen} />
+        <Stack.Screen
+          name="ModerationPlace"
+          component={ModerationPlaceScreen}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,6 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import type {MeasurementCreate, ReportCreate} from '@/api/generated';
 import type {LatLng} from '@/domain/geometry';
 
 export type TabParamList = {
@@ -23,6 +24,23 @@ export type StackParamList = {
   SignUp: {email?: string} | undefined;
   PasswordReset: {email?: string} | undefined;
   Account: undefined;
+  Measure: {
+    placeId: string;
+    /** The record to edit. */
+    measurement?: MeasurementCreate & {measuredAt: string};
+  };
+  AddPlace: {initialPosition?: LatLng} | undefined;
+  EditPlace: {placeId: string};
+  AddPhotos: {placeId: string};
+  PhotoViewer: {placeId: string; photoId: string};
+  ReportIssue: {
+    placeId: string;
+    photoId?: string;
+    /** The record to edit. */
+    report?: ReportCreate;
+  };
+  Moderation: undefined;
+  ModerationPlace: {placeId: string};
 };
 
 export type ScreenProps<Name extends keyof StackParamList> =

@@ -3,15 +3,21 @@ import {account} from './account';
 import {auth} from './auth';
 import {categories} from './categories';
 import {common} from './common';
+import {contributions} from './contributions';
 import {errors} from './errors';
 import {fit} from './fit';
 import {map} from './map';
+import {measure} from './measure';
+import {moderation} from './moderation';
 import {onboarding} from './onboarding';
 import {openingHours} from './openingHours';
+import {photos} from './photos';
 import {place} from './place';
+import {placeForm} from './placeForm';
 import {placeTypes} from './placeTypes';
 import {profile} from './profile';
 import {queue} from './queue';
+import {report} from './report';
 import {search} from './search';
 
 /** One namespace a file. */
@@ -21,14 +27,20 @@ export const en = {
   auth,
   categories,
   common,
+  contributions,
   errors,
   fit,
   map,
+  measure,
+  moderation,
   onboarding,
   openingHours,
+  photos,
   place,
+  placeForm,
   placeTypes,
   profile,
   queue,
+  report,
   search,
 };

@@ -1,0 +1,3 @@
+export function AddPhotosScreen() {
+  return null;
+}

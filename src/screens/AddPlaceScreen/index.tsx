@@ -1,0 +1,3 @@
+export function AddPlaceScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReportIssueScreen() {
+  return null;
+}
