@@ -229,7 +229,7 @@ describe('calculatePlaceFit properties', () => {
   function assertProperty(
     predicate: (place: FitInput, profile: Profile) => void,
   ) {
-    fc.assert(fc.property(placeArbitrary, profileArbitrary, predicate), {
+    return fc.assert(fc.property(placeArbitrary, profileArbitrary, predicate), {
       seed: 1,
       numRuns: 1000,
     });
@@ -241,8 +241,8 @@ describe('calculatePlaceFit properties', () => {
     );
   }
 
-  it('never improves with a wider chair', () => {
-    assertProperty((place, profile) => {
+  it('never improves with a wider chair', async () => {
+    await assertProperty((place, profile) => {
       expect(
         calculateRank(place, {
           ...profile,
@@ -252,16 +252,16 @@ describe('calculatePlaceFit properties', () => {
     });
   });
 
-  it('never worsens with a higher step limit', () => {
-    assertProperty((place, profile) => {
+  it('never worsens with a higher step limit', async () => {
+    await assertProperty((place, profile) => {
       expect(
         calculateRank(place, {...profile, maxStepCm: profile.maxStepCm + 5}),
       ).toBeGreaterThanOrEqual(calculateRank(place, profile));
     });
   });
 
-  it('is never accessible with a missing value', () => {
-    assertProperty((place, profile) => {
+  it('is never accessible with a missing value', async () => {
+    await assertProperty((place, profile) => {
       const measurement = place.currentMeasurement;
       const requiredValues = getCategory(place.categoryId).isParking
         ? [
@@ -277,8 +277,8 @@ describe('calculatePlaceFit properties', () => {
     });
   });
 
-  it('does not depend on mobilityType', () => {
-    assertProperty((place, profile) => {
+  it('does not depend on mobilityType', async () => {
+    await assertProperty((place, profile) => {
       expect(calculatePlaceFit(place, profile)).toEqual(
         calculatePlaceFit(place, {...profile, mobilityType: 'wheelchair'}),
       );

@@ -40,9 +40,9 @@ it('marks a public holiday when the text has no PH rule', () => {
   );
 });
 
-it('is open exactly between the start and end of a daily range', () => {
+it('is open exactly between the start and end of a daily range', async () => {
   const hourArbitrary = fc.integer({min: 0, max: 23});
-  fc.assert(
+  await fc.assert(
     fc.property(
       hourArbitrary,
       fc.integer({min: 1, max: 23}),
@@ -60,11 +60,22 @@ it('is open exactly between the start and end of a daily range', () => {
   );
 });
 
-it('does not throw for any text', () => {
-  fc.assert(
+it('does not throw for any text', async () => {
+  await fc.assert(
     fc.property(fc.string(), text => {
       expect(() => listOpeningDays(text, FRIDAY_NOON)).not.toThrow();
     }),
     {seed: 1},
   );
+});
+
+// opening_hours 3.15.0 constructs hundreds for each value, and Hermes caches none of them.
+it('constructs no RegExp while parsing valid text', () => {
+  const constructorSpy = jest.spyOn(globalThis, 'RegExp');
+
+  const status = calculateOpeningStatus('Mo-Fr 09:00-18:00', FRIDAY_NOON);
+  const callCount = constructorSpy.mock.calls.length;
+  constructorSpy.mockRestore();
+
+  expect({kind: status?.kind, callCount}).toEqual({kind: 'open', callCount: 0});
 });

@@ -14,7 +14,7 @@ it.each([
 it.each([
   ['https://example.org/Menu', 'https://example.org/Menu'],
   [' HTTP://example.org ', 'http://example.org'],
-  ['www.example.org', 'https://www.example.org'],
+  ['example.org/menu', 'https://example.org/menu'],
   ['intent://example.org', null],
   ['file:///menu.pdf', null],
 ])('createWebsiteUrl(%j) returns %j', (website, expected) => {

@@ -1,5 +1,7 @@
 import type {LatLng} from './geometry';
 
+const BARE_HOST_PATTERN = /^[\w-]+(\.[\w-]+)+(\/|$)/;
+
 /** Returns a tel: URL for the first number in phone, or null when it holds none. */
 export function createPhoneUrl(phone: string): string | null {
   const [firstNumber = ''] = phone.split(/[;,]/);
@@ -10,11 +12,11 @@ export function createPhoneUrl(phone: string): string | null {
   return /^\+?\d{3,15}$/.test(digits) ? `tel:${digits}` : null;
 }
 
-/** Returns null unless website is an http or https URL: anyone can edit it in OSM. */
+/** Returns null unless website is an http, https or schemeless URL: anyone can edit it in OSM. */
 export function createWebsiteUrl(website: string): string | null {
   const url = website
     .trim()
-    .replace(/^www\./i, 'https://www.')
+    .replace(BARE_HOST_PATTERN, 'https://$&')
     // Android matches schemes case-sensitively.
     .replace(/^https?/i, scheme => scheme.toLowerCase());
   return /^https?:\/\/\S+$/.test(url) ? url : null;

@@ -84,18 +84,16 @@ export function MeasurementTiles({place}: {place: FitInput}) {
             value ?? t('value.unknown'),
             value && t(`status.${status}`),
           )}
-          className="min-w-[28%] max-w-full grow rounded-tile border border-divider px-3 py-2">
-          <AppText size="caption" color="textSecondary">
-            {label}
-          </AppText>
-          <View className="flex-row items-center gap-1.5">
-            <AppText weight="bold" className="shrink">
-              {value ?? t('value.unknown')}
+          className="min-w-[29%] max-w-full grow gap-0.5 rounded-tile border border-divider px-3 py-2">
+          <View className="flex-row items-center justify-between gap-2">
+            <AppText size="caption" color="textSecondary" className="shrink">
+              {label}
             </AppText>
             {!(isObstacle && status === 'accessible') && (
               <FitIcon status={status} size={18} />
             )}
           </View>
+          <AppText weight="bold">{value ?? t('value.unknown')}</AppText>
         </View>
       ))}
     </View>

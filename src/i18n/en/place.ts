@@ -97,7 +97,7 @@ export const place = {
   },
   location: {
     title: 'Location',
-    distance: '{{distance}} from you',
+    distance: '{{distance}} from you, in a straight line',
   },
   information: {
     title: 'About this place',

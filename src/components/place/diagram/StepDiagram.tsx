@@ -4,11 +4,12 @@ import {Path, Rect} from 'react-native-svg';
 import type {Profile} from '@/domain/profile';
 import {useThemeColors} from '@/theme/useThemeColors';
 
-import {CANVAS_WIDTH, FLOOR_Y, TOP_Y} from './canvas';
+import {CANVAS_WIDTH, TOP_Y} from './canvas';
 import {DiagramLabel} from './DiagramLabel';
 import {SideWheel, WHEELS} from './SideWheel';
 
 const MAX_WHEEL_DIAMETER = 72;
+const FLOOR_Y = 122;
 const EDGE_X = 2;
 const STEP_LABEL_X = CANVAS_WIDTH - 23;
 

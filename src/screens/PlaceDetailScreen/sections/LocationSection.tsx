@@ -5,13 +5,19 @@ import {View} from 'react-native';
 import type {PlaceDetail, PlaceSummary} from '@/api/generated';
 import {AppText} from '@/components/AppText';
 import {SectionHeading} from '@/components/SectionHeading';
+import {calculateDistanceM} from '@/domain/geometry';
+import {useUserLocation} from '@/hooks/useUserLocation';
+import {formatDistance} from '@/i18n/format';
 import {formatFullAddress} from '@/i18n/placeText';
+
+import {LocationMap} from '../components/LocationMap';
 
 type Props = {place: PlaceSummary; detail: PlaceDetail | undefined};
 
 export function LocationSection({place, detail}: Props) {
   const {t, i18n} = useTranslation('place');
   const navigation = useNavigation();
+  const {position} = useUserLocation();
   const address = detail && formatFullAddress(detail, i18n);
 
   function showOnMap() {
@@ -30,7 +36,21 @@ export function LocationSection({place, detail}: Props) {
         title={t('location.title')}
         action={{label: t('action.showOnMap'), onPress: showOnMap}}
       />
-      {address ? <AppText selectable>{address}</AppText> : null}
+      <LocationMap place={place} />
+      <View className="mt-2">
+        {address ? (
+          <AppText selectable weight="semibold">
+            {address}
+          </AppText>
+        ) : null}
+        {position && (
+          <AppText size="caption" color="textSecondary">
+            {t('location.distance', {
+              distance: formatDistance(calculateDistanceM(position, place), t),
+            })}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }

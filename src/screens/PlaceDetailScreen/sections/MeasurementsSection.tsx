@@ -24,6 +24,10 @@ export function MeasurementsSection({place}: {place: PlaceSummary}) {
   const accessFit = calculateAccessFit(place, profile);
   const toiletFit = calculateToiletFit(measurement, profile);
 
+  // A single unmeasured row would only repeat the fit card.
+  if (!hasEntrance && Object.values(values).flat().length === 0) {
+    return null;
+  }
   return (
     <View>
       <SectionHeading title={t('measurements.title')} />

@@ -26,8 +26,8 @@ export function TitleSection({place, detail, openingHours}: Props) {
   const facts = [
     formatPlaceSubtitle(place, i18n),
     detail && formatFoodTypes(detail.foodType, i18n)[0],
-    detail && formatStreetAddress(detail, i18n),
   ];
+  const address = detail && formatStreetAddress(detail, i18n);
   return (
     <View className="gap-0.5">
       <AppText
@@ -37,6 +37,11 @@ export function TitleSection({place, detail, openingHours}: Props) {
         {name}
       </AppText>
       <PlaceFacts facts={facts} openingHours={openingHours} />
+      {address ? (
+        <AppText size="secondary" color="textSecondary">
+          {address}
+        </AppText>
+      ) : null}
     </View>
   );
 }

@@ -1,0 +1,24 @@
+import {expect, type Page} from '@playwright/test';
+
+/** Opens Place detail from the map, through the first search result for name. */
+export async function openPlaceDetail(page: Page, name: string) {
+  await page
+    .getByRole('button', {name: 'Search for a place or address'})
+    .click();
+  await page.getByRole('searchbox').fill(name);
+  await page
+    .getByRole('button', {name: `${name}, `})
+    .first()
+    .click();
+}
+
+export async function openPlaceSheet(page: Page, name: string) {
+  await openPlaceDetail(page, name);
+  await page.getByRole('button', {name: 'Show on map'}).click();
+  await expect(page.getByRole('button', {name: 'Details'})).toBeVisible();
+}
+
+/** Earlier screens stay in the page, hidden, and can hold the same text. */
+export function getVisibleText(page: Page, text: string) {
+  return page.getByText(text).filter({visible: true}).first();
+}
