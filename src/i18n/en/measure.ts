@@ -1,1 +1,6 @@
-export const measure = {};
+export const measure = {
+  action: {
+    measure: 'Measure',
+    measureIt: 'Measure it',
+  },
+};
