@@ -51,8 +51,8 @@ def create_database_engine(database_url: str) -> Engine:
         pool_pre_ping=True,
         # Bound values include coordinates and e-mail addresses, which must not reach the logs.
         hide_parameters=True,
-        # PostGIS cost estimates trigger JIT compilation that takes longer than the query.
-        connect_args={"options": "-c timezone=UTC -c jit=off"},
+        # JIT compilation and parallel workers take longer to start than these queries run.
+        connect_args={"options": "-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0"},
     )
 
 

@@ -36,6 +36,7 @@ def search_labels(client, text):
         ("L'Archiduc", "archiduc"),
         ("Saint-Géry", "saint gery"),
         ("Saint Géry", "saint-gery"),
+        ("Saint-Géry", "St. Gery"),
         ("H&M", "h & m"),
     ],
 )

@@ -39,7 +39,7 @@ _SUMMARY_COLUMNS = [
 
 def _select_summaries_as_json(
     session: Session, filters: Sequence[ColumnElement[bool]], center: Point, limit: int
-) -> list[str]:
+) -> Sequence[str]:
     rows = (
         select(*_SUMMARY_COLUMNS)
         .where(*filters)
@@ -47,7 +47,7 @@ def _select_summaries_as_json(
         .limit(limit)
         .subquery()
     )
-    return list(session.scalars(select(cast(func.row_to_json(rows.table_valued()), Text))))
+    return session.scalars(select(cast(func.row_to_json(rows.table_valued()), Text))).all()
 
 
 def is_area_covered(session: Session, center: Point) -> bool:

@@ -1,7 +1,7 @@
 """Translates search text into tsquery expressions."""
 
 import re
-from collections.abc import Iterable, Mapping
+from collections.abc import Collection, Iterable, Mapping
 from dataclasses import dataclass
 
 from rolvia.search.lexemes import (
@@ -10,10 +10,27 @@ from rolvia.search.lexemes import (
     create_tag_lexeme,
     remove_separators,
     split_compounds,
+    split_words,
 )
 from rolvia.search.tag_terms import find_tags, is_tag_term
 
 _HOUSE_NUMBER_PATTERN = re.compile(r"\d+[a-z]?")
+
+# A shorter word is a prefix only while it is being typed: "de" begins thousands of words.
+MIN_INNER_PREFIX_LENGTH = 3
+
+_EXPANSIONS_BY_ABBREVIATION = {
+    "av": ["avenue"],
+    "bd": ["boulevard"],
+    "blvd": ["boulevard"],
+    "ch": ["chaussee"],
+    "chee": ["chaussee"],
+    "pl": ["place"],
+    "sq": ["square"],
+    "st": ["saint", "sint", "sankt"],
+    "ste": ["sainte"],
+    "stwg": ["steenweg"],
+}
 
 
 @dataclass(frozen=True)
@@ -42,18 +59,20 @@ def _join_and(expressions: Iterable[str]) -> str:
 class _ExpressionBuilder:
     corrections: Mapping[str, set[str]]
     allows_house_number: bool
-    allows_prefix: bool
+    prefix_words: Collection[str]
 
     def build_for_word(self, word: str) -> str:
         allows_typo = word in self.corrections
-        tags = {word} | find_tags(word, allows_prefix=self.allows_prefix, allows_typo=allows_typo)
+        allows_prefix = word in self.prefix_words
+        tags = {word} | find_tags(word, allows_prefix=allows_prefix, allows_typo=allows_typo)
         if self.allows_house_number and is_house_number(word):
             # Any street matches; its house number is looked up afterwards.
             tags.add(STREET_TAG)
         # "bar" means the category rather than "barber", and "12" is not "120".
         is_complete = is_tag_term(word) or is_house_number(word)
-        lexeme = f"{word}:*" if self.allows_prefix and not is_complete else word
-        return _join_or({lexeme, *map(create_tag_lexeme, tags), *self.corrections.get(word, ())})
+        lexeme = f"{word}:*" if allows_prefix and not is_complete else word
+        spellings = [*self.corrections.get(word, ()), *_EXPANSIONS_BY_ABBREVIATION.get(word, ())]
+        return _join_or({lexeme, *spellings, *map(create_tag_lexeme, tags)})
 
     def build_for_compound(self, words: list[str]) -> str:
         joined = self.build_for_word("".join(words))
@@ -66,8 +85,13 @@ def build_text_query(text: str, corrections: Mapping[str, set[str]]) -> TextQuer
     """text must hold at least one word. corrections maps a word to further spellings of it."""
     compounds = split_compounds(text)
     has_street_word = not all(is_house_number(words[0]) for words in compounds)
-    word_builder = _ExpressionBuilder(corrections, has_street_word, allows_prefix=False)
-    prefix_builder = _ExpressionBuilder(corrections, has_street_word, allows_prefix=True)
+    *inner_words, last_word = split_words(text)
+    prefix_words = {
+        last_word,
+        *(word for word in inner_words if len(word) >= MIN_INNER_PREFIX_LENGTH),
+    }
+    word_builder = _ExpressionBuilder(corrections, has_street_word, prefix_words=())
+    prefix_builder = _ExpressionBuilder(corrections, has_street_word, prefix_words)
     prefixes = [prefix_builder.build_for_compound(words) for words in compounds]
 
     # The text as a whole can be a term of several words, or a name that is spaced differently.
