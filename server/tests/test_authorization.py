@@ -78,6 +78,7 @@ ROWS = [
     Row("DELETE /me", allow_users(204)),
     Row("GET /me/export", allow_users(200)),
     Row("PUT /me/profile", allow_users(200), PROFILE),
+    Row("PATCH /me/profile", allow_users(200), {"profile": PROFILE, "changedAt": {}}),
     Row("DELETE /me/profile", allow_users(204)),
     Row("GET /me/passkeys", allow_users(200)),
     Row("POST /me/passkeys/options", allow_users(200)),

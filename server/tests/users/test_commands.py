@@ -21,5 +21,6 @@ def test_grant_moderator_changes_the_role_of_a_signed_in_user(committing_client)
 def test_grant_moderator_fails_and_names_the_cause(database_url, email, expected):
     result = grant_moderator(database_url, email)
 
-    assert result.exit_code == 2
-    assert expected in result.output
+    assert result.exit_code == 1
+    [line] = result.stderr.splitlines()
+    assert expected in line

@@ -5,8 +5,7 @@ from typing import Annotated
 import typer
 from sqlalchemy import update
 
-from rolvia.database import create_database_engine
-from rolvia.settings import DataSettings
+from rolvia.command_support import exit_with_error, load_data_settings, open_migrated_database
 from rolvia.users.credentials import normalize_email
 from rolvia.users.models import User, UserRole
 
@@ -18,12 +17,13 @@ def grant_moderator(
     try:
         email = normalize_email(email)
     except ValueError as error:
-        raise typer.BadParameter(str(error), param_hint="EMAIL") from None
-    engine = create_database_engine(DataSettings().database_url)
+        exit_with_error(f"EMAIL is not valid: {error}")
     statement = update(User).where(User.email == email).values(role=UserRole.MODERATOR)
-    with engine.begin() as connection:
-        row_count = connection.execute(statement).rowcount
-    engine.dispose()
-    if row_count == 0:
-        raise typer.BadParameter(f"{email} has no account", param_hint="EMAIL")
+    with (
+        open_migrated_database(load_data_settings()) as session_factory,
+        session_factory.begin() as session,
+    ):
+        user_id = session.scalar(statement.returning(User.id))
+    if user_id is None:
+        exit_with_error(f"{email} has no account")
     typer.echo(f"{email} is now a moderator")
