@@ -10,11 +10,11 @@ import {useOpenUrl} from './useOpenUrl';
 type Contact = {text: string; open: () => void};
 
 /** A contact is null when it is missing or cannot be opened. */
-export function usePlaceContacts({
-  phone,
-  website,
-}: PlaceDetail): Record<'phone' | 'website', Contact | null> {
+export function usePlaceContacts(
+  place: PlaceDetail | undefined,
+): Record<'phone' | 'website', Contact | null> {
   const openUrl = useOpenUrl();
+  const {phone, website} = place ?? {};
   const phoneUrl = phone && createPhoneUrl(phone);
   const websiteUrl = website && createWebsiteUrl(website);
   return {

@@ -90,14 +90,18 @@ export function formatStreetAddress(
 }
 
 /** Returns an empty string when no part of the address is known. */
-export function formatFullAddress(place: AddressFields, i18n: I18n): string {
+export function formatFullAddress(
+  place: AddressFields,
+  i18n: I18n,
+  separator = ', ',
+): string {
   const city = place.localizedCities[i18n.language] ?? place.city;
   return joinParts(
     [
       formatStreetAddress(place, i18n),
       joinParts([place.postalCode, city], ' '),
     ],
-    ', ',
+    separator,
   );
 }
 

@@ -1,3 +1,4 @@
+import {useAtomValue} from 'jotai';
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -6,6 +7,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {PlaceSummary} from '@/api/generated';
+import {profileAtom} from '@/atoms/profile';
+import {calculatePlaceFit} from '@/domain/fit';
 import {
   formatPlaceFeatures,
   listOsmDescriptions,
@@ -19,6 +22,9 @@ export function AccessNotes({place}: {place: PlaceSummary}) {
   const {t, i18n} = useTranslation(['place', 'fit']);
   const {osmWheelchairTag, details} = place;
   const {entranceNote, hasPortableRamp} = place.currentMeasurement;
+  const {status} = calculatePlaceFit(place, useAtomValue(profileAtom));
+  // Beside a measured fit, `yes` adds nothing or contradicts it. The other values still warn.
+  const isTagRelevant = osmWheelchairTag !== 'yes' || status === 'unknown';
   const features = formatPlaceFeatures(details, i18n);
 
   return (
@@ -37,7 +43,7 @@ export function AccessNotes({place}: {place: PlaceSummary}) {
           caption={t('note.portableRampBody')}
         />
       )}
-      {osmWheelchairTag && (
+      {osmWheelchairTag && isTagRelevant && (
         <NoteRow
           icon={osmWheelchairTag === 'yes' ? Accessibility : CircleAlert}
           text={t(`fit:osmWheelchairTag.${osmWheelchairTag}`)}

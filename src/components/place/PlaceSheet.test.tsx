@@ -50,6 +50,18 @@ it.each([
   },
 );
 
+it('omits osmWheelchairTag yes when the measurement fails', async () => {
+  await openPlaceSheet({
+    ...fixturePlaces.notAccessible,
+    osmWheelchairTag: 'yes',
+  });
+
+  expect(screen.getByText('Not accessible')).toBeOnTheScreen();
+  expect(
+    screen.queryByText('Listed as wheelchair accessible'),
+  ).not.toBeOnTheScreen();
+});
+
 it('shows the notes and details of an accessible place', async () => {
   await openPlaceSheet(
     createPlace({

@@ -1,5 +1,4 @@
 import {clsx} from 'clsx';
-import {useAtomValue} from 'jotai';
 import Info from 'lucide-react-native/icons/info';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -8,14 +7,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {PlaceSummary} from '@/api/generated';
-import {profileAtom} from '@/atoms/profile';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
 import {DraggableSheet} from '@/components/DraggableSheet';
 import {IconButton} from '@/components/IconButton';
 import {Notice} from '@/components/Notice';
-import {calculatePlaceFit} from '@/domain/fit';
 import {useOpenPlaceDetail} from '@/hooks/useOpenPlaceDetail';
 import {usePlaceActions} from '@/hooks/usePlaceActions';
 import {usePlaceQuery} from '@/hooks/usePlaceQuery';
@@ -24,7 +21,7 @@ import {formatPlaceName, formatPlaceSubtitle} from '@/i18n/placeText';
 import {useIsLargeText} from '@/theme/useIsLargeText';
 
 import {AccessNotes} from './AccessNotes';
-import {ContactButtons} from './ContactButtons';
+import {FitActions} from './FitActions';
 import {FitSummary} from './FitSummary';
 import {MeasurementTiles} from './MeasurementTiles';
 import {PlaceFacts} from './PlaceFacts';
@@ -46,7 +43,6 @@ export function PlaceSheet({
   onHeightChange,
 }: Props) {
   const {t, i18n} = useTranslation(['place', 'common']);
-  const profile = useAtomValue(profileAtom);
   const isLargeText = useIsLargeText();
   const openPlaceDetail = useOpenPlaceDetail();
   const {openDirections, sharePlace} = usePlaceActions();
@@ -54,7 +50,6 @@ export function PlaceSheet({
 
   const place = detail ?? summary;
   const name = formatPlaceName(place, i18n);
-  const isFitUnknown = calculatePlaceFit(place, profile).status === 'unknown';
 
   const header = (
     <View
@@ -125,7 +120,7 @@ export function PlaceSheet({
           <FitSummary place={place} />
           <MeasurementTiles place={place} />
           <AccessNotes place={place} />
-          {isFitUnknown && detail && <ContactButtons place={detail} />}
+          <FitActions place={place} detail={detail} />
           <ProfilePrompt place={place} />
         </>
       )}

@@ -120,7 +120,7 @@ it('updates the opening status when the place closes', async () => {
 
 it('shares the measurements and a map link, without fit or profile', async () => {
   const {sharing} = await openPlaceDetail(fixturePlaces.accessible);
-  await screen.findByText('About this place');
+  await screen.findByText("Rue de l'Exemple 12");
 
   await pressButton('Share');
 
@@ -159,7 +159,7 @@ it('loads the detail on Retry after a server error', async () => {
 
   await pressButton('Retry');
 
-  expect(await screen.findByText('About this place')).toBeOnTheScreen();
+  expect(await screen.findByText("Rue de l'Exemple 12")).toBeOnTheScreen();
 });
 
 it('keeps the fit on screen while offline', async () => {

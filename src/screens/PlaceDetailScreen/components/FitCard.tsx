@@ -38,7 +38,7 @@ export function FitCard({place, contributorCount}: Props) {
       accessible
       tone={FIT_TONES[fit.status]}
       className={clsx(
-        isLargeText ? 'gap-3' : 'flex-row items-center gap-1 pr-2',
+        isLargeText ? 'gap-3' : 'flex-row items-center gap-1.5 pr-2',
       )}>
       <View className={clsx('gap-1', !isLargeText && 'flex-1')}>
         <FitIcon {...fit} size={32} />

@@ -25,6 +25,10 @@ export function InformationSection({place}: {place: PlaceDetail}) {
   const functionType = formatFunctionType(place, i18n);
   const foodTypes = joinParts(formatFoodTypes(place.foodType, i18n));
 
+  // The category alone would only repeat the title.
+  if (functionType === category && !foodTypes && !phone && !website) {
+    return null;
+  }
   return (
     <View>
       <SectionHeading title={t('information.title')} />

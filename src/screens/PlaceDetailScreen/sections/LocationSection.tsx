@@ -18,14 +18,15 @@ export function LocationSection({place, detail}: Props) {
   const {t, i18n} = useTranslation('place');
   const navigation = useNavigation();
   const {position} = useUserLocation();
-  const address = detail && formatFullAddress(detail, i18n);
+  const address = detail && formatFullAddress(detail, i18n, '\n');
 
   function showOnMap() {
     const focus = {
       lat: place.lat,
       lng: place.lng,
       zoomLevel: 'street',
-      placeId: place.id,
+      // A closed place has no marker to select, so the map shows a pin.
+      placeId: detail?.status === 'closed' ? undefined : place.id,
     } as const;
     navigation.navigate('Tabs', {screen: 'Map', params: {focus}}, {pop: true});
   }
@@ -39,7 +40,7 @@ export function LocationSection({place, detail}: Props) {
       <LocationMap place={place} />
       <View className="mt-2">
         {address ? (
-          <AppText selectable weight="semibold">
+          <AppText selectable weight="medium">
             {address}
           </AppText>
         ) : null}

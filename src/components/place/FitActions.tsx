@@ -1,21 +1,31 @@
+import {useAtomValue} from 'jotai';
 import Globe from 'lucide-react-native/icons/globe';
 import Phone from 'lucide-react-native/icons/phone';
 import {useTranslation} from 'react-i18next';
 
-import type {PlaceDetail} from '@/api/generated';
+import type {PlaceDetail, PlaceSummary} from '@/api/generated';
+import {profileAtom} from '@/atoms/profile';
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
+import {MeasureButton} from '@/components/measure/MeasureButton';
+import {calculatePlaceFit} from '@/domain/fit';
 import {usePlaceContacts} from '@/hooks/usePlaceContacts';
 
-/** The ways to find out more about a place whose fit is unknown. */
-export function ContactButtons({place}: {place: PlaceDetail}) {
+type Props = {place: PlaceSummary; detail: PlaceDetail | undefined};
+
+/** Measure, and for an unknown fit the ways to ask the place itself. */
+export function FitActions({place, detail}: Props) {
   const {t} = useTranslation('place');
-  const {phone, website} = usePlaceContacts(place);
-  if (!phone && !website) {
+  const {status} = calculatePlaceFit(place, useAtomValue(profileAtom));
+  const {phone, website} = usePlaceContacts(
+    status === 'unknown' ? detail : undefined,
+  );
+  if (detail?.status === 'closed') {
     return null;
   }
   return (
     <ButtonRow>
+      <MeasureButton place={place} />
       {phone && (
         <Button
           variant="neutral"
