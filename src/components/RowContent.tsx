@@ -13,6 +13,7 @@ export type RowContentProps = {
   subtitle?: string;
   /** The current setting, after the title. */
   value?: string;
+  /** Omitted with large text, which needs the width. */
   icon?: IconComponent;
   /** Replaces icon, for example with an IconTile. */
   leading?: ReactNode;
@@ -33,7 +34,7 @@ export function RowContent({
   const isLargeText = useIsLargeText();
   return (
     <>
-      {leading ?? (icon && <Icon icon={icon} color={color} />)}
+      {leading ?? (icon && !isLargeText && <Icon icon={icon} color={color} />)}
       <View
         className={clsx(
           'flex-1',

@@ -17,7 +17,7 @@ import {useDimensionInput} from './useDimensionInput';
 
 // In pt, before the font scale. The controls wrap below a label that would be narrower.
 const MIN_LABEL_WIDTH = 104;
-const INPUT_WIDTH = 48;
+const INPUT_WIDTH = 52;
 
 type Props = {
   dimension: ProfileDimension;
@@ -63,7 +63,7 @@ export function DimensionStepper({dimension, valueCm, label, hint}: Props) {
           />
           <View
             className={clsx(
-              'shrink flex-row items-center border-b-2 pr-1',
+              'shrink flex-row items-center border-b-2 pr-0.5',
               input.hasError ? 'border-notAccessible' : validBorderClass,
             )}>
             <AppTextInput

@@ -2,6 +2,9 @@ import clsx from 'clsx';
 import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
+import {useFontScale} from '@/theme/useFontScale';
+
+const WORD_SPACING = 7;
 
 function removeMarkup(text: string): string {
   return text.replace(/[[\]]/g, '').replace(/\n/g, ' ');
@@ -9,10 +12,11 @@ function removeMarkup(text: string): string {
 
 /** Highlights the [bracketed] word. Each word is a View, as nested text cannot have a radius. */
 export function Headline({text}: {text: string}) {
+  const columnGap = WORD_SPACING * useFontScale();
   return (
     <View accessible role="heading" aria-label={removeMarkup(text)}>
       {text.split('\n').map(line => (
-        <View key={line} className="flex-row flex-wrap gap-x-[7px]">
+        <View key={line} className="flex-row flex-wrap" style={{columnGap}}>
           {line.split(' ').map((word, index) => (
             <View
               key={index}

@@ -24,7 +24,7 @@ export function WidthIllustration({mobilityType, widthCm}: Props) {
           height="100%"
           viewBox="-90 -162 180 182"
           style={StyleSheet.absoluteFill}>
-          <Circle cy={-73} r={86} fill={colors.background} />
+          <Circle cy={-77} r={82} fill={colors.background} />
           <MobilityFigure mobilityType={mobilityType} widthCm={widthCm} />
           <Mirrored>
             <Path d={arrowPath} stroke={colors.primary} strokeWidth={2} />

@@ -1,0 +1,37 @@
+import {createI18n} from './createI18n';
+import {formatDateTime, formatDistance, formatDuration} from './format';
+
+const t = createI18n().getFixedT('en', 'profile');
+
+afterEach(() => jest.useRealTimers());
+
+it.each([
+  [0, '0 m'],
+  [8.4, '8 m'],
+  [124, '120 m'],
+  [996, '1 km'],
+  [1240, '1.2 km'],
+  [14_400, '14 km'],
+])('formats %d m as %s', (distanceM, expected) => {
+  expect(formatDistance(distanceM, t)).toBe(expected);
+});
+
+it.each([
+  [5, '1 min'],
+  [660, '11 min'],
+  [3590, '1 h'],
+  [3900, '1 h 5 min'],
+])('formats %d s as %s', (durationS, expected) => {
+  expect(formatDuration(durationS, t)).toBe(expected);
+});
+
+it.each([
+  ['2027-01-08T08:15', 'today at 08:15'],
+  ['2027-01-07T23:59', 'yesterday at 23:59'],
+  ['2027-01-04T12:00', '4 Jan at 12:00'],
+  ['2026-12-31T12:00', '31 Dec 2026 at 12:00'],
+])('formats %s as %s on 8 January 2027', (date, expected) => {
+  jest.useFakeTimers({now: new Date('2027-01-08T10:00')});
+
+  expect(formatDateTime(date, t)).toBe(expected);
+});
