@@ -13,6 +13,7 @@ export const errors = {
       'We can’t reach Rolvia. Check your connection and try again.',
     timeout: 'Rolvia took too long to answer. Please try again.',
     unexpected_error: 'Something went wrong. Please try again.',
+    account_suspended: 'A moderator has suspended this account.',
     place_not_found: 'This place is no longer on the map.',
   },
   /** Keyed by HTTP status, for a code without an entry above. */
