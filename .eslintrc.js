@@ -44,6 +44,14 @@ module.exports = {
         'newlines-between': 'always',
       },
     ],
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector:
+          "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+        message: 'Await fc.assert: otherwise the test passes before it runs.',
+      },
+    ],
     'react-hooks/exhaustive-deps': 'error',
     'react-native/no-inline-styles': 'error',
   },

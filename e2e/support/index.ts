@@ -3,6 +3,6 @@ export {expect} from '@playwright/test';
 export {failRequests, findSeedPlace, stallRequests} from './api';
 export {captureState} from './captureState';
 export {test} from './fixtures';
-export {addVirtualAuthenticator, requestTokens, TEST_PASSWORD} from './logins';
+export {addVirtualAuthenticator, TEST_PASSWORD} from './logins';
 export {waitForMail} from './mail';
 export {openApp, setPosition} from './openApp';
