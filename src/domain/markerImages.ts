@@ -24,7 +24,7 @@ export type MarkerImageName =
   | `cluster_${ClusterCount}${'' | '_accessible'}`
   | 'pin';
 
-export function getMarkerVariant(ratedPlace: RatedPlace): MarkerVariant {
+function getMarkerVariant(ratedPlace: RatedPlace): MarkerVariant {
   const {place, fitStatus} = ratedPlace;
   if (fitStatus !== 'unknown') {
     return fitStatus === 'accessible' ? 'accessible' : 'not_accessible';
