@@ -104,6 +104,11 @@ export function WebMapView({
         reportMapPress(lngLat);
       }
     });
+    // Screenshots wait until this attribute is gone.
+    map.on('render', () =>
+      container.toggleAttribute('data-map-rendering', true),
+    );
+    map.on('idle', () => container.removeAttribute('data-map-rendering'));
     // Without the basemap, markers are drawn on a plain background.
     map.on('error', ({error}) => console.warn(`MapLibre: ${error.message}`));
     return map;

@@ -70,7 +70,13 @@ export function ImageMarker({map, marker, onPress}: ImageMarkerProps) {
         type="button"
         aria-label={marker.label}
         data-marker-image={marker.imageName}
+        // As on the phone, a marker is no tab stop: the list view is its equivalent.
+        tabIndex={-1}
         style={styles.button}
+        // MapLibre cancels the mousedown event that would move the focus.
+        onPointerDown={event =>
+          event.currentTarget.focus({preventScroll: true, focusVisible: false})
+        }
         onClick={onPress}>
         <img alt="" srcSet={`${imageUrl} 3x`} draggable={false} />
       </button>

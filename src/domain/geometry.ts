@@ -54,6 +54,28 @@ export function serializeBbox(bbox: BoundingBox): string {
   return [bbox.minLng, bbox.minLat, bbox.maxLng, bbox.maxLat].join(',');
 }
 
+/** The inverse of serializeBbox. */
+export function parseBbox(text: string): BoundingBox {
+  const [minLng = 0, minLat = 0, maxLng = 0, maxLat = 0] = text
+    .split(',')
+    .map(Number);
+  return {minLng, minLat, maxLng, maxLat};
+}
+
+export function createBboxAround(
+  {lat, lng}: LatLng,
+  radiusM: number,
+): BoundingBox {
+  const latRadius = radiusM / METRES_PER_DEGREE;
+  const lngRadius = latRadius / Math.cos((lat * Math.PI) / 180);
+  return {
+    minLng: lng - lngRadius,
+    minLat: lat - latRadius,
+    maxLng: lng + lngRadius,
+    maxLat: lat + latRadius,
+  };
+}
+
 /** Adds marginRatio times the width and height of bbox to each of its sides. */
 export function expandBbox(
   bbox: BoundingBox,

@@ -1,12 +1,12 @@
 import type {BoundingBox} from './geometry';
 
-// In Belgium a tile is about 700 m wide and 560 m high, so even the densest
+// In Belgium a tile is about 350 m wide and 370 m high, so even the densest
 // one stays below the 2,000 items at which GET /places truncates.
-const COLUMNS_PER_DEGREE = 100;
-const ROWS_PER_DEGREE = 200;
+const COLUMNS_PER_DEGREE = 200;
+const ROWS_PER_DEGREE = 300;
 
 /** In tiles. An area, unlike a tile count, does not change while panning. */
-const MAX_TILED_AREA = 6;
+const MAX_TILED_AREA = 12;
 
 function listIndexes(min: number, max: number): number[] {
   const firstIndex = Math.floor(min);
@@ -39,4 +39,14 @@ export function listTiles(bbox: BoundingBox): BoundingBox[] {
       maxLat: (row + 1) / ROWS_PER_DEGREE,
     })),
   );
+}
+
+/** Rounds each edge of bbox outwards to the grid. */
+export function alignBboxToTiles(bbox: BoundingBox): BoundingBox {
+  return {
+    minLng: Math.floor(bbox.minLng * COLUMNS_PER_DEGREE) / COLUMNS_PER_DEGREE,
+    minLat: Math.floor(bbox.minLat * ROWS_PER_DEGREE) / ROWS_PER_DEGREE,
+    maxLng: Math.ceil(bbox.maxLng * COLUMNS_PER_DEGREE) / COLUMNS_PER_DEGREE,
+    maxLat: Math.ceil(bbox.maxLat * ROWS_PER_DEGREE) / ROWS_PER_DEGREE,
+  };
 }

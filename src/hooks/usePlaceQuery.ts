@@ -1,22 +1,28 @@
 import {queryOptions, skipToken, useQuery} from '@tanstack/react-query';
+import {useAtomValue} from 'jotai';
+import {useMemo} from 'react';
 
-import {getPlace, type PlaceDetail, type PlaceSummary} from '@/api/generated';
-import {parseRequestFailure} from '@/api/requestFailure';
+import type {PlaceDetail, PlaceSummary} from '@/api/generated';
+import {queuedActionsAtom} from '@/atoms/actionQueue';
+import {placeContextAtom} from '@/atoms/placeContext';
+import {getDetailOptions} from '@/offline/placeQueries';
+import {
+  applyActionsToPlace,
+  createPendingPlace,
+} from '@/offline/queue/applyActions';
 
-import {useApiClient} from './useApiClient';
-
+/** detail and summary have the pending actions applied. */
 export type PlaceQuery = {
   detail: PlaceDetail | undefined;
   /** What the screen that opened the place already had. */
   summary: PlaceSummary | undefined;
+  /** When detail was fetched, or null when it never was. */
+  fetchedAt: number | null;
+  /** detail then holds the cached copy, if there is one. */
   error: Error | null;
   isNotFound: boolean;
   refetch: () => void;
 };
-
-export function getPlaceQueryKey(placeId: string) {
-  return ['place', placeId] as const;
-}
 
 /** This query is never fetched: useOpenPlaceDetail sets its data. */
 export function getPlaceSummaryOptions(placeId: string) {
@@ -27,24 +33,36 @@ export function getPlaceSummaryOptions(placeId: string) {
 }
 
 export function usePlaceQuery(placeId: string): PlaceQuery {
-  const client = useApiClient();
-  const {data: summary} = useQuery(getPlaceSummaryOptions(placeId));
-  const {
-    data: detail,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: getPlaceQueryKey(placeId),
-    queryFn: async ({signal}) => {
-      const response = await getPlace({client, path: {id: placeId}, signal});
-      return response.data;
-    },
+  const context = useAtomValue(placeContextAtom);
+  const actions = useAtomValue(queuedActionsAtom);
+  const createAction = actions
+    .filter(action => action.type === 'place.create')
+    .find(
+      ({payload, status}) => payload.id === placeId && status === 'pending',
+    );
+
+  const {data: storedSummary} = useQuery(getPlaceSummaryOptions(placeId));
+  const {data, error, refetch} = useQuery({
+    ...getDetailOptions(context, placeId),
+    enabled: createAction === undefined,
   });
+
+  const serverPlace = data?.place;
+  const detail = useMemo(() => {
+    const place = createAction ? createPendingPlace(createAction) : serverPlace;
+    return place && applyActionsToPlace(place, actions);
+  }, [createAction, serverPlace, actions]);
+  const summary = useMemo(
+    () => storedSummary && applyActionsToPlace(storedSummary, actions),
+    [storedSummary, actions],
+  );
+
   return {
-    detail,
-    summary,
+    detail: detail ?? undefined,
+    summary: summary ?? undefined,
+    fetchedAt: data?.fetchedAt ?? null,
     error,
-    isNotFound: parseRequestFailure(error).code === 'place_not_found',
+    isNotFound: detail === null || summary === null,
     refetch: () => refetch(),
   };
 }

@@ -1,93 +1,78 @@
-import {
-  queryOptions,
-  useQueries,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import {useQueries, type UseQueryResult} from '@tanstack/react-query';
 import {useAtomValue} from 'jotai';
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 
-import type {ApiClient} from '@/api/apiClient';
-import {
-  type CategoryId,
-  listPlaces,
-  type PlaceList,
-  type PlaceSummary,
-} from '@/api/generated';
-import {isOfflineAtom} from '@/atoms/connectivity';
-import {CATEGORIES} from '@/domain/categories';
+import type {CategoryId, PlaceSummary} from '@/api/generated';
+import {queuedActionsAtom} from '@/atoms/actionQueue';
+import {placeContextAtom} from '@/atoms/placeContext';
 import {
   type BoundingBox,
   containsPoint,
   getBboxCenter,
-  serializeBbox,
 } from '@/domain/geometry';
 import {filterByCategory} from '@/domain/placeFilter';
 import {isTileable, listTiles} from '@/domain/tiles';
-
-import {useApiClient} from './useApiClient';
-
-/** The prefix of every tile's and overview's query key. */
-export const PLACES_QUERY_KEY = ['places'] as const;
-
-// An overview holds up to 2,000 places and its bbox is rarely requested twice.
-const OVERVIEW_GC_TIME_MS = 10_000;
+import type {CachedList} from '@/offline/PlaceCache';
+import {getOverviewOptions, getTileOptions} from '@/offline/placeQueries';
+import {LISTS_QUERY_KEY} from '@/offline/PlaceStore';
+import {applyActionsToPlaces} from '@/offline/queue/applyActions';
 
 export type PlacesInBbox = {
-  /** Includes places outside bbox, up to the edges of its tiles. */
+  /** With pending actions applied. Can include places outside bbox. */
   places: PlaceSummary[];
-  /** True while part of bbox has no response yet. The previous places stay meanwhile. */
+  /** True while part of bbox has no data yet. The previous places stay meanwhile. */
   isLoading: boolean;
+  /** True while data from the persistent cache awaits its first response. */
+  isRefreshing: boolean;
   isTruncated: boolean;
   /** False only when the server reports no place near the centre of bbox. */
   isCovered: boolean;
+  /** When the oldest part was fetched, or null without any data. */
+  fetchedAt: number | null;
+  /** places then holds what the cache has. */
   error: Error | null;
   retry: () => void;
 };
 
-async function fetchPlaces(
-  client: ApiClient,
-  signal: AbortSignal,
-  bbox: BoundingBox,
-  categoryId?: CategoryId[],
-): Promise<PlaceList> {
-  const query = {bbox: serializeBbox(bbox), categoryId};
-  return (await listPlaces({client, query, signal})).data;
-}
-
-/** A tile holds every category, so a filter change needs no request. */
-function getTileOptions(client: ApiClient, tile: BoundingBox) {
-  return queryOptions({
-    queryKey: [...PLACES_QUERY_KEY, 'tile', tile] as unknown[],
-    queryFn: ({signal}) => fetchPlaces(client, signal, tile),
-  });
-}
-
-/** The server filters an overview, because it truncates the list. */
-function getOverviewOptions(
-  client: ApiClient,
-  bbox: BoundingBox,
-  categoryIds: readonly CategoryId[],
-) {
-  const categoryId =
-    categoryIds.length < CATEGORIES.length ? [...categoryIds] : undefined;
-  return queryOptions({
-    queryKey: [...PLACES_QUERY_KEY, 'overview', bbox, categoryId] as unknown[],
-    queryFn: ({signal}) => fetchPlaces(client, signal, bbox, categoryId),
-    gcTime: OVERVIEW_GC_TIME_MS,
-  });
-}
-
-function combineResults(results: UseQueryResult<PlaceList>[]) {
-  const places = results.flatMap(({data}) => data?.items ?? []);
+function combineResults(results: UseQueryResult<CachedList>[]) {
+  const lists = results.flatMap(({data}) => data ?? []);
   return {
     // A place on the edge between two tiles is in both responses.
-    placesById: new Map(places.map(place => [place.id, place])),
+    placesById: new Map(
+      lists.flatMap(({items}) => items).map(place => [place.id, place]),
+    ),
     coverageFlags: results.map(({data}) => data?.isCovered),
-    isLoading: results.some(({isPending}) => isPending),
-    isTruncated: results.some(({data}) => data?.isTruncated),
-    error: results.find(({error}) => error)?.error ?? null,
+    isComplete: lists.length === results.length,
+    status: {
+      isLoading: results.some(({isPending}) => isPending),
+      isRefreshing: results.some(
+        ({isRefetching, dataUpdatedAt}) => isRefetching && dataUpdatedAt === 0,
+      ),
+      isTruncated: lists.some(({isTruncated}) => isTruncated),
+      fetchedAt:
+        lists.length > 0
+          ? Math.min(...lists.map(({fetchedAt}) => fetchedAt))
+          : null,
+      error: results.find(({error}) => error)?.error ?? null,
+    },
   };
+}
+
+/** Reads the cached tiles inside bbox, and requests nothing. */
+function useCachedTiles(bbox: BoundingBox | null) {
+  const context = useAtomValue(placeContextAtom);
+  const tiles = bbox
+    ? context.placeStore.cache
+        .listTiles()
+        .filter(tile => containsPoint(bbox, getBboxCenter(tile)))
+    : [];
+  return useQueries({
+    queries: tiles.map(tile => ({
+      ...getTileOptions(context, tile),
+      enabled: false,
+    })),
+    combine: combineResults,
+  });
 }
 
 /** Loads a small bbox as tiles and a large one as one overview. categoryIds must be memoised. */
@@ -95,50 +80,51 @@ export function usePlacesInBbox(
   bbox: BoundingBox | null,
   categoryIds: readonly CategoryId[],
 ): PlacesInBbox {
-  const client = useApiClient();
-  const queryClient = useQueryClient();
-  const isOffline = useAtomValue(isOfflineAtom);
+  const context = useAtomValue(placeContextAtom);
+  const actions = useAtomValue(queuedActionsAtom);
 
   const isOverview = bbox !== null && !isTileable(bbox);
   const tiles = bbox === null || isOverview ? [] : listTiles(bbox);
-  const {placesById, coverageFlags, ...status} = useQueries({
+  const {placesById, coverageFlags, isComplete, status} = useQueries({
     queries: isOverview
-      ? [getOverviewOptions(client, bbox, categoryIds)]
-      : tiles.map(tile => getTileOptions(client, tile)),
+      ? [getOverviewOptions(context, bbox, categoryIds)]
+      : tiles.map(tile => getTileOptions(context, tile)),
     combine: combineResults,
   });
+  const fallback = useCachedTiles(isOverview && status.error ? bbox : null);
   const centerIndex = isOverview
     ? 0
     : tiles.findIndex(tile => bbox && containsPoint(tile, getBboxCenter(bbox)));
 
-  // The last complete result fills the gaps of a pending or failed one.
+  // The last complete result fills the gaps of one that is loading.
   const [completePlacesById, setCompletePlacesById] = useState(placesById);
-  if (!status.isLoading && !status.error && completePlacesById !== placesById) {
+  if (isComplete && completePlacesById !== placesById) {
     setCompletePlacesById(placesById);
   }
+  const extraPlacesById = status.isLoading
+    ? completePlacesById
+    : fallback.placesById;
+
   const places = useMemo(() => {
-    const mergedPlacesById = new Map([...completePlacesById, ...placesById]);
-    return filterByCategory([...mergedPlacesById.values()], categoryIds);
-  }, [completePlacesById, placesById, categoryIds]);
-
-  const retry = useCallback(() => {
-    queryClient.refetchQueries({
-      queryKey: PLACES_QUERY_KEY,
-      type: 'active',
-      predicate: ({state}) => state.status === 'error',
-    });
-  }, [queryClient]);
-
-  useEffect(() => {
-    if (!isOffline) {
-      retry();
-    }
-  }, [isOffline, retry]);
+    const serverPlaces = [
+      ...new Map([...extraPlacesById, ...placesById]).values(),
+    ];
+    return filterByCategory(
+      applyActionsToPlaces(serverPlaces, actions),
+      categoryIds,
+    );
+  }, [extraPlacesById, placesById, actions, categoryIds]);
 
   return {
+    ...status,
     places,
     isCovered: coverageFlags[centerIndex] ?? true,
-    retry,
-    ...status,
+    fetchedAt: status.fetchedAt ?? fallback.status.fetchedAt,
+    retry: () =>
+      context.placeStore.queryClient.refetchQueries({
+        queryKey: LISTS_QUERY_KEY,
+        type: 'active',
+        predicate: ({state}) => state.status === 'error',
+      }),
   };
 }

@@ -3,10 +3,20 @@ import {useEffect} from 'react';
 
 import {actionQueueAtom, uploadProgressAtom} from '@/atoms/actionQueue';
 import {i18nAtom} from '@/atoms/i18n';
+import {placeContextAtom} from '@/atoms/placeContext';
 import {queryClientAtom} from '@/atoms/queryClient';
 import {servicesAtom} from '@/atoms/services';
-import {accountIdAtom, authenticatedClientAtom} from '@/atoms/session';
+import {
+  ACCOUNT_QUERY_KEY,
+  accountIdAtom,
+  authenticatedClientAtom,
+} from '@/atoms/session';
 import {showToastAtom} from '@/atoms/toast';
+import {
+  createPlaceIdBatcher,
+  refreshPlaces,
+  storeSentAction,
+} from '@/offline/placeRefresh';
 import {startQueueSender} from '@/offline/queue/startQueueSender';
 
 /** Sends the signed-in account's queue for as long as the caller is mounted. */
@@ -22,14 +32,24 @@ export function useQueueSender(): void {
     }
     const {files, network} = store.get(servicesAtom);
     const {t} = store.get(i18nAtom);
-    return startQueueSender({
+    const placeContext = store.get(placeContextAtom);
+    const batcher = createPlaceIdBatcher(placeIds => {
+      refreshPlaces(placeContext, placeIds);
+      store
+        .get(queryClientAtom)
+        .invalidateQueries({queryKey: [ACCOUNT_QUERY_KEY]});
+    });
+    const stopSender = startQueueSender({
       queue,
       client,
       files,
       network,
       onUploadProgress: (photoId, fraction) =>
         store.set(uploadProgressAtom, {photoId, fraction}),
-      onActionSent: () => store.get(queryClientAtom).invalidateQueries(),
+      onActionSent: action => {
+        storeSentAction(placeContext.placeStore, action);
+        batcher.addPlaceId(action.place.id);
+      },
       onActionFailed: () =>
         store.set(showToastAtom, {
           kind: 'error',
@@ -37,5 +57,9 @@ export function useQueueSender(): void {
           message: t('queue:notSent.message'),
         }),
     });
+    return () => {
+      stopSender();
+      batcher.cancelBatch();
+    };
   }, [accountId, client, queue, store]);
 }

@@ -1,11 +1,11 @@
 import type {i18n as I18n} from 'i18next';
 
-import type {SearchResult} from '@/api/generated';
+import type {SearchMatch} from '@/domain/placeSearch';
 
 import {formatPlaceName} from './placeText';
 
 export function formatSearchResultName(
-  result: SearchResult,
+  result: SearchMatch,
   i18n: I18n,
 ): string {
   return result.place

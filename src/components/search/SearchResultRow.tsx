@@ -2,16 +2,16 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {useTranslation} from 'react-i18next';
 
-import type {SearchResult} from '@/api/generated';
 import {IconTile} from '@/components/IconTile';
 import {ListRow} from '@/components/ListRow';
 import {PlaceRow} from '@/components/place/PlaceRow';
+import type {SearchMatch} from '@/domain/placeSearch';
 import {useUserLocation} from '@/hooks/useUserLocation';
 import {formatDistance} from '@/i18n/format';
 import {formatStreetAddress, joinParts} from '@/i18n/placeText';
 import {formatSearchResultName} from '@/i18n/searchText';
 
-type Props = {result: SearchResult; onPress: () => void};
+type Props = {result: SearchMatch; onPress: () => void};
 
 export function SearchResultRow({result, onPress}: Props) {
   const {t, i18n} = useTranslation('search');
@@ -21,7 +21,11 @@ export function SearchResultRow({result, onPress}: Props) {
     return (
       <PlaceRow
         place={result.place}
-        address={formatStreetAddress(result.place, i18n)}
+        address={
+          'address' in result.place
+            ? formatStreetAddress(result.place, i18n)
+            : null
+        }
         distanceM={distanceM}
         onPress={onPress}
       />

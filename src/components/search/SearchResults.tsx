@@ -1,10 +1,12 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useTranslation} from 'react-i18next';
 
-import type {SearchResult} from '@/api/generated';
 import {EmptyState} from '@/components/EmptyState';
 import {ErrorState} from '@/components/ErrorState';
+import {Notice} from '@/components/Notice';
 import {PlaceListSkeleton} from '@/components/PlaceListSkeleton';
+import type {SearchMatch} from '@/domain/placeSearch';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import type {SearchState} from '@/hooks/useSearchQuery';
 
@@ -13,7 +15,7 @@ import {SearchResultRow} from './SearchResultRow';
 type Props = {
   text: string;
   state: Exclude<SearchState, {status: 'idle'}>;
-  onSelect: (result: SearchResult) => void;
+  onSelect: (result: SearchMatch) => void;
   onClear: () => void;
 };
 
@@ -45,11 +47,25 @@ export function SearchResults({text, state, onSelect, onClear}: Props) {
       />
     );
   }
-  return state.results.map((result, index) => (
-    <SearchResultRow
-      key={result.place?.id ?? index}
-      result={result}
-      onPress={() => onSelect(result)}
-    />
-  ));
+  return (
+    <>
+      {state.isFromCache && (
+        <Notice
+          isAnnounced
+          tone="warning"
+          icon={CloudOff}
+          title={t('fromCache.title')}
+          message={t('fromCache.message')}
+          className="my-1"
+        />
+      )}
+      {state.results.map((result, index) => (
+        <SearchResultRow
+          key={result.place?.id ?? index}
+          result={result}
+          onPress={() => onSelect(result)}
+        />
+      ))}
+    </>
+  );
 }

@@ -40,9 +40,11 @@ export const map = {
   clusterSheetTitle_other: '{{count, number}} places here',
   offline: {
     title: 'You’re offline',
-    withPlaces: 'Showing the places that were already loaded',
     withoutPlaces: 'Places appear when you’re back online',
   },
+  cacheAge: 'Showing places saved {{time}}',
+  refreshing: 'Updating places saved {{time}}',
+  refreshFailed: 'Places couldn’t be updated',
   loadFailed: 'Places didn’t load',
   notCovered: {
     title: 'Area not yet covered — add places',
@@ -89,7 +91,7 @@ export const map = {
   list: {
     title_one: '{{count, number}} place in view',
     title_other: '{{count, number}} places in view',
-    incomplete: 'Some places didn’t load.',
+    incomplete: 'Some places may be missing or out of date.',
     sortTitle: 'Sort places',
     sortLabel: 'Sort order: {{order}}',
     order: {distance: 'Nearest', fit: 'Best fit'},

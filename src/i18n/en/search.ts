@@ -7,6 +7,10 @@ export const search = {
   resultCount_other: '{{count, number}} results',
   resultType: {address: 'Address', postal_code: 'Postal code'},
   failed: 'The search didn’t work',
+  fromCache: {
+    title: 'We can’t reach Rolvia',
+    message: 'These results are from places saved on this phone.',
+  },
   empty: {
     title: 'Nothing found for “{{text}}”',
     message:

@@ -102,9 +102,7 @@ export function MapScreen() {
             !isOffline && {paddingTop: insets.top},
           ]}
           onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
-          {isOffline && (
-            <OfflineBanner hasPlaces={mapPlaces.visiblePlaces.length > 0} />
-          )}
+          {isOffline && <OfflineBanner fetchedAt={mapPlaces.fetchedAt} />}
           <HeaderSection isFloating={!isListVisible} />
         </View>
         {isListVisible && (

@@ -1,13 +1,12 @@
-import {useSetAtom} from 'jotai';
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useAtom} from 'jotai';
+import {useEffect, useEffectEvent, useRef} from 'react';
 
-import {mapCenterAtom} from '@/atoms/mapCenter';
+import {mapViewportAtom} from '@/atoms/mapCenter';
 import {
   type Camera,
   clampZoom,
   floorZoom,
   type Padding,
-  type Viewport,
   ZOOM_LEVELS,
 } from '@/domain/camera';
 import {
@@ -30,8 +29,7 @@ const MIN_PAN_DISTANCE_M = 20;
 
 export function useMapCamera(focus: MapFocus) {
   const mapRef = useRef<MapViewHandle>(null);
-  const [viewport, setViewport] = useState<Viewport | null>(null);
-  const setMapCenter = useSetAtom(mapCenterAtom);
+  const [viewport, setViewport] = useAtom(mapViewportAtom);
   const {position} = useUserLocation();
   const {center, zoom} = viewport ?? INITIAL_CAMERA;
 
@@ -68,10 +66,7 @@ export function useMapCamera(focus: MapFocus) {
     mapRef,
     viewport,
     moveCamera,
-    updateViewport(nextViewport: Viewport) {
-      setViewport(nextViewport);
-      setMapCenter(nextViewport.center);
-    },
+    updateViewport: setViewport,
     changeZoom(levelCount: number, target: LatLng = center) {
       moveCamera({
         center: target,

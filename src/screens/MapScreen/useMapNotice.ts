@@ -21,6 +21,7 @@ import type {Notice} from '@/components/Notice';
 import {hasParkingProfile} from '@/domain/fit';
 import {useUserLocation} from '@/hooks/useUserLocation';
 import {describeRequestError} from '@/i18n/describeRequestError';
+import {formatDateTime} from '@/i18n/format';
 
 import type {MapPlaces} from './useMapPlaces';
 
@@ -53,8 +54,14 @@ export function useMapNotice(
   const [dismissedKeys, setDismissedKeys] = useAtom(dismissedKeysAtom);
   const {isDenied} = useUserLocation();
 
-  const {error, isLoading, visiblePlaces, accessibleCount, listedCount} =
-    mapPlaces;
+  const {
+    error,
+    fetchedAt,
+    isLoading,
+    visiblePlaces,
+    accessibleCount,
+    listedCount,
+  } = mapPlaces;
   const openProfile = () => navigation.navigate('Tabs', {screen: 'Profile'});
 
   const candidates: NoticeCandidate[] = [
@@ -64,9 +71,14 @@ export function useMapNotice(
       title: t('loadFailed'),
       message: describeRequestError(error, t),
       action: {label: t('common:retry'), onPress: mapPlaces.retry},
+      ...(fetchedAt !== null && {
+        tone: 'warning',
+        title: t('refreshFailed'),
+        message: t('cacheAge', {time: formatDateTime(fetchedAt, t)}),
+      }),
     },
     {
-      isApplicable: !mapPlaces.isCovered,
+      isApplicable: !mapPlaces.isCovered && visiblePlaces.length === 0,
       tone: 'warning',
       icon: MapPinned,
       title: t('notCovered.title'),

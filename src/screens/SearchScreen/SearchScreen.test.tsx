@@ -102,14 +102,32 @@ it('retries after a server error', async () => {
   fakeApi.interceptRequest = () => {
     throw new FakeApiError(500, 'internal_error');
   };
-  await typeText('orla');
+  await typeText('tilleul');
   await screen.findByText('The search didn’t work');
   fakeApi.interceptRequest = null;
 
   await pressButton('Retry');
 
-  expect(await findButton(/^Maison Orla/)).toBeOnTheScreen();
+  expect(await findButton(/^Rue du Tilleul/)).toBeOnTheScreen();
 });
+
+it.each([
+  ['fails', () => Promise.reject(new FakeApiError(500, 'internal_error'))],
+  ['is slow', () => new Promise<void>(() => {})],
+])(
+  'searches the cache and says so when the server %s',
+  async (_name, interceptRequest) => {
+    const {fakeApi} = await renderApp();
+    await findButton(/^Maison Orla/);
+    fakeApi.interceptRequest = interceptRequest;
+    await pressButton(SEARCH_LABEL);
+
+    await typeText('orla');
+
+    expect(await screen.findByText(/saved on this phone/)).toBeOnTheScreen();
+    expect(await findButton(/^Maison Orla/)).toBeOnTheScreen();
+  },
+);
 
 describe('recent searches', () => {
   beforeEach(async () => {

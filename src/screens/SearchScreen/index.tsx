@@ -4,12 +4,12 @@ import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, type TextInputInstance, View} from 'react-native';
 
-import type {SearchResult} from '@/api/generated';
 import {addRecentSearchAtom} from '@/atoms/recentSearches';
 import {IconButton} from '@/components/IconButton';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {SearchField} from '@/components/search/SearchField';
 import {SearchResults} from '@/components/search/SearchResults';
+import type {SearchMatch} from '@/domain/placeSearch';
 import {useOpenPlaceDetail} from '@/hooks/useOpenPlaceDetail';
 import {useSearchQuery} from '@/hooks/useSearchQuery';
 import {formatSearchResultName} from '@/i18n/searchText';
@@ -42,7 +42,7 @@ export function SearchScreen({navigation}: ScreenProps<'Search'>) {
     Keyboard.dismiss();
   }
 
-  function openResult(result: SearchResult) {
+  function openResult(result: SearchMatch) {
     addRecentSearch(formatSearchResultName(result, i18n));
     Keyboard.dismiss();
     if (result.place) {

@@ -6,9 +6,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {formatDateTime} from '@/i18n/format';
 
 /** Extends under the status bar. */
-export function OfflineBanner({hasPlaces}: {hasPlaces: boolean}) {
+export function OfflineBanner({fetchedAt}: {fetchedAt: number | null}) {
   const {t} = useTranslation('map');
   const insets = useSafeAreaInsets();
   useAnnouncement(t('offline.title'));
@@ -24,7 +25,9 @@ export function OfflineBanner({hasPlaces}: {hasPlaces: boolean}) {
             {t('offline.title')}
           </AppText>
           <AppText size="caption" color="unknown">
-            {t(hasPlaces ? 'offline.withPlaces' : 'offline.withoutPlaces')}
+            {fetchedAt === null
+              ? t('offline.withoutPlaces')
+              : t('cacheAge', {time: formatDateTime(fetchedAt, t)})}
           </AppText>
         </View>
       </View>

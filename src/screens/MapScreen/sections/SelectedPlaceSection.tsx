@@ -5,6 +5,7 @@ import type {PlaceSummary} from '@/api/generated';
 import {MapAttribution} from '@/components/map/MapAttribution';
 import {PlaceSheet} from '@/components/place/PlaceSheet';
 import {useUserLocation} from '@/hooks/useUserLocation';
+import {useIsLargeText} from '@/theme/useIsLargeText';
 
 type Props = {
   place: PlaceSummary;
@@ -15,6 +16,7 @@ type Props = {
 
 export function SelectedPlaceSection({place, onClose, onReveal}: Props) {
   const {getDistanceM} = useUserLocation();
+  const isLargeText = useIsLargeText();
   const [sheetHeight, setSheetHeight] = useState(0);
 
   const revealPlace = useEffectEvent(onReveal);
@@ -32,11 +34,14 @@ export function SelectedPlaceSection({place, onClose, onReveal}: Props) {
         onClose={onClose}
         onHeightChange={setSheetHeight}
       />
-      <View
-        className="pointer-events-none absolute right-5 -mb-4"
-        style={{bottom: sheetHeight}}>
-        <MapAttribution />
-      </View>
+      {/* With large text the sheet leaves no map to attribute. */}
+      {!isLargeText && (
+        <View
+          className="pointer-events-none absolute right-5 -mb-4"
+          style={{bottom: sheetHeight}}>
+          <MapAttribution />
+        </View>
+      )}
     </>
   );
 }

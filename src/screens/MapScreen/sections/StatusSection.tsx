@@ -12,7 +12,6 @@ type Props = {mapPlaces: MapPlaces; onLocate: () => void};
 /** Fills the space between the header and the controls. */
 export function StatusSection({mapPlaces, onLocate}: Props) {
   const notice = useMapNotice(mapPlaces, onLocate);
-  const {isLoading, isTruncated} = mapPlaces;
   return (
     <View className="flex-1" style={overlayStyles.container}>
       {notice && (
@@ -23,9 +22,7 @@ export function StatusSection({mapPlaces, onLocate}: Props) {
           <Notice isFloating isAnnounced {...notice} />
         </ScrollView>
       )}
-      {(isLoading || isTruncated) && (
-        <StatusPill status={isLoading ? 'loading' : 'truncated'} />
-      )}
+      <StatusPill mapPlaces={mapPlaces} />
     </View>
   );
 }

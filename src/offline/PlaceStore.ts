@@ -1,0 +1,152 @@
+import {
+  type QueryClient,
+  type QueryKey,
+  replaceEqualDeep,
+} from '@tanstack/react-query';
+
+import type {PlaceDetail, PlaceSummary} from '@/api/generated';
+import {zPlaceSummary} from '@/api/generated/zod.gen';
+import {
+  type BoundingBox,
+  calculateBbox,
+  containsPoint,
+} from '@/domain/geometry';
+import {listTiles} from '@/domain/tiles';
+
+import type {CachedDetail, CachedList, PlaceCache} from './PlaceCache';
+
+/** The prefix of every query key that holds public place data. */
+export const PLACES_QUERY_KEY = ['places'] as const;
+export const LISTS_QUERY_KEY = [...PLACES_QUERY_KEY, 'list'] as const;
+export const SEARCH_QUERY_KEY = [...PLACES_QUERY_KEY, 'search'] as const;
+
+export function getListQueryKey(kind: 'tile' | 'overview', bbox: BoundingBox) {
+  return [...LISTS_QUERY_KEY, kind, bbox] as const;
+}
+
+export function getDetailQueryKey(placeId: string) {
+  return [...PLACES_QUERY_KEY, 'detail', placeId] as const;
+}
+
+/**
+ * Keeps the copies of a place equal: in lists and in its detail, in memory and
+ * in PlaceCache. An older copy could otherwise show a fit that no longer holds.
+ */
+export class PlaceStore {
+  constructor(
+    readonly queryClient: QueryClient,
+    readonly cache: PlaceCache,
+  ) {}
+
+  getTile(tile: BoundingBox): CachedList | undefined {
+    return this.hydrateQuery(getListQueryKey('tile', tile), () =>
+      this.cache.readTile(tile),
+    );
+  }
+
+  getDetail(placeId: string): CachedDetail | undefined {
+    return this.hydrateQuery(getDetailQueryKey(placeId), () =>
+      this.cache.readDetail(placeId),
+    );
+  }
+
+  /** Searches the lists that are in memory. */
+  findSummary(placeId: string): PlaceSummary | undefined {
+    return this.getLists()
+      .flatMap(([_queryKey, list]) => list?.items ?? [])
+      .find(({id}) => id === placeId);
+  }
+
+  /** Returns every active place of the cache, as its detail where there is one. */
+  listCachedPlaces(): (PlaceSummary | PlaceDetail)[] {
+    const summaries = this.cache
+      .listTiles()
+      .flatMap(tile => this.getTile(tile)?.items ?? []);
+    const details = this.cache
+      .listDetailIds()
+      .flatMap(placeId => this.getDetail(placeId)?.place ?? [])
+      .filter(({status}) => status === 'active');
+    return [
+      ...new Map(
+        [...summaries, ...details].map(place => [place.id, place]),
+      ).values(),
+    ];
+  }
+
+  setDetail(placeId: string, detail: CachedDetail): void {
+    this.cache.writeDetail(placeId, detail);
+    this.replaceQueryData(getDetailQueryKey(placeId), detail);
+  }
+
+  /** Copies newly fetched summaries into the cached details of the same places. */
+  updateDetails(summaries: readonly PlaceSummary[]): void {
+    const detailIds = new Set(this.cache.listDetailIds());
+    for (const summary of summaries.filter(({id}) => detailIds.has(id))) {
+      const detail = this.getDetail(summary.id);
+      if (detail?.place) {
+        const place = replaceEqualDeep<PlaceDetail>(detail.place, {
+          ...detail.place,
+          ...summary,
+          status: 'active',
+        });
+        if (place !== detail.place) {
+          this.setDetail(summary.id, {...detail, place});
+        }
+      }
+    }
+  }
+
+  /** Adds, replaces or moves a place in the lists. A null place removes it. */
+  updateLists(placeId: string, place: PlaceSummary | null): void {
+    // Parsing drops the fields that only a detail has.
+    const summary = place && zPlaceSummary.parse(place);
+    for (const position of [place, this.getDetail(placeId)?.place]) {
+      if (position) {
+        listTiles(calculateBbox([position])).forEach(tile =>
+          this.getTile(tile),
+        );
+      }
+    }
+
+    for (const [queryKey, list] of this.getLists()) {
+      const [, , kind, bbox] = queryKey as ReturnType<typeof getListQueryKey>;
+      const oldItem = list?.items.find(({id}) => id === placeId);
+      const newItem =
+        summary && containsPoint(bbox, summary)
+          ? replaceEqualDeep(oldItem, summary)
+          : undefined;
+      if (list && newItem !== oldItem) {
+        const items = list.items
+          .filter(item => item !== oldItem)
+          .concat(newItem ?? []);
+        this.replaceQueryData(queryKey, {...list, items});
+        if (kind === 'tile') {
+          this.cache.writeTile(bbox, {...list, items});
+        }
+      }
+    }
+  }
+
+  private getLists() {
+    return this.queryClient.getQueriesData<CachedList>({
+      queryKey: LISTS_QUERY_KEY,
+    });
+  }
+
+  private hydrateQuery<Data>(
+    queryKey: QueryKey,
+    readCache: () => Data | undefined,
+  ): Data | undefined {
+    if (this.queryClient.getQueryData(queryKey) === undefined) {
+      this.replaceQueryData(queryKey, readCache());
+    }
+    return this.queryClient.getQueryData<Data>(queryKey);
+  }
+
+  /** Keeps the query's age, so that a partial update does not postpone its refetch. */
+  private replaceQueryData(queryKey: QueryKey, data: unknown): void {
+    const state = this.queryClient.getQueryState(queryKey);
+    const updatedAt = state && !state.isInvalidated ? state.dataUpdatedAt : 0;
+    this.queryClient.setQueryData(queryKey, data, {updatedAt});
+  }
+}

@@ -1,0 +1,101 @@
+import {type QueryKey, queryOptions} from '@tanstack/react-query';
+
+import type {ApiClient} from '@/api/apiClient';
+import {
+  type CategoryId,
+  getPlace,
+  listPlaces,
+  type PlaceDetail,
+} from '@/api/generated';
+import {parseRequestFailure} from '@/api/requestFailure';
+import {CATEGORIES} from '@/domain/categories';
+import {type BoundingBox, serializeBbox} from '@/domain/geometry';
+
+import type {CachedDetail, CachedList} from './PlaceCache';
+import {
+  getDetailQueryKey,
+  getListQueryKey,
+  type PlaceStore,
+} from './PlaceStore';
+
+export type PlaceContext = {client: ApiClient; placeStore: PlaceStore};
+
+async function fetchList(
+  {client, placeStore}: PlaceContext,
+  signal: AbortSignal,
+  bbox: BoundingBox,
+  categoryId?: CategoryId[],
+): Promise<CachedList> {
+  const query = {bbox: serializeBbox(bbox), categoryId};
+  const {data} = await listPlaces({client, query, signal});
+  placeStore.updateDetails(data.items);
+  return {...data, fetchedAt: Date.now()};
+}
+
+async function fetchPlace(
+  client: ApiClient,
+  signal: AbortSignal,
+  id: string,
+): Promise<PlaceDetail | null> {
+  try {
+    return (await getPlace({client, path: {id}, signal})).data;
+  } catch (error) {
+    if (parseRequestFailure(error).code === 'place_not_found') {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** A tile holds every category, so a filter change needs no request. */
+export function getTileOptions(context: PlaceContext, tile: BoundingBox) {
+  const {cache} = context.placeStore;
+  return queryOptions({
+    queryKey: getListQueryKey('tile', tile) as QueryKey,
+    queryFn: async ({signal}) => {
+      const list = await fetchList(context, signal, tile);
+      cache.writeTile(tile, list);
+      return list;
+    },
+    // Cached data shows at once and counts as stale, so it is refetched too.
+    initialData: () => cache.readTile(tile),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+/** The server filters an overview, because it truncates the list. */
+export function getOverviewOptions(
+  context: PlaceContext,
+  bbox: BoundingBox,
+  categoryIds: readonly CategoryId[],
+) {
+  const categoryId =
+    categoryIds.length < CATEGORIES.length ? [...categoryIds] : undefined;
+  return queryOptions({
+    queryKey: [...getListQueryKey('overview', bbox), categoryId] as QueryKey,
+    queryFn: ({signal}) => fetchList(context, signal, bbox, categoryId),
+    // An overview holds up to 2,000 places and its bbox is rarely requested twice.
+    gcTime: 10_000,
+  });
+}
+
+export function getDetailOptions(
+  {client, placeStore}: PlaceContext,
+  placeId: string,
+) {
+  return queryOptions({
+    queryKey: getDetailQueryKey(placeId),
+    queryFn: async ({signal}): Promise<CachedDetail> => {
+      const place = await fetchPlace(client, signal, placeId);
+      const detail = {place, fetchedAt: Date.now()};
+      placeStore.updateLists(
+        placeId,
+        place?.status === 'active' ? place : null,
+      );
+      placeStore.cache.writeDetail(placeId, detail);
+      return detail;
+    },
+    initialData: () => placeStore.cache.readDetail(placeId),
+    initialDataUpdatedAt: 0,
+  });
+}
