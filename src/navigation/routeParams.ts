@@ -9,6 +9,8 @@ export type TabParamList = {
   Map:
     | {focus?: LatLng & {zoomLevel: 'street' | 'district'; placeId?: string}}
     | undefined;
+  Saved: undefined;
+  Contribute: undefined;
   Profile: undefined;
 };
 

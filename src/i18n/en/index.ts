@@ -18,6 +18,7 @@ import {placeTypes} from './placeTypes';
 import {profile} from './profile';
 import {queue} from './queue';
 import {report} from './report';
+import {saved} from './saved';
 import {search} from './search';
 
 /** One namespace a file. */
@@ -42,5 +43,6 @@ export const en = {
   profile,
   queue,
   report,
+  saved,
   search,
 };
