@@ -7,6 +7,13 @@ export const common = {
   retry: 'Retry',
   skip: 'Skip',
   dismissToast: 'Closes this message',
+  sentWhenOnline: 'It will be sent when you’re back online',
+  leave: {
+    title: 'Leave without saving?',
+    message: 'What you entered here will be lost.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   sheet: {
     close: 'Close {{name}}',
     collapse: 'Collapse {{name}}',
@@ -14,6 +21,8 @@ export const common = {
   },
   tabs: {
     Map: 'Map',
+    Saved: 'Saved',
+    Contribute: 'Contribute',
     Profile: 'Profile',
   },
   units: {

@@ -2,6 +2,8 @@ export const errors = {
   loadFailed: 'This didn’t load',
   offline: 'No connection',
   linkFailed: 'No app on this phone can open that link.',
+  saveFailed:
+    'This couldn’t be saved on your phone. Free up some space and try again.',
   crash: {
     title: 'Something went wrong',
     message: 'Rolvia had to stop. Your profile and settings are still saved.',
@@ -14,6 +16,22 @@ export const errors = {
     timeout: 'Rolvia took too long to answer. Please try again.',
     unexpected_error: 'Something went wrong. Please try again.',
     account_suspended: 'A moderator has suspended this account.',
+    body_too_large: 'This is too large to send.',
+    contribution_deleted:
+      'This was deleted earlier, so it can’t be sent again.',
+    dependency_failed: 'An earlier change to this place has to be sent first.',
+    empty_measurement: 'This measurement has no values. Add at least one.',
+    id_conflict:
+      'This clashes with another contribution. Discard it and add it again.',
+    image_too_large: 'This photo is too large. Try another one.',
+    invalid_image: 'This file isn’t a photo that we can read.',
+    measurement_removed: 'A moderator has removed this measurement.',
+    not_owner: 'Only the person who added this, or a moderator, can change it.',
+    photo_file_missing: 'This photo is no longer on your phone. Add it again.',
+    place_hidden: 'This place is hidden from the map.',
+    report_closed: 'A moderator has already handled this report.',
+    storage_unavailable: 'We can’t store photos right now. Try again later.',
+    user_is_moderator: 'A moderator’s account can’t be suspended.',
     place_not_found: 'This place is no longer on the map.',
   },
   /** Keyed by HTTP status, for a code without an entry above. */
