@@ -15,7 +15,7 @@ class ImportStep(StrEnum):
     READ_ENTRANCES = "Reading entrances"
     READ_ADDRESSES = "Reading addresses"
     WRITE_PLACES = "Writing places"
-    WRITE_SEARCH_INDEX = "Writing the search index"
+    WRITE_ADDRESSES = "Writing addresses"
     ANALYZE_TABLES = "Updating table statistics"
 
 

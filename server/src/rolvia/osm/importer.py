@@ -1,8 +1,9 @@
 """Imports an OpenStreetMap extract: places, measurements, addresses and the routing graph."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from pathlib import Path
+from uuid import UUID
 
 from sqlalchemy import func, select, text
 from sqlalchemy.orm import Session, sessionmaker
@@ -25,6 +26,8 @@ from rolvia.routing.storage import activate_graph
 from rolvia.search.indexing import index_places, replace_addresses, replace_postal_codes
 
 IMPORT_LOCK_NAME = "rolvia.osm.importer"
+# Each id is one of the at most 65,535 parameters of a PostgreSQL statement.
+INDEX_BATCH_SIZE = 20_000
 
 
 @contextmanager
@@ -37,21 +40,28 @@ def _acquire_import_lock(session_factory: sessionmaker[Session]) -> Iterator[Non
         yield
 
 
+def _index_written_places(session: Session, place_ids: Sequence[UUID]) -> None:
+    # This transaction holds the locks of place_ids only: a request can change any other place.
+    for start in range(0, len(place_ids), INDEX_BATCH_SIZE):
+        index_places(session, place_ids[start : start + INDEX_BATCH_SIZE])
+
+
 def _write_places(
     session: Session, contents: ExtractContents, *, allow_mass_closure: bool
 ) -> ImportSummary:
     staged = stage_places(session, contents.places)
-    closed_count = close_missing_places(session, staged, allow_mass_closure=allow_mass_closure)
-    reopened_count = reopen_returned_places(session, staged)
-    updated_count = update_changed_places(session, staged)
-    inserted_count = insert_new_places(session, staged)
+    closed_ids = close_missing_places(session, staged, allow_mass_closure=allow_mass_closure)
+    reopened_ids = reopen_returned_places(session, staged)
+    updated_ids = update_changed_places(session, staged)
+    inserted_ids = insert_new_places(session, staged)
     new_measurement_count = merge_measurements(session, staged, contents.places)
+    _index_written_places(session, [*updated_ids, *inserted_ids])
     return ImportSummary(
         place_count=len(contents.places),
-        closed_count=closed_count,
-        reopened_count=reopened_count,
-        updated_count=updated_count,
-        inserted_count=inserted_count,
+        closed_count=len(closed_ids),
+        reopened_count=len(reopened_ids),
+        updated_count=len(updated_ids),
+        inserted_count=len(inserted_ids),
         new_measurement_count=new_measurement_count,
         address_count=sum(address.house_number is not None for address in contents.addresses),
         postal_code_count=len(contents.postal_codes),
@@ -78,10 +88,9 @@ def import_extract(
         with session_factory.begin() as session:
             report_step(ImportStep.WRITE_PLACES)
             summary = _write_places(session, contents, allow_mass_closure=allow_mass_closure)
-            report_step(ImportStep.WRITE_SEARCH_INDEX)
+            report_step(ImportStep.WRITE_ADDRESSES)
             replace_addresses(session, contents.addresses)
             replace_postal_codes(session, contents.postal_codes)
-            index_places(session)
             report_step(ImportStep.ANALYZE_TABLES)
             # Before the commit, so that no request is planned on the old statistics.
             session.execute(

@@ -16,6 +16,7 @@ from rolvia.osm.extract.entrances import find_entrances
 from rolvia.osm.extract.localities import Locality, LocalityResolver, list_postal_codes
 from rolvia.osm.extract.place_addresses import PlaceAddressMatcher
 from rolvia.osm.extract.reader import Element, ExtractReader
+from rolvia.osm.import_errors import InvalidExtractError
 from rolvia.osm.import_steps import ImportStep, StepReporter
 from rolvia.osm.tags.categories import CATEGORIES_REQUIRING_NAME_OR_MEASUREMENT, SkipReason
 from rolvia.osm.tags.descriptions import parse_localized_names
@@ -84,6 +85,14 @@ def _create_place(
     )
 
 
+def _validate_unique_ids(path: Path, candidates: Sequence[PlaceCandidate]) -> None:
+    for osm_id, count in Counter(candidate.element.osm_id for candidate in candidates).items():
+        if count > 1:
+            raise InvalidExtractError(
+                f"{path} has {osm_id} more than once; `osmium time-filter` keeps the latest version"
+            )
+
+
 def _lacks_required_name(place: ExtractedPlace) -> bool:
     return place.category_id in CATEGORIES_REQUIRING_NAME_OR_MEASUREMENT and not (
         place.tags.get("name") or parse_localized_names(place.tags) or place.values
@@ -109,6 +118,7 @@ def read_extract(path: Path, report_step: StepReporter = lambda _step: None) -> 
     reader = ExtractReader(path)
     report_step(ImportStep.READ_PLACES)
     candidates, skipped_counts = read_place_candidates(reader)
+    _validate_unique_ids(path, candidates)
     report_step(ImportStep.READ_BUILDINGS)
     buildings = find_buildings(reader, candidates)
     report_step(ImportStep.READ_ENTRANCES)

@@ -1,13 +1,15 @@
-"""Inserts, updates, closes and reopens places. Each function returns its row count."""
+"""Inserts, updates, closes and reopens places. Each function returns the ids that it wrote."""
 
 from collections.abc import Sequence
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import (
     BigInteger,
     ColumnElement,
-    Executable,
+    Insert,
     Table,
+    Update,
     Uuid,
     any_,
     case,
@@ -40,9 +42,8 @@ _COLUMN_GROUPS = (
 )
 
 
-def _count_affected_rows(session: Session, statement: Executable) -> int:
-    options = {"preserve_rowcount": True}
-    return session.connection().execute(statement, execution_options=options).rowcount
+def _execute_returning_ids(session: Session, statement: Insert | Update) -> Sequence[UUID]:
+    return session.connection().scalars(statement.returning(Place.id)).all()
 
 
 def _is_edited(column: str) -> ColumnElement[bool]:
@@ -54,15 +55,15 @@ def _parse_element_id(osm_id_column: Any) -> ColumnElement[int]:
     return func.split_part(osm_id_column, "/", 2).cast(BigInteger)
 
 
-def insert_new_places(session: Session, staged: Table) -> int:
+def insert_new_places(session: Session, staged: Table) -> Sequence[UUID]:
     # Without osm_values, so that merge_measurements sees the values as changed.
     columns = ("id", "osm_id", "osm_version", *DESCRIPTIVE_COLUMNS)
     new_rows = select(*staged.c[columns]).where(~exists().where(Place.osm_id == staged.c.osm_id))
     statement = insert(Place).from_select(columns, new_rows, include_defaults=False)
-    return _count_affected_rows(session, statement)
+    return _execute_returning_ids(session, statement)
 
 
-def update_changed_places(session: Session, staged: Table) -> int:
+def update_changed_places(session: Session, staged: Table) -> Sequence[UUID]:
     place_columns = Place.__table__.c
     values: dict[Any, ColumnElement[Any]] = {
         place_columns[name]: case((_is_edited(name), place_columns[name]), else_=staged.c[name])
@@ -71,19 +72,21 @@ def update_changed_places(session: Session, staged: Table) -> int:
     values[place_columns.osm_version] = func.greatest(Place.osm_version, staged.c.osm_version)
     has_changed = tuple_(*values).is_distinct_from(tuple_(*values.values()))
     statement = update(Place).where(Place.osm_id == staged.c.osm_id, has_changed).values(values)
-    return _count_affected_rows(session, statement.values(updated_at=func.now()))
+    return _execute_returning_ids(session, statement.values(updated_at=func.now()))
 
 
-def reopen_returned_places(session: Session, staged: Table) -> int:
+def reopen_returned_places(session: Session, staged: Table) -> Sequence[UUID]:
     statement = update(Place).where(
         Place.osm_id == staged.c.osm_id, Place.status == PlaceStatus.CLOSED, ~_is_edited("status")
     )
-    return _count_affected_rows(
+    return _execute_returning_ids(
         session, statement.values(status=PlaceStatus.ACTIVE, updated_at=func.now())
     )
 
 
-def close_missing_places(session: Session, staged: Table, *, allow_mass_closure: bool) -> int:
+def close_missing_places(
+    session: Session, staged: Table, *, allow_mass_closure: bool
+) -> Sequence[UUID]:
     is_active_osm_place = Place.osm_id.is_not(None) & (Place.status == PlaceStatus.ACTIVE)
     is_closable = is_active_osm_place & ~_is_edited("status")
     missing_places = session.execute(
@@ -111,6 +114,6 @@ def close_missing_places(session: Session, staged: Table, *, allow_mass_closure:
                 f" more than {MAX_CLOSED_PERCENT}%; pass --allow-mass-closure to confirm"
             )
     statement = update(Place).where(Place.id == any_(literal(place_ids, ARRAY(Uuid))), is_closable)
-    return _count_affected_rows(
+    return _execute_returning_ids(
         session, statement.values(status=PlaceStatus.CLOSED, updated_at=func.now())
     )
