@@ -159,6 +159,9 @@ def upgrade() -> None:
     op.create_index(op.f("ix_places_created_by"), "places", ["created_by"])
     op.create_index(op.f("ix_places_geom"), "places", ["geom"], postgresql_using="gist")
     op.create_index(
+        "ix_places_inactive_id", "places", ["id"], postgresql_where=sa.text("status <> 'active'")
+    )
+    op.create_index(
         "ix_places_measured_geom",
         "places",
         ["geom"],

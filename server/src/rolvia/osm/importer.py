@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from rolvia.osm.extract.contents import ExtractContents, read_extract
 from rolvia.osm.extract.files import validate_extract
+from rolvia.osm.graph_build import start_graph_build
 from rolvia.osm.import_errors import ConcurrentImportError
 from rolvia.osm.import_steps import ImportStep, StepReporter
 from rolvia.osm.import_summary import ImportSummary
@@ -21,7 +22,6 @@ from rolvia.osm.merge.places import (
     update_changed_places,
 )
 from rolvia.osm.merge.staging import stage_places
-from rolvia.routing.building.builder import build_graph_directory
 from rolvia.routing.storage import activate_graph
 from rolvia.search.indexing import index_places, replace_addresses, replace_postal_codes
 
@@ -82,8 +82,9 @@ def import_extract(
         report_step(ImportStep.VALIDATE_FILE)
         validate_extract(extract_path)
         report_step(ImportStep.BUILD_GRAPH)
-        graph_directory = build_graph_directory(extract_path, data_directory)
-        contents = read_extract(extract_path, report_step)
+        with start_graph_build(extract_path, data_directory) as graph_future:
+            contents = read_extract(extract_path, report_step)
+            graph_directory = graph_future.result()
 
         with session_factory.begin() as session:
             report_step(ImportStep.WRITE_PLACES)

@@ -43,6 +43,7 @@ class Place(PointMixin, Base):
     __table_args__ = (
         Index(None, "geom", postgresql_using="gist"),
         Index(None, "category_id", "geom", postgresql_using="gist"),
+        Index("ix_places_inactive_id", "id", postgresql_where=text("status <> 'active'")),
         Index(
             "ix_places_measured_geom",
             "geom",

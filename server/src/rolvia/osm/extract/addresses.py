@@ -8,7 +8,7 @@ from osmium.filter import InvertFilter, KeyFilter, TagFilter
 
 from rolvia.osm.extract.localities import LOCALITY_KEYS, Locality, LocalityResolver, parse_locality
 from rolvia.osm.extract.reader import Element, ExtractReader, match_any_filter
-from rolvia.osm.tags.descriptions import parse_localized_names
+from rolvia.osm.tags.descriptions import LOCALIZED_NAME_KEYS, parse_localized_names
 from rolvia.osm.tags.values import Tags, get_first_text
 from rolvia.schemas import LocalizedText
 from rolvia.search.indexing import AddressRecord
@@ -95,6 +95,7 @@ class AddressResolver:
             KeyFilter("name"),
             match_any_filter(KeyFilter("highway"), TagFilter(("place", "square"))),
             InvertFilter(TagFilter(*(("highway", value) for value in _NON_STREET_HIGHWAYS))),
+            keys=("name", *LOCALIZED_NAME_KEYS.values(), "place", *LOCALITY_KEYS),
             report_incomplete=self._store_street_names,
         ):
             for element, locality in self._pair_with_localities(batch):

@@ -15,6 +15,7 @@ _KEYS_BY_COLUMN = {
     "website": ("website", "contact:website"),
 }
 _NAME_KEYS = ("name", "brand", "operator")
+LOCALIZED_NAME_KEYS = {language: f"name:{language}" for language in LANGUAGES}
 
 _DESCRIPTION_VARIANT_PREFIX = "wheelchair:description:"
 _COMMON_DETAIL_KEYS = (
@@ -48,8 +49,8 @@ def parse_name(tags: Tags) -> str:
 def parse_localized_names(tags: Tags) -> LocalizedText:
     return {
         language: name
-        for language in LANGUAGES
-        if (name := tags.get(f"name:{language}", "").strip())
+        for language, key in LOCALIZED_NAME_KEYS.items()
+        if (name := tags.get(key, "").strip())
     }
 
 

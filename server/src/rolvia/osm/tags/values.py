@@ -17,7 +17,7 @@ def get_primary_value(tags: Tags, key: str) -> str:
 def get_first_text(tags: Tags, keys: Iterable[str]) -> str | None:
     """Return the value of the first of keys that is not blank."""
     for key in keys:
-        if text := tags.get(key, "").strip():
+        if key in tags and (text := tags[key].strip()):
             return text
     return None
 
