@@ -1,3 +1,64 @@
-export function MeasureScreen() {
-  return null;
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {EmptyState} from '@/components/EmptyState';
+import {ErrorState} from '@/components/ErrorState';
+import {ScreenHeader} from '@/components/ScreenHeader';
+import {ScreenLayout} from '@/components/ScreenLayout';
+import {usePlaceQuery} from '@/hooks/usePlaceQuery';
+import type {ScreenProps} from '@/navigation/routeParams';
+
+import {MeasureSkeleton} from './components/MeasureSkeleton';
+import {FormSection} from './sections/FormSection';
+import {SuccessSection} from './sections/SuccessSection';
+import type {SavedMeasurement} from './useSaveMeasurement';
+
+export function MeasureScreen({route, navigation}: ScreenProps<'Measure'>) {
+  const {t} = useTranslation('place');
+  const {placeId, measurement} = route.params;
+  const {detail, summary, error, isNotFound, refetch} = usePlaceQuery(placeId);
+  const [savedMeasurement, setSavedMeasurement] = useState<SavedMeasurement>();
+  const place = detail ?? summary;
+  const header = <ScreenHeader leading="close" />;
+
+  if (isNotFound) {
+    return (
+      <ScreenLayout header={header}>
+        <EmptyState
+          icon={MapPinOff}
+          title={t('notFound.title')}
+          message={t('notFound.body')}
+          action={{
+            label: t('action.backToMap'),
+            onPress: () => navigation.popTo('Tabs', {screen: 'Map'}),
+          }}
+        />
+      </ScreenLayout>
+    );
+  }
+  if (!place) {
+    return (
+      <ScreenLayout header={header}>
+        {error ? (
+          <ErrorState error={error} onRetry={refetch} />
+        ) : (
+          <MeasureSkeleton />
+        )}
+      </ScreenLayout>
+    );
+  }
+  return savedMeasurement ? (
+    <SuccessSection
+      place={place}
+      measurement={savedMeasurement}
+      isEdit={measurement !== undefined}
+    />
+  ) : (
+    <FormSection
+      place={place}
+      editedMeasurement={measurement}
+      onSaved={setSavedMeasurement}
+    />
+  );
 }

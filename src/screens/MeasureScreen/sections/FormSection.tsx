@@ -1,0 +1,146 @@
+import {useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, type ScrollViewInstance} from 'react-native';
+import {v4 as createUuid} from 'uuid';
+
+import type {PlaceSummary} from '@/api/generated';
+import {Notice} from '@/components/Notice';
+import {ScreenLayout} from '@/components/ScreenLayout';
+import {getCategory} from '@/domain/categories';
+import {
+  createAnswers,
+  isAnswered,
+  isAnswerInvalid,
+  parseAnswers,
+} from '@/domain/measurementAnswers';
+import {
+  clearInapplicableAnswers,
+  createFormDefinition,
+  validateForm,
+} from '@/domain/measurementForm';
+import type {StackParamList} from '@/navigation/routeParams';
+
+import {FormActions} from '../components/FormActions';
+import {FormHeader} from '../components/FormHeader';
+import {LeaveConfirmation} from '../components/LeaveConfirmation';
+import {useDraftForm} from '../useDraftForm';
+import {type SavedMeasurement, useSaveMeasurement} from '../useSaveMeasurement';
+import {useStepNavigation} from '../useStepNavigation';
+import {QuestionStep} from './QuestionStep';
+import {ReviewStep} from './ReviewStep';
+
+type Props = {
+  place: PlaceSummary;
+  editedMeasurement: StackParamList['Measure']['measurement'];
+  onSaved: (measurement: SavedMeasurement) => void;
+};
+
+export function FormSection({place, editedMeasurement, onSaved}: Props) {
+  const {t} = useTranslation('measure');
+  const isEdit = editedMeasurement !== undefined;
+  const definition = createFormDefinition(place, editedMeasurement);
+  const [firstQuestion = 'review'] = definition.questions;
+  const form = useDraftForm(
+    editedMeasurement?.id ?? place.id,
+    createAnswers(editedMeasurement),
+    isEdit ? 'review' : firstQuestion,
+  );
+  const {answers, step} = form;
+  const {openPreviousStep, submitAnswer, correctQuestion} = useStepNavigation(
+    definition,
+    form,
+  );
+  const {saveMeasurement, hasSaveFailed} = useSaveMeasurement({
+    type: isEdit ? 'measurement.update' : 'measurement.create',
+    place,
+    onSaved(measurement) {
+      form.discardDraft();
+      onSaved(measurement);
+    },
+  });
+
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({y: 0, animated: false});
+  }, [step]);
+
+  const canSubmit =
+    step === 'review'
+      ? validateForm(definition, answers) === 'valid'
+      : isAnswered(step, answers) && !isAnswerInvalid(step, answers);
+
+  function submitStep() {
+    if (step !== 'review') {
+      submitAnswer(step, answers[step]);
+      return;
+    }
+    saveMeasurement({
+      ...parseAnswers(clearInapplicableAnswers(definition, answers)),
+      id: editedMeasurement?.id ?? createUuid(),
+      // With answeredAt, an old draft does not override a later measurement.
+      measuredAt: editedMeasurement?.measuredAt ?? form.answeredAt,
+    });
+  }
+
+  const saveLabel = t(isEdit ? 'action.saveChanges' : 'action.save');
+  const stepProps = {
+    category: getCategory(place.categoryId),
+    definition,
+    answers,
+    onAnswer: form.setAnswer,
+  };
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      header={
+        <FormHeader
+          place={place}
+          questions={definition.questions}
+          step={step}
+        />
+      }
+      actions={
+        <>
+          {hasSaveFailed && step === 'review' && (
+            <Notice tone="danger" message={t('review.saveFailed')} />
+          )}
+          <FormActions
+            submitLabel={step === 'review' ? saveLabel : t('action.next')}
+            canSubmit={canSubmit}
+            onSubmit={submitStep}
+            onSkip={
+              step === 'review' ? undefined : () => submitAnswer(step, '')
+            }
+            onBack={openPreviousStep}
+          />
+        </>
+      }>
+      <ScrollView
+        ref={scrollViewRef}
+        className="flex-1"
+        contentContainerClassName="gap-4 px-5 pb-5 pt-3"
+        keyboardShouldPersistTaps="handled">
+        {step === 'review' ? (
+          <ReviewStep
+            {...stepProps}
+            isEdit={isEdit}
+            onOpenQuestion={correctQuestion}
+          />
+        ) : (
+          <QuestionStep
+            {...stepProps}
+            question={step}
+            onConfirmKnown={() =>
+              submitAnswer(step, definition.knownAnswers[step])
+            }
+            onSubmit={canSubmit ? submitStep : undefined}
+          />
+        )}
+      </ScrollView>
+      <LeaveConfirmation
+        hasChanges={form.hasChanges}
+        onDiscard={form.discardDraft}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,50 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {PlaceSummary} from '@/api/generated';
+import {AppText} from '@/components/AppText';
+import {Button} from '@/components/Button';
+import {ScreenLayout} from '@/components/ScreenLayout';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {formatPlaceName} from '@/i18n/placeText';
+
+import {DeliveryStatus} from '../components/DeliveryStatus';
+import {SuccessIllustration} from '../components/illustrations/SuccessIllustration';
+import type {SavedMeasurement} from '../useSaveMeasurement';
+import {NewFitSection} from './NewFitSection';
+
+type Props = {
+  place: PlaceSummary;
+  measurement: SavedMeasurement;
+  isEdit: boolean;
+};
+
+export function SuccessSection({place, measurement, isEdit}: Props) {
+  const {t, i18n} = useTranslation(['measure', 'common']);
+  const navigation = useNavigation();
+  const title = t(isEdit ? 'success.editTitle' : 'success.title');
+  useAnnouncement(title);
+
+  return (
+    <ScreenLayout
+      contentClassName="justify-center gap-6 pt-5"
+      actions={<Button label={t('common:done')} onPress={navigation.goBack} />}>
+      <SuccessIllustration />
+      <View className="gap-2">
+        <AppText
+          role="heading"
+          size="title"
+          weight="bold"
+          className="text-center">
+          {title}
+        </AppText>
+        <AppText color="textSecondary" className="text-center">
+          {t('success.thanks', {name: formatPlaceName(place, i18n)})}
+        </AppText>
+      </View>
+      <NewFitSection place={place} measurement={measurement} />
+      <DeliveryStatus measurementId={measurement.id} />
+    </ScreenLayout>
+  );
+}

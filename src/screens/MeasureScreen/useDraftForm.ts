@@ -1,0 +1,75 @@
+import {useEffect, useState} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {
+  type AnswerField,
+  type Answers,
+  answersSchema,
+} from '@/domain/measurementAnswers';
+import type {FormStep} from '@/domain/measurementForm';
+import {useServices} from '@/hooks/useServices';
+import {useShowToast} from '@/hooks/useShowToast';
+import {formatDateTime} from '@/i18n/format';
+
+import {deleteDraft, readDraft, writeDraft} from './draftStorage';
+
+const ANSWER_FIELDS = answersSchema.keyof().options;
+
+/** Holds the form and its step, and stores both while the answers differ from initialAnswers. */
+export function useDraftForm(
+  draftId: string,
+  initialAnswers: Answers,
+  initialStep: FormStep,
+) {
+  const {t} = useTranslation('measure');
+  const {storage} = useServices();
+  const showToast = useShowToast();
+  const [restoredDraft] = useState(() => readDraft(storage, draftId));
+  const [step, setStep] = useState(restoredDraft?.step ?? initialStep);
+  const [answeredAt, setAnsweredAt] = useState(
+    restoredDraft?.answeredAt ?? new Date().toISOString(),
+  );
+  const {control, setValue} = useForm<Answers>({
+    defaultValues: restoredDraft?.answers ?? initialAnswers,
+  });
+  const answers = useWatch({
+    control,
+    compute: (values: Answers) => ({...values}),
+  });
+  const hasChanges = ANSWER_FIELDS.some(
+    field => answers[field] !== initialAnswers[field],
+  );
+
+  useEffect(() => {
+    if (hasChanges) {
+      writeDraft(storage, draftId, {answers, step, answeredAt});
+    } else {
+      deleteDraft(storage, draftId);
+    }
+  }, [answeredAt, answers, draftId, hasChanges, step, storage]);
+
+  useEffect(() => {
+    if (restoredDraft) {
+      const time = formatDateTime(restoredDraft.answeredAt, t);
+      showToast({kind: 'info', title: t('draftRestored', {time})});
+    }
+  }, [restoredDraft, showToast, t]);
+
+  function setAnswer(field: AnswerField, answer: string) {
+    if (answer !== answers[field]) {
+      setValue(field, answer);
+      setAnsweredAt(new Date().toISOString());
+    }
+  }
+
+  return {
+    answers,
+    setAnswer,
+    answeredAt,
+    hasChanges,
+    step,
+    setStep,
+    discardDraft: () => deleteDraft(storage, draftId),
+  };
+}
