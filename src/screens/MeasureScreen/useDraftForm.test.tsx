@@ -1,0 +1,111 @@
+import {act, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
+
+import {createAppStore} from '@/atoms/services';
+import {endSessionAtom} from '@/atoms/session';
+import {FIXTURE_PASSWORD} from '@test/fakeApi/accountHandlers';
+import {fixtureAccounts} from '@test/fixtures/accounts';
+import {createPlace} from '@test/fixtures/places';
+import {enterText, openMeasure, pressButtons, saveMeasurement} from '@test/measure';
+
+const START_TIME = '2027-01-08T11:00:00Z';
+const DAY_MS = 86_400_000;
+
+beforeEach(() => jest.useFakeTimers({now: new Date(START_TIME)}));
+
+/** Ends on the second question, with a door of 78 cm. */
+async function openHalfFilledForm() {
+  const services = await openMeasure();
+  await enterText('Door width', '78');
+  await pressButtons('Next');
+  return services;
+}
+
+/** Returns a function that calls the listeners as Android does: newest first, until one returns true. */
+function mockHardwareBack() {
+  let listeners: (() => boolean | null | undefined)[] = [];
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_name, handler) => {
+    const listener = () => handler({type: 'hardwareBackPress', timeStamp: 0});
+    listeners.unshift(listener);
+    return {
+      remove() {
+        listeners = listeners.filter(other => other !== listener);
+      },
+    };
+  });
+  return () => act(() => listeners.some(listener => listener()));
+}
+
+it('restores the step and the answers after a restart and a sign-in', async () => {
+  const services = await openHalfFilledForm();
+  await enterText('Step height', '2,5');
+  await screen.unmount();
+  await createAppStore(services).set(endSessionAtom);
+
+  await openMeasure(createPlace(), services);
+  await enterText('E-mail address', fixtureAccounts.contributor.email);
+  await enterText('Password', FIXTURE_PASSWORD);
+  await pressButtons('Sign in');
+
+  expect(await screen.findByLabelText('Step height')).toHaveDisplayValue('2,5');
+  await pressButtons('Previous step');
+  expect(screen.getByLabelText('Door width')).toHaveDisplayValue('78');
+});
+
+it('dates a restored draft at its last answer', async () => {
+  const services = await openHalfFilledForm();
+  await screen.unmount();
+  jest.setSystemTime(Date.parse(START_TIME) + 7 * DAY_MS);
+
+  await openMeasure(createPlace(), services);
+  await pressButtons('Skip', 'Skip', 'Skip');
+
+  expect((await saveMeasurement(services))?.measuredAt).toMatch(/^2027-01-08/);
+});
+
+it('starts empty after a save', async () => {
+  const services = await openHalfFilledForm();
+  await pressButtons('Skip', 'Skip', 'Skip');
+  await saveMeasurement(services);
+
+  await pressButtons('Done', 'Measure it');
+
+  expect(await screen.findByLabelText('Door width')).toHaveDisplayValue('');
+});
+
+describe('leaving', () => {
+  it('closes an empty form without asking', async () => {
+    await openMeasure();
+
+    await pressButtons('Close');
+
+    expect(await screen.findByRole('button', {name: 'Measure it'})).toBeOnTheScreen();
+  });
+
+  it('deletes the draft on "Discard"', async () => {
+    await openHalfFilledForm();
+
+    await pressButtons('Close', 'Discard', 'Measure it');
+
+    expect(await screen.findByLabelText('Door width')).toHaveDisplayValue('');
+  });
+
+  it('keeps the draft on "Finish later"', async () => {
+    await openHalfFilledForm();
+
+    await pressButtons('Close', 'Finish later', 'Measure it', 'Previous step');
+
+    expect(screen.getByLabelText('Door width')).toHaveDisplayValue('78');
+  });
+
+  it('goes one step back on Android’s back button, and then asks', async () => {
+    const pressHardwareBack = mockHardwareBack();
+    await openHalfFilledForm();
+
+    await pressHardwareBack();
+    expect(screen.getByLabelText('Door width')).toHaveDisplayValue('78');
+
+    await pressHardwareBack();
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+});
