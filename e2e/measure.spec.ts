@@ -1,27 +1,23 @@
-import type {Page} from '@playwright/test';
-import {randomUUID} from 'node:crypto';
-
-import {type CategoryKey, getCategoryId} from '@/domain/categories';
-import type {Profile} from '@/domain/profile';
-
 import {expect, test} from './support';
-import {createAccount, openAppAs, requestAs} from './support/accounts';
-import {enterAnswer, fillMeasureForm, openMeasure, saveMeasurement} from './support/measure';
-import {getVisibleText, openPlaceDetail, openPlaceSheet} from './support/places';
+import {
+  enterAnswer,
+  fillMeasureForm,
+  openAppWithPlace,
+  openMeasure,
+  saveMeasurement,
+} from './support/measure';
+import {
+  getVisibleText,
+  openPlaceDetail,
+  openPlaceSheet,
+} from './support/places';
 
-/** Creates an unmeasured place, opens the app signed in, and returns the place's id. */
-async function openAppWithPlace(page: Page, name: string, categoryKey: CategoryKey, profile?: Partial<Profile>) {
-  const session = await createAccount(page);
-  const id = randomUUID();
-  await requestAs(page, session, 'POST', '/places', {
-    data: {id, name, categoryId: getCategoryId(categoryKey), lat: 50.8405, lng: 4.3405},
+test('acceptance check 5: a bay of 330 x 550 does not suit a parking profile of 350 x 500', async ({
+  page,
+}) => {
+  await openAppWithPlace(page, 'Quince Yard Bay', 'parking', {
+    profile: {parkWidthCm: 350, parkLengthCm: 500},
   });
-  await openAppAs(page, session, {profile});
-  return id;
-}
-
-test('acceptance check 5: a bay of 330 x 550 does not suit a parking profile of 350 x 500', async ({page}) => {
-  await openAppWithPlace(page, 'Quince Yard Bay', 'parking', {parkWidthCm: 350, parkLengthCm: 500});
   await openPlaceDetail(page, 'Quince Yard Bay');
   await openMeasure(page);
 
@@ -30,23 +26,33 @@ test('acceptance check 5: a bay of 330 x 550 does not suit a parking profile of 
   await expect(getVisibleText(page, 'Not suitable')).toBeVisible();
   await page.getByRole('button', {name: 'Done'}).click();
   await expect(page.getByRole('heading', {name: 'Not suitable'})).toBeVisible();
-  await expect(getVisibleText(page, 'Bay 330 cm wide, you need 350 cm')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Bay 330 cm wide, you need 350 cm'),
+  ).toBeVisible();
 });
 
-test('acceptance check 9: a door of 20 cm shows a message and cannot be saved', async ({page}) => {
+test('acceptance check 9: a door of 20 cm shows a message and cannot be saved', async ({
+  page,
+}) => {
   await openAppWithPlace(page, 'Juniper Kiosk', 'shop');
   await openPlaceDetail(page, 'Juniper Kiosk');
   await openMeasure(page);
 
   await enterAnswer(page, 'Door width', 20);
 
-  await expect(page.getByRole('alert')).toHaveText('Enter a width between 40 and 300 cm.');
+  await expect(page.getByRole('alert')).toHaveText(
+    'Enter a width between 40 and 300 cm.',
+  );
   await expect(page.getByRole('button', {name: 'Next'})).toBeDisabled();
   await fillMeasureForm(page, {});
-  await expect(page.getByRole('button', {name: 'Save measurement'})).toBeDisabled();
+  await expect(
+    page.getByRole('button', {name: 'Save measurement'}),
+  ).toBeDisabled();
 });
 
-test('saves a door and a step in 6 taps from the Place sheet', async ({page}) => {
+test('saves a door and a step in 6 taps from the Place sheet', async ({
+  page,
+}) => {
   const placeId = await openAppWithPlace(page, 'Medlar Books', 'shop');
   await openPlaceSheet(page, 'Medlar Books');
   let tapCount = 0;

@@ -19,7 +19,10 @@ export async function enterText(label: string, text: string) {
 }
 
 /** Renders the app, signed in by default, and opens Measure from the Place sheet. */
-export async function openMeasure(place: PlaceDetail = createPlace(), services?: FakeServices) {
+export async function openMeasure(
+  place: PlaceDetail = createPlace(),
+  services?: FakeServices,
+) {
   const renderedServices = await openPlaceSheet(
     place,
     services ?? (await storeSession(createOnboardedServices())),

@@ -1,4 +1,11 @@
 import {expect, type Page} from '@playwright/test';
+import {randomUUID} from 'node:crypto';
+
+import {type CategoryKey, getCategoryId} from '@/domain/categories';
+
+import {createAccount, openAppAs, requestAs} from './accounts';
+
+const POSITION_OUTSIDE_SEED_DATA = {lat: 50.87, lng: 4.39};
 
 /** By the label of the field. A number or a string is typed; a choice is the label of its option. */
 export type MeasureAnswers = {
@@ -14,6 +21,27 @@ export type MeasureAnswers = {
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', {name, exact: true});
+}
+
+/** Creates an unmeasured place, opens the app signed in, and returns the place's id. */
+export async function openAppWithPlace(
+  page: Page,
+  name: string,
+  categoryKey: CategoryKey,
+  options?: Parameters<typeof openAppAs>[2],
+) {
+  const session = await createAccount(page);
+  const id = randomUUID();
+  await requestAs(page, session, 'POST', '/places', {
+    data: {
+      id,
+      name,
+      categoryId: getCategoryId(categoryKey),
+      ...POSITION_OUTSIDE_SEED_DATA,
+    },
+  });
+  await openAppAs(page, session, options);
+  return id;
 }
 
 /** Opens Measure from the Place sheet or Place detail. */

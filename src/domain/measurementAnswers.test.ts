@@ -24,16 +24,20 @@ it.each([
   ['bayWidthCm', 150, 600],
   ['bayLengthCm', 300, 1000],
 ] as const)('accepts %s from %d to %d only', (question, min, max) => {
-  const results = [min - 1, min, max, max + 1].map(value => parseLength(question, String(value)));
+  const results = [min - 1, min, max, max + 1].map(value =>
+    parseLength(question, String(value)),
+  );
 
   expect(results).toEqual([null, min, max, null]);
 });
 
 it('stores a portable ramp with hasRamp false', () => {
-  expect(parseAnswers({...createAnswers(), hasRamp: 'portable'})).toMatchObject({
-    hasRamp: false,
-    hasPortableRamp: true,
-  });
+  expect(parseAnswers({...createAnswers(), hasRamp: 'portable'})).toMatchObject(
+    {
+      hasRamp: false,
+      hasPortableRamp: true,
+    },
+  );
 });
 
 const lengthTextArbitrary = fc.oneof(
@@ -55,7 +59,9 @@ const answersArbitrary = fc.record({
 it('parses any answers to values that the API accepts', async () => {
   await fc.assert(
     fc.property(answersArbitrary, answers => {
-      expect(zMeasurementUpdate.safeParse(parseAnswers(answers)).error).toBeUndefined();
+      expect(
+        zMeasurementUpdate.safeParse(parseAnswers(answers)).error,
+      ).toBeUndefined();
     }),
     {seed: 1},
   );

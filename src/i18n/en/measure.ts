@@ -2,6 +2,7 @@ export const measure = {
   action: {
     measure: 'Measure',
     measureIt: 'Measure it',
+    edit: 'Change answers',
     next: 'Next',
     previous: 'Previous step',
     save: 'Save measurement',

@@ -3,7 +3,12 @@ import {DeviceEventEmitter} from 'react-native';
 
 import {getCategoryId} from '@/domain/categories';
 import {createCurrentMeasurement, createPlace} from '@test/fixtures/places';
-import {enterText, openMeasure, pressButtons, saveMeasurement} from '@test/measure';
+import {
+  enterText,
+  openMeasure,
+  pressButtons,
+  saveMeasurement,
+} from '@test/measure';
 import {openPlaceSheet} from '@test/openPlace';
 import {createOnboardedServices} from '@test/renderApp';
 import {storeSession} from '@test/storeSession';
@@ -14,7 +19,10 @@ beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-08T11:00:00Z')}));
 
 function createMeasuredPlace() {
   return createPlace({
-    currentMeasurement: createCurrentMeasurement({doorWidthCm: 90, stepHeightCm: 14}),
+    currentMeasurement: createCurrentMeasurement({
+      doorWidthCm: 90,
+      stepHeightCm: 14,
+    }),
   });
 }
 
@@ -23,10 +31,16 @@ async function selectOption(name: string) {
 }
 
 it('saves a door and a step in 6 taps from the Place sheet', async () => {
-  await openPlaceSheet(createPlace(), await storeSession(createOnboardedServices()));
+  await openPlaceSheet(
+    createPlace(),
+    await storeSession(createOnboardedServices()),
+  );
 
   await pressButtons('Measure it');
-  expect(await screen.findByLabelText('Door width')).toHaveProp('autoFocus', true);
+  expect(await screen.findByLabelText('Door width')).toHaveProp(
+    'autoFocus',
+    true,
+  );
   await enterText('Door width', '78');
   await pressButtons('Next');
   await enterText('Step height', '2');
@@ -75,7 +89,8 @@ it.each([
 
 it('shrinks the illustration when the keypad opens', async () => {
   await openMeasure();
-  const getIllustration = () => screen.getByTestId('questionIllustration', {includeHiddenElements: true});
+  const getIllustration = () =>
+    screen.getByTestId('questionIllustration', {includeHiddenElements: true});
 
   await act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
   expect(getIllustration()).toHaveStyle({height: 104});
@@ -109,7 +124,9 @@ describe('validation', () => {
     await enterText('Entrance note', 'Side door');
 
     expect(screen.getByText(/^A note alone can’t be saved/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', {name: 'Save measurement'})).toBeDisabled();
+    expect(
+      screen.getByRole('button', {name: 'Save measurement'}),
+    ).toBeDisabled();
   });
 });
 
@@ -120,7 +137,10 @@ describe('known values', () => {
     await enterText('Door width', '88');
     await pressButtons('Next', /^Still correct.*14 cm$/, 'Skip', 'Skip');
 
-    expect(await saveMeasurement(services)).toMatchObject({doorWidthCm: 88, stepHeightCm: 14});
+    expect(await saveMeasurement(services)).toMatchObject({
+      doorWidthCm: 88,
+      stepHeightCm: 14,
+    });
   });
 
   it('warns about a skipped value and does not send it', async () => {
@@ -129,7 +149,9 @@ describe('known values', () => {
     await enterText('Door width', '88');
     await pressButtons('Next', 'Skip', 'Skip', 'Skip');
 
-    expect(screen.getByText('Saving removes this from the map')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Saving removes this from the map'),
+    ).toBeOnTheScreen();
     expect(await saveMeasurement(services)).toMatchObject({stepHeightCm: null});
   });
 
@@ -137,7 +159,13 @@ describe('known values', () => {
     const services = await openMeasure(createMeasuredPlace());
 
     await enterText('Door width', '88');
-    await pressButtons('Next', 'Skip', 'Skip', 'Skip', 'Still correct, Step height, 14 cm');
+    await pressButtons(
+      'Next',
+      'Skip',
+      'Skip',
+      'Skip',
+      'Still correct, Step height, 14 cm',
+    );
 
     expect(await saveMeasurement(services)).toMatchObject({stepHeightCm: 14});
   });
@@ -150,7 +178,28 @@ it('returns to the review after a correction', async () => {
   await enterText('Door width', '78');
   await pressButtons('Next');
 
-  expect(screen.getByRole('button', {name: 'Door width, 78 cm'})).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', {name: 'Door width, 78 cm'}),
+  ).toBeOnTheScreen();
+});
+
+it('updates the same record in edit mode', async () => {
+  const services = await openMeasure();
+  await enterText('Door width', '78');
+  await pressButtons('Next');
+  await enterText('Step height', '2');
+  await pressButtons('Next', 'Skip', 'Skip');
+  const original = {...(await saveMeasurement(services))};
+
+  await pressButtons('Change answers', 'Step height, 2 cm');
+  await enterText('Step height', '6');
+  await pressButtons('Next', 'Skip', 'Save changes');
+
+  await screen.findByText('Published for everyone');
+  expect(screen.getByText('Not accessible')).toBeOnTheScreen();
+  expect(services.fakeApi.database.measurements).toEqual([
+    {...original, stepHeightCm: 6},
+  ]);
 });
 
 it('shows the new fit offline', async () => {
@@ -174,5 +223,7 @@ it('keeps the answers when storage is full', async () => {
   await pressButtons('Next', 'Skip', 'Skip', 'Skip', 'Save measurement');
 
   expect(screen.getByText(/^This couldn’t be saved/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', {name: 'Door width, 78 cm'})).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', {name: 'Door width, 78 cm'}),
+  ).toBeOnTheScreen();
 });

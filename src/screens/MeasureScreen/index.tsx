@@ -53,6 +53,12 @@ export function MeasureScreen({route, navigation}: ScreenProps<'Measure'>) {
       place={place}
       measurement={savedMeasurement}
       isEdit={measurement !== undefined}
+      onEdit={() =>
+        navigation.replace('Measure', {
+          placeId,
+          measurement: {...savedMeasurement, placeId},
+        })
+      }
     />
   ) : (
     <FormSection

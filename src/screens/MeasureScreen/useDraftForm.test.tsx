@@ -6,7 +6,12 @@ import {endSessionAtom} from '@/atoms/session';
 import {FIXTURE_PASSWORD} from '@test/fakeApi/accountHandlers';
 import {fixtureAccounts} from '@test/fixtures/accounts';
 import {createPlace} from '@test/fixtures/places';
-import {enterText, openMeasure, pressButtons, saveMeasurement} from '@test/measure';
+import {
+  enterText,
+  openMeasure,
+  pressButtons,
+  saveMeasurement,
+} from '@test/measure';
 
 const START_TIME = '2027-01-08T11:00:00Z';
 const DAY_MS = 86_400_000;
@@ -24,15 +29,17 @@ async function openHalfFilledForm() {
 /** Returns a function that calls the listeners as Android does: newest first, until one returns true. */
 function mockHardwareBack() {
   let listeners: (() => boolean | null | undefined)[] = [];
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_name, handler) => {
-    const listener = () => handler({type: 'hardwareBackPress', timeStamp: 0});
-    listeners.unshift(listener);
-    return {
-      remove() {
-        listeners = listeners.filter(other => other !== listener);
-      },
-    };
-  });
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_name, handler) => {
+      const listener = () => handler({type: 'hardwareBackPress', timeStamp: 0});
+      listeners.unshift(listener);
+      return {
+        remove() {
+          listeners = listeners.filter(other => other !== listener);
+        },
+      };
+    });
   return () => act(() => listeners.some(listener => listener()));
 }
 
@@ -79,7 +86,9 @@ describe('leaving', () => {
 
     await pressButtons('Close');
 
-    expect(await screen.findByRole('button', {name: 'Measure it'})).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', {name: 'Measure it'}),
+    ).toBeOnTheScreen();
   });
 
   it('deletes the draft on "Discard"', async () => {

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import type {PlaceSummary} from '@/api/generated';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {formatPlaceName} from '@/i18n/placeText';
@@ -18,9 +19,10 @@ type Props = {
   place: PlaceSummary;
   measurement: SavedMeasurement;
   isEdit: boolean;
+  onEdit: () => void;
 };
 
-export function SuccessSection({place, measurement, isEdit}: Props) {
+export function SuccessSection({place, measurement, isEdit, onEdit}: Props) {
   const {t, i18n} = useTranslation(['measure', 'common']);
   const navigation = useNavigation();
   const title = t(isEdit ? 'success.editTitle' : 'success.title');
@@ -29,7 +31,16 @@ export function SuccessSection({place, measurement, isEdit}: Props) {
   return (
     <ScreenLayout
       contentClassName="justify-center gap-6 pt-5"
-      actions={<Button label={t('common:done')} onPress={navigation.goBack} />}>
+      actions={
+        <ButtonRow>
+          <Button variant="tint" label={t('action.edit')} onPress={onEdit} />
+          <Button
+            label={t('common:done')}
+            onPress={navigation.goBack}
+            className="min-w-36"
+          />
+        </ButtonRow>
+      }>
       <SuccessIllustration />
       <View className="gap-2">
         <AppText
