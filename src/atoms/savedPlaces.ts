@@ -1,7 +1,6 @@
 import {atom} from 'jotai';
 import {z} from 'zod';
 
-import type {PlaceSummary} from '@/api/generated';
 import {zPlaceReference, zPlaceSummary} from '@/api/generated/zod.gen';
 
 import {createPersistedAtom} from './createPersistedAtom';
@@ -12,6 +11,7 @@ const savedPlaceSchema = zPlaceReference.omit({status: true}).extend({
 });
 
 export type SavedPlace = z.infer<typeof savedPlaceSchema>;
+export type SavablePlace = Omit<SavedPlace, 'summary'>;
 
 /** Newest first. A damaged entry is dropped, and the others stay. */
 export const savedPlacesAtom = createPersistedAtom<SavedPlace[]>(
@@ -32,7 +32,8 @@ export const removeSavedPlaceAtom = atom(null, (get, set, placeId: string) =>
   ),
 );
 
-export const savePlaceAtom = atom(null, (get, set, place: PlaceSummary) =>
+/** Also stores the summary when place is a PlaceSummary or a PlaceDetail. */
+export const savePlaceAtom = atom(null, (get, set, place: SavablePlace) =>
   set(savedPlacesAtom, [
     savedPlaceSchema.parse({...place, summary: place}),
     ...get(savedPlacesAtom).filter(({id}) => id !== place.id),

@@ -63,7 +63,7 @@ function createSpacingFunction(
   const grid = new SpatialGrid<PlacePoint>(MAX_SPACING_PT);
   points.forEach(point => grid.addItem(point));
   return point => {
-    const density = grid.listNeighbors(point).length / SPARSE_NEIGHBOR_COUNT;
+    const density = grid.countNeighbors(point) / SPARSE_NEIGHBOR_COUNT;
     return Math.min(
       MIN_SPACING_PT * Math.sqrt(Math.max(density, 1)),
       MAX_SPACING_PT,

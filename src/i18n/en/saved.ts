@@ -8,9 +8,9 @@ export const saved = {
   removedToast: 'Removed from Saved',
   undo: 'Undo',
   closed: 'Permanently closed',
-  notFound: 'No longer on the map',
+  hidden: 'No longer on the map',
   notLoaded: 'Details appear when you’re online',
-  outdated: 'We can’t reach Rolvia, so these places may have changed.',
+  offline: 'You’re offline, so these places may have changed.',
   empty: {
     title: 'No saved places yet',
     message:

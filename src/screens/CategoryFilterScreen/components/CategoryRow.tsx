@@ -49,5 +49,5 @@ export function CategoryRow({categoryKey, isChecked, onToggle}: Props) {
 }
 
 const styles = StyleSheet.create({
-  checkbox: {width: 24, height: 24, borderRadius: 7},
+  checkbox: {width: 24, height: 24, borderRadius: 4, overflow: 'hidden'},
 });
