@@ -1,4 +1,9 @@
 import {expect, type Page} from '@playwright/test';
+import {randomUUID} from 'node:crypto';
+
+import type {TokenResponse} from '@/api/generated';
+
+import {requestAs} from './accounts';
 
 /** Opens Place detail from the map, through the first search result for name. */
 export async function openPlaceDetail(page: Page, name: string) {
@@ -21,4 +26,17 @@ export async function openPlaceSheet(page: Page, name: string) {
 /** Earlier screens stay in the page, hidden, and can hold the same text. */
 export function getVisibleText(page: Page, text: string) {
   return page.getByText(text).filter({visible: true}).first();
+}
+
+/** Adds a café near the centre through the API, and returns its id. */
+export async function createPlaceAs(
+  page: Page,
+  session: TokenResponse,
+  name: string,
+): Promise<string> {
+  const id = randomUUID();
+  await requestAs(page, session, 'POST', '/places', {
+    data: {id, name, categoryId: 2, lat: 50.8471, lng: 4.3519},
+  });
+  return id;
 }

@@ -9,8 +9,6 @@ import {profileAtom} from '@/atoms/profile';
 import {AppPressable} from '@/components/AppPressable';
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
-import {IconTile} from '@/components/IconTile';
-import {getCategory} from '@/domain/categories';
 import {calculatePlaceFit} from '@/domain/fit';
 import {useOpeningStatus} from '@/hooks/useOpeningStatus';
 import {formatFitReason, formatFitTitle} from '@/i18n/fitText';
@@ -23,8 +21,8 @@ import {
 } from '@/i18n/placeText';
 import {useIsLargeText} from '@/theme/useIsLargeText';
 
-import {CATEGORY_ICONS} from './categoryIcons';
 import {FitBadge} from './FitBadge';
+import {PlaceThumbnail} from './PlaceThumbnail';
 import {Tag} from './Tag';
 
 type Props = {
@@ -89,12 +87,7 @@ export const PlaceRow = memo(function PlaceRowContent({
           </AppText>
         )}
       </View>
-      {!isLargeText && (
-        <IconTile
-          size="large"
-          icon={CATEGORY_ICONS[getCategory(place.categoryId).key]}
-        />
-      )}
+      {!isLargeText && <PlaceThumbnail place={place} />}
     </AppPressable>
   );
 });

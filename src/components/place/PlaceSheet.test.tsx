@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {hasSeenOnboardingAtom} from '@/atoms/preferences';
 import {createAppStore} from '@/atoms/services';
@@ -10,13 +10,10 @@ import {
   fixturePlaces,
 } from '@test/fixtures/places';
 import {openPlaceSheet} from '@test/openPlace';
+import {pressButton} from '@test/pressButton';
 import {createOnboardedServices} from '@test/renderApp';
 
 jest.useFakeTimers({now: new Date('2027-01-08T11:00:00Z')});
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 it('shows the fit while the detail request is pending', async () => {
   const services = createOnboardedServices();

@@ -13,6 +13,7 @@ import {ButtonRow} from '@/components/ButtonRow';
 import {DraggableSheet} from '@/components/DraggableSheet';
 import {IconButton} from '@/components/IconButton';
 import {Notice} from '@/components/Notice';
+import {PhotoStrip} from '@/components/photos/PhotoStrip';
 import {useOpenPlaceDetail} from '@/hooks/useOpenPlaceDetail';
 import {usePlaceActions} from '@/hooks/usePlaceActions';
 import {usePlaceQuery} from '@/hooks/usePlaceQuery';
@@ -120,6 +121,9 @@ export function PlaceSheet({
           <FitSummary place={place} />
           <MeasurementTiles place={place} />
           <AccessNotes place={place} />
+          {detail?.photos.length ? (
+            <PhotoStrip place={detail} size="small" />
+          ) : null}
           <FitActions place={place} detail={detail} />
           <ProfilePrompt place={place} />
         </>

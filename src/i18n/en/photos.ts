@@ -55,9 +55,6 @@ export const photos = {
     submit_other: 'Upload {{count}} photos',
     saveFailed:
       'The photos couldn’t be saved on this phone. Free some space and try again.',
-    discardTitle: 'Discard these photos?',
-    discard: 'Discard',
-    discardMessage: 'They haven’t been uploaded yet.',
   },
   upload: {
     summary_one: '{{uploadedCount}} of {{count}} photo uploaded',
@@ -81,10 +78,6 @@ export const photos = {
     next: 'Next photo',
     report: 'Report photo',
     delete: 'Delete photo',
-    deleteTitle: 'Delete this photo?',
-    deleteMessage: 'It will be removed for everyone. This can’t be undone.',
-    deleteConfirm: 'Delete',
-    deleted: 'Photo deleted',
     unavailable: 'This photo is no longer available.',
   },
 };

@@ -6,6 +6,8 @@ export const place = {
     directions: 'Directions',
     details: 'Details',
     share: 'Share',
+    edit: 'Edit place',
+    delete: 'Delete place',
     call: 'Call ahead',
     website: 'Website',
     showOnMap: 'Show on map',
@@ -19,6 +21,7 @@ export const place = {
   loadError: {
     title: 'Some details didn’t load',
     offlineTitle: 'You’re offline',
+    savedAt: 'Showing details saved {{dateTime}}.',
     offlineBody: 'Some details may be missing or out of date.',
   },
   notFound: {

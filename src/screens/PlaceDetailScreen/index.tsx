@@ -1,10 +1,9 @@
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '@/components/EmptyState';
-import {ErrorState} from '@/components/ErrorState';
 import {IconButton} from '@/components/IconButton';
+import {PlaceSkeleton} from '@/components/place/PlaceSkeleton';
+import {PlaceUnavailable} from '@/components/place/PlaceUnavailable';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {usePlaceActions} from '@/hooks/usePlaceActions';
@@ -13,50 +12,23 @@ import type {ScreenProps} from '@/navigation/routeParams';
 
 import {LoadErrorNotice} from './components/LoadErrorNotice';
 import {PlaceActionBar} from './components/PlaceActionBar';
-import {PlaceDetailSkeleton} from './components/PlaceDetailSkeleton';
+import {CorrectionsSection} from './sections/CorrectionsSection';
 import {FitSection} from './sections/FitSection';
 import {InformationSection} from './sections/InformationSection';
 import {LocationSection} from './sections/LocationSection';
 import {MeasurementsSection} from './sections/MeasurementsSection';
 import {OpeningHoursSection} from './sections/OpeningHoursSection';
+import {PhotosSection} from './sections/PhotosSection';
 import {TitleSection} from './sections/TitleSection';
 
-export function PlaceDetailScreen({
-  route,
-  navigation,
-}: ScreenProps<'PlaceDetail'>) {
+export function PlaceDetailScreen({route}: ScreenProps<'PlaceDetail'>) {
   const {t} = useTranslation('place');
   const {sharePlace} = usePlaceActions();
-  const {detail, summary, error, isNotFound, refetch} = usePlaceQuery(
-    route.params.placeId,
-  );
+  const query = usePlaceQuery(route.params.placeId);
+  const {detail, summary, error, refetch} = query;
   const place = detail ?? summary;
-
-  if (isNotFound) {
-    return (
-      <ScreenLayout header={<ScreenHeader />}>
-        <EmptyState
-          icon={MapPinOff}
-          title={t('notFound.title')}
-          message={t('notFound.body')}
-          action={{
-            label: t('action.backToMap'),
-            onPress: () => navigation.popTo('Tabs', {screen: 'Map'}),
-          }}
-        />
-      </ScreenLayout>
-    );
-  }
-  if (!place) {
-    return (
-      <ScreenLayout header={<ScreenHeader />}>
-        {error ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <PlaceDetailSkeleton hasSummary={false} />
-        )}
-      </ScreenLayout>
-    );
+  if (!place || query.isNotFound) {
+    return <PlaceUnavailable query={query} />;
   }
 
   const openingHours = detail?.status === 'closed' ? null : place.openingHours;
@@ -73,18 +45,26 @@ export function PlaceDetailScreen({
       actions={<PlaceActionBar place={place} />}
       contentClassName="gap-4">
       <TitleSection place={place} detail={detail} openingHours={openingHours} />
-      {error && <LoadErrorNotice error={error} onRetry={refetch} />}
+      {error && (
+        <LoadErrorNotice
+          error={error}
+          fetchedAt={query.fetchedAt}
+          onRetry={refetch}
+        />
+      )}
       <FitSection place={place} detail={detail} />
+      <PhotosSection place={place} detail={detail} />
       <MeasurementsSection place={place} />
       {openingHours ? (
         <OpeningHoursSection openingHours={openingHours} />
       ) : null}
       {!detail && !error ? (
-        <PlaceDetailSkeleton hasSummary />
+        <PlaceSkeleton hasSummary />
       ) : (
         <LocationSection place={place} detail={detail} />
       )}
       {detail && <InformationSection place={detail} />}
+      <CorrectionsSection place={place} />
     </ScreenLayout>
   );
 }

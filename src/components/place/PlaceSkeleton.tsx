@@ -7,7 +7,7 @@ import {SkeletonGroup} from '@/components/SkeletonGroup';
 const ROW_COUNT = 3;
 
 /** With hasSummary, the title and the fit are already on screen and are left out. */
-export function PlaceDetailSkeleton({hasSummary}: {hasSummary: boolean}) {
+export function PlaceSkeleton({hasSummary}: {hasSummary: boolean}) {
   const {t} = useTranslation('place');
   return (
     <SkeletonGroup label={t('loading')} className="gap-4">

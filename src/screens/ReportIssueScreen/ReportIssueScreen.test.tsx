@@ -1,0 +1,101 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+import {fixtureAccounts} from '@test/fixtures/accounts';
+import {createPlaceWithPhotos} from '@test/fixtures/photos';
+import {createPlace} from '@test/fixtures/places';
+import {openPlaceDetail} from '@test/openPlace';
+import {pressButton} from '@test/pressButton';
+import {createOnboardedServices} from '@test/renderApp';
+import {storeSession} from '@test/storeSession';
+
+jest.useFakeTimers();
+
+async function openReportForm() {
+  const services = await storeSession(createOnboardedServices());
+  await openPlaceDetail(
+    createPlaceWithPhotos(
+      services,
+      ['entrance', 'toilet'],
+      fixtureAccounts.otherContributor.id,
+    ),
+    services,
+  );
+  await pressButton('Report issue');
+  return services;
+}
+
+async function selectOption(name: RegExp) {
+  await fireEvent.press(await screen.findByRole('radio', {name}));
+}
+
+function typeNote(text: string) {
+  return fireEvent.changeText(screen.getByLabelText('Note (optional)'), text);
+}
+
+it('sends the reason and the trimmed note', async () => {
+  const {fakeApi} = await openReportForm();
+  await selectOption(/^Wrong measurement/);
+  await typeNote(' Two steps ');
+
+  await pressButton('Send report');
+
+  await screen.findByText('Report sent');
+  expect(fakeApi.database.reports).toMatchObject([
+    {reason: 'wrong_measurement', note: 'Two steps', photoId: null},
+  ]);
+});
+
+it('requires a reason', async () => {
+  await openReportForm();
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Choose what’s wrong.')).toBeOnTheScreen();
+});
+
+it('names the limit for a note of 501 characters', async () => {
+  await openReportForm();
+
+  await typeNote('a'.repeat(501));
+
+  expect(
+    await screen.findByText('Shorten the note to 500 characters. It has 501.'),
+  ).toBeOnTheScreen();
+});
+
+it('requires the photo for inappropriate_photo', async () => {
+  const {fakeApi} = await openReportForm();
+  await selectOption(/^Inappropriate photo/);
+  await pressButton('Send report');
+  await screen.findByText('Choose the photo.');
+
+  await selectOption(/^Toilet/);
+  await pressButton('Send report');
+
+  await screen.findByText('Report sent');
+  expect(fakeApi.database.reports).toMatchObject([
+    {photoId: fakeApi.database.photos[1]?.id},
+  ]);
+});
+
+it('sends a report that was saved offline after reconnecting', async () => {
+  const {network} = await openReportForm();
+  await act(() => network.setConnectivity('offline'));
+  await selectOption(/^Closed/);
+  await pressButton('Send report');
+  await screen.findByText('Report saved');
+
+  await act(() => network.setConnectivity('online'));
+
+  expect(await screen.findByText('Report sent')).toBeOnTheScreen();
+});
+
+it('asks a visitor to sign in', async () => {
+  await openPlaceDetail(createPlace());
+
+  await pressButton('Report issue');
+
+  expect(
+    await screen.findByText('Sign in to tell us what’s wrong.'),
+  ).toBeOnTheScreen();
+});
