@@ -86,3 +86,13 @@ export async function waitForResetCode(email: string): Promise<string> {
   }
   return code;
 }
+
+export async function openSignInScreen(page: Page) {
+  await page.getByRole('tab', {name: 'Profile'}).click();
+  await page.getByRole('button', {name: /^Sign in/}).click();
+}
+
+export async function openAccountScreen(page: Page) {
+  await page.getByRole('tab', {name: 'Profile'}).click();
+  await page.getByRole('button', {name: /^Account/}).click();
+}

@@ -1,0 +1,181 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {DEFAULT_PROFILE} from '@/domain/profile';
+import {ActionQueue} from '@/offline/queue/ActionQueue';
+import {failRoute, listRequestBodies, pressButton} from '@test/accountSteps';
+import {FakeApiError} from '@test/fakeApi/handler';
+import type {FakeServices} from '@test/fakeServices';
+import {fixtureAccounts} from '@test/fixtures/accounts';
+import {createPlaceInput} from '@test/fixtures/actions';
+import {createOnboardedServices, renderApp} from '@test/renderApp';
+import {storeSession} from '@test/storeSession';
+
+const SERVER_ERROR = new FakeApiError(500, 'internal_error');
+
+async function renderAccount(services = createOnboardedServices()) {
+  await renderApp(await storeSession(services));
+  await pressButton('Profile');
+  await pressButton(/^Account/);
+  return services;
+}
+
+function loadQueue(services: FakeServices) {
+  return new ActionQueue(services, fixtureAccounts.contributor.id);
+}
+
+function renderAccountWithUnsentAction() {
+  const services = createOnboardedServices();
+  loadQueue(services).enqueueAction(createPlaceInput());
+  failRoute(services, 'POST /places', SERVER_ERROR);
+  return renderAccount(services);
+}
+
+function findSyncSwitch() {
+  return screen.findByRole('switch', {name: /^Keep my profile/});
+}
+
+jest.useFakeTimers();
+
+describe('profile sync', () => {
+  it('uploads the profile when it is enabled', async () => {
+    const services = await renderAccount();
+
+    await fireEvent.press(await findSyncSwitch());
+
+    await screen.findByText('Your profile is kept in your account');
+    expect(listRequestBodies(services, 'PUT /me/profile')).toEqual([
+      DEFAULT_PROFILE,
+    ]);
+    expect(await findSyncSwitch()).toBeChecked();
+  });
+
+  it('stays disabled when the request fails', async () => {
+    failRoute(await renderAccount(), 'PUT /me/profile', SERVER_ERROR);
+
+    await fireEvent.press(await findSyncSwitch());
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      /having trouble/,
+    );
+    expect(await findSyncSwitch()).not.toBeChecked();
+  });
+
+  it('loads on reconnection after an offline launch', async () => {
+    const services = createOnboardedServices();
+    services.network.setConnectivity('offline');
+    await renderAccount(services);
+    await screen.findByText('Your account settings didn’t load');
+
+    await act(() => services.network.setConnectivity('online'));
+
+    expect(await findSyncSwitch()).toBeVisible();
+  });
+});
+
+describe('passkeys', () => {
+  it('lists an added passkey until it is removed', async () => {
+    await renderAccount();
+    await pressButton('Add a passkey');
+
+    await pressButton(/^Remove passkey: Added today/);
+    await pressButton('Remove');
+
+    await screen.findByText('Passkey removed');
+    await waitFor(() => expect(screen.queryByText('Not used yet')).toBeNull());
+  });
+
+  it('explains that the device already has one', async () => {
+    const {passkeys} = await renderAccount();
+    passkeys.createCredential.mockResolvedValue({status: 'alreadyRegistered'});
+
+    await pressButton('Add a passkey');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      /already has a passkey/,
+    );
+  });
+
+  it('shows passkeys_unavailable', async () => {
+    const error = new FakeApiError(404, 'passkeys_unavailable');
+    failRoute(await renderAccount(), 'POST /me/passkeys/options', error);
+
+    await pressButton('Add a passkey');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      /aren’t available/,
+    );
+  });
+});
+
+it('passes the export to the share sheet', async () => {
+  const {sharing} = await renderAccount();
+
+  await pressButton(/^Export my data/);
+
+  await waitFor(() =>
+    expect(sharing.shareJsonFile.mock.calls).toMatchObject([
+      ['rolvia-export.json', {profile: fixtureAccounts.contributor}],
+    ]),
+  );
+});
+
+it('offers export and deletion, but no passkeys, to a suspended user', async () => {
+  const services = createOnboardedServices();
+  failRoute(services, 'GET /me', new FakeApiError(403, 'account_suspended'));
+
+  await renderAccount(services);
+
+  expect(await screen.findByText('Your account is suspended')).toBeVisible();
+  expect(screen.getByText('Export my data')).toBeVisible();
+  expect(screen.getByText('Delete my account')).toBeVisible();
+  expect(screen.queryByText('Passkeys')).toBeNull();
+});
+
+describe('sign-out', () => {
+  it('needs no confirmation when the queue is empty', async () => {
+    const {tokenStore} = await renderAccount();
+
+    await pressButton('Sign out');
+
+    expect(
+      await screen.findByText('Sign in or create an account'),
+    ).toBeVisible();
+    expect(tokenStore.tokens).toBeNull();
+  });
+
+  it('asks first when an action is unsent, and keeps that action', async () => {
+    const services = await renderAccountWithUnsentAction();
+
+    await pressButton('Sign out');
+    await screen.findByText(/^1 contribution hasn’t been sent/);
+    await pressButton('Sign out now');
+
+    await screen.findByText('You’re signed out');
+    expect(loadQueue(services).listActions()).toHaveLength(1);
+  });
+});
+
+describe('deletion', () => {
+  it('removes the tokens and the queue', async () => {
+    const services = await renderAccountWithUnsentAction();
+
+    await pressButton('Delete my account');
+    await pressButton('Delete account');
+
+    await screen.findByText('Your account is deleted');
+    expect(services.tokenStore.tokens).toBeNull();
+    expect(loadQueue(services).listActions()).toEqual([]);
+  });
+
+  it('keeps the tokens and the queue when the request fails', async () => {
+    const services = await renderAccountWithUnsentAction();
+    await act(() => services.network.setConnectivity('offline'));
+
+    await pressButton('Delete my account');
+    await pressButton('Delete account');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/can’t reach/);
+    expect(services.tokenStore.tokens).not.toBeNull();
+    expect(loadQueue(services).listActions()).toHaveLength(1);
+  });
+});

@@ -1,0 +1,48 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {FIXTURE_PASSWORD} from './fakeApi/accountHandlers';
+import type {FakeApiError} from './fakeApi/handler';
+import type {FakeServices} from './fakeServices';
+import {fixtureAccounts} from './fixtures/accounts';
+
+export async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('button', {name}));
+}
+
+export async function fillField(label: string, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function openSignIn() {
+  await pressButton('Profile');
+  await pressButton(/^Sign in/);
+}
+
+/** Fills in and submits the sign-in screen, which must be open. */
+export async function submitSignInForm(
+  email: string = fixtureAccounts.contributor.email,
+  password: string = FIXTURE_PASSWORD,
+) {
+  await fillField('E-mail address', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+}
+
+/** route is a method and a path: "POST /auth/login". */
+export function listRequestBodies({fakeApi}: FakeServices, route: string) {
+  return fakeApi.requests
+    .filter(({method, url}) => `${method} ${url.pathname}` === route)
+    .map(({body}) => body);
+}
+
+export function failRoute(
+  {fakeApi}: FakeServices,
+  route: string,
+  error: FakeApiError,
+) {
+  fakeApi.interceptRequest = ({method, url}) => {
+    if (`${method} ${url.pathname}` === route) {
+      throw error;
+    }
+  };
+}
