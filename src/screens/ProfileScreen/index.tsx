@@ -5,6 +5,7 @@ import {ScreenTitle} from '@/components/ScreenTitle';
 
 import {SavedIndicator} from './components/SavedIndicator';
 import {AboutSection} from './sections/AboutSection';
+import {AccountSection} from './sections/AccountSection';
 import {MobilitySection} from './sections/MobilitySection';
 import {ParkingSection} from './sections/ParkingSection';
 import {PreferencesSection} from './sections/PreferencesSection';
@@ -16,6 +17,7 @@ export function ProfileScreen() {
       <ScreenTitle title={t('title')} trailing={<SavedIndicator />} />
       <MobilitySection />
       <ParkingSection />
+      <AccountSection />
       <PreferencesSection />
       <AboutSection />
     </ScreenLayout>
