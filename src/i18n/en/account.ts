@@ -65,7 +65,7 @@ export const account = {
     title: 'Delete my account',
     confirmTitle: 'Delete your account?',
     confirmMessage:
-      'Your account, passkeys, photos and reports are deleted for good. Your places and measurements stay on the map, with no link to you.',
+      'Your account, passkeys, photos and reports are deleted for good. Your places and measurements stay on the map anonymously.',
     unsent_one: '{{count}} contribution that hasn’t been sent is deleted too.',
     unsent_other:
       '{{count}} contributions that haven’t been sent are deleted too.',

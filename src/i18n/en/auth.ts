@@ -26,6 +26,7 @@ export const auth = {
     forgotPassword: 'Forgot password?',
     submit: 'Sign in',
     usePasskey: 'Use a passkey',
+    newUser: 'New to Rolvia?',
     createAccount: 'Create an account',
     done: 'You’re signed in',
   },
@@ -60,7 +61,6 @@ export const auth = {
   },
   /** Keyed by RequestFailure.code. */
   errors: {
-    account_suspended: 'A moderator has suspended this account.',
     email_taken: 'This address already has an account. Sign in instead.',
     invalid_credentials: 'That e-mail address and password don’t match.',
     invalid_passkey: 'We couldn’t check that passkey. Please try again.',

@@ -1,6 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useAtom, useAtomValue} from 'jotai';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useEffect} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -9,6 +8,7 @@ import {View} from 'react-native';
 import {logIn} from '@/api/generated';
 import {expiredAccountAtom} from '@/atoms/session';
 import {signInRequestAtom} from '@/atoms/signInRequest';
+import {AppText} from '@/components/AppText';
 import {AuthFormLayout} from '@/components/auth/AuthFormLayout';
 import {EmailField} from '@/components/auth/EmailField';
 import {PasswordField} from '@/components/auth/PasswordField';
@@ -71,12 +71,11 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
             className="self-start"
           />
         </View>
-        <View className="mt-auto gap-2">
-          {passkeys.isSupported() && <PasskeyButton />}
+        {passkeys.isSupported() && <PasskeyButton />}
+        <View className="mt-auto flex-row flex-wrap items-center justify-center gap-x-1.5">
+          <AppText color="textSecondary">{t('signIn.newUser')}</AppText>
           <Button
-            variant="tint"
-            size="small"
-            icon={UserPlus}
+            variant="text"
             label={t('signIn.createAccount')}
             onPress={() => openWithEmail('SignUp')}
           />

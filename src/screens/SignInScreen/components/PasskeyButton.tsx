@@ -41,8 +41,7 @@ export function PasskeyButton() {
         <FieldError message={t('noPasskey')} />
       )}
       <Button
-        variant="neutral"
-        size="small"
+        variant="tint"
         icon={KeyRound}
         label={t('signIn.usePasskey')}
         isLoading={login.isPending}
