@@ -12,17 +12,22 @@ import {AddPlaceScreen} from '@/screens/AddPlaceScreen';
 import {CategoryFilterScreen} from '@/screens/CategoryFilterScreen';
 import {EditPlaceScreen} from '@/screens/EditPlaceScreen';
 import {LicensesScreen} from '@/screens/LicensesScreen';
+import {MeasureNearbyScreen} from '@/screens/MeasureNearbyScreen';
 import {MeasureScreen} from '@/screens/MeasureScreen';
 import {ModerationPlaceScreen} from '@/screens/ModerationPlaceScreen';
 import {ModerationScreen} from '@/screens/ModerationScreen';
 import {OnboardingScreen} from '@/screens/OnboardingScreen';
+import {OsmLinkScreen} from '@/screens/OsmLinkScreen';
+import {ParkingListScreen} from '@/screens/ParkingListScreen';
 import {PasswordResetScreen} from '@/screens/PasswordResetScreen';
 import {PhotoViewerScreen} from '@/screens/PhotoViewerScreen';
 import {PlaceDetailScreen} from '@/screens/PlaceDetailScreen';
 import {ReportIssueScreen} from '@/screens/ReportIssueScreen';
+import {RoutePlannerScreen} from '@/screens/RoutePlannerScreen';
 import {SearchScreen} from '@/screens/SearchScreen';
 import {SignInScreen} from '@/screens/SignInScreen';
 import {SignUpScreen} from '@/screens/SignUpScreen';
+import {ToiletListScreen} from '@/screens/ToiletListScreen';
 
 import type {StackParamList} from './routeParams';
 import {TabNavigator} from './TabNavigator';
@@ -70,6 +75,11 @@ export function RootNavigator() {
           name="ModerationPlace"
           component={ModerationPlaceScreen}
         />
+        <Stack.Screen name="RoutePlanner" component={RoutePlannerScreen} />
+        <Stack.Screen name="ParkingList" component={ParkingListScreen} />
+        <Stack.Screen name="ToiletList" component={ToiletListScreen} />
+        <Stack.Screen name="MeasureNearby" component={MeasureNearbyScreen} />
+        <Stack.Screen name="OsmLink" component={OsmLinkScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

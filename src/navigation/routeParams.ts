@@ -4,6 +4,9 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {MeasurementCreate, ReportCreate} from '@/api/generated';
 import type {LatLng} from '@/domain/geometry';
 
+/** An end of a route: a place, an address or a picked point. */
+export type RouteEndpoint = LatLng & {label: string; placeId?: string};
+
 export type TabParamList = {
   /** `focus` moves the camera; with a placeId it also opens that place's sheet. */
   Map:
@@ -43,6 +46,17 @@ export type StackParamList = {
   };
   Moderation: undefined;
   ModerationPlace: {placeId: string};
+  RoutePlanner:
+    {origin?: RouteEndpoint; destination?: RouteEndpoint} | undefined;
+  ParkingList: {placeId: string};
+  ToiletList:
+    | {
+        /** Lists the toilets around this place instead of around the user. */
+        placeId?: string;
+      }
+    | undefined;
+  MeasureNearby: undefined;
+  OsmLink: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParamList> =

@@ -11,6 +11,7 @@ import {measure} from './measure';
 import {moderation} from './moderation';
 import {onboarding} from './onboarding';
 import {openingHours} from './openingHours';
+import {osm} from './osm';
 import {photos} from './photos';
 import {place} from './place';
 import {placeForm} from './placeForm';
@@ -18,8 +19,10 @@ import {placeTypes} from './placeTypes';
 import {profile} from './profile';
 import {queue} from './queue';
 import {report} from './report';
+import {route} from './route';
 import {saved} from './saved';
 import {search} from './search';
+import {visit} from './visit';
 
 /** One namespace a file. */
 export const en = {
@@ -36,6 +39,7 @@ export const en = {
   moderation,
   onboarding,
   openingHours,
+  osm,
   photos,
   place,
   placeForm,
@@ -43,6 +47,8 @@ export const en = {
   profile,
   queue,
   report,
+  route,
   saved,
   search,
+  visit,
 };

@@ -1,0 +1,3 @@
+export function MeasureNearbyScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OsmLinkScreen() {
+  return null;
+}

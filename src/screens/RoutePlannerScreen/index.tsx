@@ -1,0 +1,3 @@
+export function RoutePlannerScreen() {
+  return null;
+}
