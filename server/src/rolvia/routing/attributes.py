@@ -84,6 +84,8 @@ class Attributes(NamedTuple):
     way_class: WayClass = WayClass.PATH
     surface: Surface = Surface.SMOOTH
     sidewalk: Sidewalk = Sidewalk.UNKNOWN
+    # A sidewalk way runs beside this street, whatever its sidewalk tags say.
+    has_parallel_sidewalk: bool = False
     # Modes with access for destination traffic or customers only.
     restricted_modes: frozenset[RouteMode] = frozenset()
     # Modes that are meant to use a parallel way.

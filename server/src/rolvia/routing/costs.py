@@ -115,6 +115,8 @@ def _calculate_traffic_factor(attributes: Attributes, mode: RouteMode) -> float:
         return HEAVY_FACTOR
     if sidewalk is Sidewalk.ABSENT and attributes.way_class is WayClass.MAJOR_STREET:
         return WARNING_FACTOR
+    if mode is RouteMode.WALK and attributes.has_parallel_sidewalk:
+        return MODERATE_FACTOR
     if sidewalk is Sidewalk.PRESENT:
         return 1.0
     return WAY_CLASS_FACTORS[mode].get(attributes.way_class, 1.0)

@@ -1,15 +1,16 @@
-"""Expands a path into its geometry."""
+"""Expands a path into its geometry, compiled by numba.
+
+numba's cache does not notice changes in other modules, so this one imports only types from them.
+"""
 
 from typing import NamedTuple
 
 import numpy as np
+from numba import njit
 
-from rolvia.routing.arrays import FloatArray, IntArray, RecordArray, enumerate_repeats
-from rolvia.routing.graph import NO_ATTRIBUTES_INDEX, GraphArrays
+from rolvia.routing.arrays import FloatArray, IntArray, RecordArray
+from rolvia.routing.graph import GraphArrays
 from rolvia.routing.paths import GraphPath
-
-# The precision of OSM coordinates.
-COORDINATE_DECIMALS = 7
 
 
 class RouteLine(NamedTuple):
@@ -23,66 +24,67 @@ class RouteLine(NamedTuple):
     edges: RecordArray
     # Rows of the offsets at which the route enters and leaves the edge.
     offsets_m: FloatArray
-    # Rows of the attributes of the entry point, the way and the exit point.
+    # Rows of the attributes of the entry point, the way and the exit point. 0 stands for none.
     attributes: IntArray
 
 
-def _list_traversals(graph: GraphArrays, path: GraphPath) -> tuple[IntArray, FloatArray, IntArray]:
-    """Return each edge's index, its entry and exit offsets, and its first and last points."""
-    edge_indices, is_backward = path.arcs // 2, path.arcs % 2 == 1
-    edges = graph.edges[edge_indices]
-    offsets_m = np.column_stack((np.zeros(len(edges)), edges["length_m"]))
-    point_ranges = np.column_stack((edges["start_point"], edges["end_point"]))
-    for pairs in (offsets_m, point_ranges):
-        pairs[is_backward] = pairs[is_backward, ::-1]
-
-    # The line starts and ends within a segment. Its outer point stands for the position.
+@njit(cache=True)
+def _list_offsets(path: GraphPath, edges: RecordArray) -> FloatArray:
+    offsets_m = np.zeros((len(edges), 2))
+    for row, arc in enumerate(path.arcs):
+        offsets_m[row, 0 if arc % 2 else 1] = edges[row]["length_m"]
     offsets_m[0, 0], offsets_m[-1, 1] = path.origin.offset_m, path.destination.offset_m
-    point_ranges[0, 0] = path.origin.point_index + is_backward[0]
-    point_ranges[-1, 1] = path.destination.point_index + (not is_backward[-1])
-    return edge_indices, offsets_m, point_ranges
+    return offsets_m
 
 
+@njit(cache=True)
+def _get_point_attributes(edge: np.void, offset_m: float) -> int:
+    if offset_m <= 0:
+        return int(edge["start_attributes"])
+    return int(edge["end_attributes"]) if offset_m >= edge["length_m"] else 0
+
+
+@njit(cache=True)
 def _list_passed_attributes(edges: RecordArray, offsets_m: FloatArray) -> IntArray:
-    attributes = np.full((len(edges), 3), NO_ATTRIBUTES_INDEX)
-    attributes[:, 1] = edges["way_attributes"]
-    end_columns = attributes[:, ::2]
-    np.copyto(end_columns, edges["start_attributes"][:, None], where=offsets_m <= 0)
-    is_at_end = offsets_m >= edges["length_m"][:, None]
-    np.copyto(end_columns, edges["end_attributes"][:, None], where=is_at_end)
-    # When a route starts or ends exactly on a node, its first or last edge can be unused.
-    for index in (0, -1):
-        if offsets_m[index, 0] == offsets_m[index, 1]:
-            attributes[index] = NO_ATTRIBUTES_INDEX
+    attributes = np.zeros((len(edges), 3), np.int64)
+    for row in range(len(edges)):
+        # When a route starts or ends exactly on a node, its first or last edge can be unused.
+        if offsets_m[row, 0] != offsets_m[row, 1]:
+            attributes[row, 0] = _get_point_attributes(edges[row], offsets_m[row, 0])
+            attributes[row, 1] = edges[row]["way_attributes"]
+            attributes[row, 2] = _get_point_attributes(edges[row], offsets_m[row, 1])
     return attributes
 
 
+@njit(cache=True)
 def build_route_line(graph: GraphArrays, path: GraphPath) -> RouteLine:
-    edge_indices, offsets_m, point_ranges = _list_traversals(graph, path)
+    edge_indices = np.array([arc // 2 for arc in path.arcs])
     edges = graph.edges[edge_indices]
+    offsets_m = _list_offsets(path, edges)
 
-    point_deltas = point_ranges[:, 1] - point_ranges[:, 0]
-    segment_counts = np.maximum(np.abs(point_deltas), 1)
-    segment_edges, ordinals = enumerate_repeats(segment_counts)
-    directions = np.sign(point_deltas)[segment_edges]
-    segment_starts = point_ranges[segment_edges, 0] + ordinals * directions
-    segment_ends = segment_starts + directions
-
-    points = graph.points[np.concatenate((segment_starts[:1], segment_ends))]
-    starts_m = graph.point_distances_m[segment_starts]
-    ends_m = graph.point_distances_m[segment_ends]
-    for index, position, values_m in ((0, path.origin, starts_m), (-1, path.destination, ends_m)):
-        points[index] = [
-            round(value, COORDINATE_DECIMALS) for value in (position.lat, position.lng)
-        ]
-        values_m[index] = graph.point_distances_m[edges[index]["start_point"]] + position.offset_m
+    points, distances_m, boundaries = [(path.origin.lat, path.origin.lng)], [0.0], [0]
+    length_m = 0.0
+    for row, arc in enumerate(path.arcs):
+        start, end = edges[row]["start_point"], edges[row]["end_point"]
+        entry_m, exit_m = offsets_m[row, 0], offsets_m[row, 1]
+        for index in range(end, start - 1, -1) if arc % 2 else range(start, end + 1, 1):
+            offset_m = graph.point_distances_m[index] - graph.point_distances_m[start]
+            if entry_m < offset_m <= exit_m or exit_m <= offset_m < entry_m:
+                points.append((graph.points[index, 0], graph.points[index, 1]))
+                distances_m.append(length_m + abs(offset_m - entry_m))
+        length_m += abs(exit_m - entry_m)
+        boundaries.append(len(points) - 1)
+    if distances_m[-1] < length_m or len(points) == 1:
+        points.append((path.destination.lat, path.destination.lng))
+        distances_m.append(length_m)
+        boundaries[-1] += 1
 
     return RouteLine(
-        points=points,
-        distances_m=np.concatenate(([0.0], np.abs(ends_m - starts_m).cumsum())),
-        boundaries=np.concatenate(([0], segment_counts.cumsum())),
-        edge_indices=edge_indices,
-        edges=edges,
-        offsets_m=offsets_m,
-        attributes=_list_passed_attributes(edges, offsets_m),
+        np.array(points),
+        np.array(distances_m),
+        np.array(boundaries),
+        edge_indices,
+        edges,
+        offsets_m,
+        _list_passed_attributes(edges, offsets_m),
     )

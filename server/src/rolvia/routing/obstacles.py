@@ -4,10 +4,10 @@ from collections.abc import Iterable
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
-from rolvia.geometry import BoundingBox, Point, build_bbox_filter
+from rolvia.geometry import WGS84_SRID, BoundingBox, Point
 from rolvia.measurements.models import MeasurementSource
 from rolvia.measurements.schemas import MeasuredValues
 from rolvia.places.categories import CategoryId
@@ -16,6 +16,18 @@ from rolvia.routing.graph import Graph
 from rolvia.routing.rules import Finding, RouteProfile, evaluate_obstacle
 from rolvia.routing.snapping import snap_obstacle
 from rolvia.routing.spatial_index import EdgePosition
+
+_MEASUREMENT_SOURCE = Place.current_measurement["entrance"]["source"].astext
+_ENVELOPE = func.ST_MakeEnvelope(*map(bindparam, BoundingBox._fields), WGS84_SRID)
+# Built once, because building it takes longer than running it.
+_OBSTACLE_QUERY = select(
+    Place.id, Place.lat, Place.lng, Place.current_measurement, Place.osm_id
+).where(
+    Place.category_id == CategoryId.OBSTACLE,
+    Place.status == PlaceStatus.ACTIVE,
+    Place.osm_id.is_(None) | (_MEASUREMENT_SOURCE == MeasurementSource.CONTRIBUTOR.value),
+    _ENVELOPE.bool_op("&&")(Place.geom),
+)
 
 
 class Obstacle(NamedTuple):
@@ -32,18 +44,10 @@ class EdgeObstacle(NamedTuple):
 
 def list_obstacles(session: Session, bbox: BoundingBox) -> list[Obstacle]:
     """Return the active obstacles that a contributor added or measured."""
-    source = Place.current_measurement["entrance"]["source"].astext
-    statement = select(
-        Place.id, Place.lat, Place.lng, Place.current_measurement, Place.osm_id
-    ).where(
-        Place.category_id == CategoryId.OBSTACLE,
-        Place.status == PlaceStatus.ACTIVE,
-        Place.osm_id.is_(None) | (source == MeasurementSource.CONTRIBUTOR.value),
-        build_bbox_filter(Place.geom, bbox),
-    )
+    rows = session.connection().execute(_OBSTACLE_QUERY, bbox._asdict())
     return [
         Obstacle(id, Point(lat, lng), MeasuredValues(**measurement or {}), osm_id is not None)
-        for id, lat, lng, measurement, osm_id in session.execute(statement)
+        for id, lat, lng, measurement, osm_id in rows
     ]
 
 

@@ -9,7 +9,7 @@ from rolvia.places.models import Place, PlaceStatus
 from rolvia.routing.graph import Graph
 from rolvia.routing.line import build_route_line
 from rolvia.routing.obstacles import list_obstacles
-from rolvia.routing.paths import PathFinder, create_search_bbox
+from rolvia.routing.paths import ELLIPSE_MARGIN_M, PathFinder, create_search_bbox
 from rolvia.routing.rules import RouteProfile
 from rolvia.routing.schemas import ParkingOption
 from rolvia.routing.service import summarize_route
@@ -37,7 +37,9 @@ def _build_option(
     finder: PathFinder, bay: Place, destination: EdgePosition | None
 ) -> ParkingOption:
     origin = snap_endpoint(finder.graph, bay.point, finder.profile)
-    path = finder.find_path(origin, destination) if origin and destination else None
+    path = (
+        finder.find_path(origin, destination, ELLIPSE_MARGIN_M) if origin and destination else None
+    )
     if path is None:
         return ParkingOption(place=bay)
     summary = summarize_route(finder, build_route_line(finder.graph.arrays, path))
@@ -53,7 +55,7 @@ def _build_option(
 def list_parking_options(
     session: Session, graph: Graph, place: Place, profile: RouteProfile
 ) -> list[ParkingOption]:
-    obstacles = list_obstacles(session, create_search_bbox(place.point, 2 * PARKING_RADIUS_M))
-    finder = PathFinder(graph, profile, obstacles)
+    bbox = create_search_bbox(place.point, 2 * PARKING_RADIUS_M, ELLIPSE_MARGIN_M)
+    finder = PathFinder(graph, profile, list_obstacles(session, bbox))
     destination = snap_endpoint(graph, place.point, profile)
     return [_build_option(finder, bay, destination) for bay in _list_nearby_bays(session, place)]

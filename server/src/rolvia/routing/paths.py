@@ -20,6 +20,8 @@ from rolvia.routing.spatial_index import EdgePosition
 # Without the ellipse, a request with no compliant route would search the whole graph.
 ELLIPSE_DISTANCE_FACTOR = 1.5
 ELLIPSE_MARGIN_M = 2000
+# For when the first ellipse holds no path at all, as on two banks of a river.
+WIDE_ELLIPSE_MARGIN_M = 20_000
 
 
 class GraphPath(NamedTuple):
@@ -36,20 +38,22 @@ class PartialArc(NamedTuple):
     arc: int
 
 
-def _calculate_major_axis_m(distance_m: float) -> float:
-    return ELLIPSE_DISTANCE_FACTOR * distance_m + ELLIPSE_MARGIN_M
+def _calculate_major_axis_m(distance_m: float, margin_m: float) -> float:
+    return ELLIPSE_DISTANCE_FACTOR * distance_m + margin_m
 
 
-def create_search_ellipse(origin: EdgePosition, destination: EdgePosition) -> SearchEllipse:
+def _create_search_ellipse(
+    origin: EdgePosition, destination: EdgePosition, margin_m: float
+) -> SearchEllipse:
     start, end = Point(origin.lat, origin.lng), Point(destination.lat, destination.lng)
     metres_per_degree = calculate_metres_per_degree((start.lat + end.lat) / 2)
-    major_axis_m = _calculate_major_axis_m(calculate_distance_m(start, end))
+    major_axis_m = _calculate_major_axis_m(calculate_distance_m(start, end), margin_m)
     return SearchEllipse(*start, *end, *metres_per_degree, major_axis_m)
 
 
-def create_search_bbox(center: Point, distance_m: float) -> BoundingBox:
+def create_search_bbox(center: Point, distance_m: float, margin_m: float) -> BoundingBox:
     """Return a bbox that holds the ellipse of two points, distance_m apart around center."""
-    major_axis_m = _calculate_major_axis_m(distance_m + 2 * MAX_SNAP_DISTANCE_M)
+    major_axis_m = _calculate_major_axis_m(distance_m + 2 * MAX_SNAP_DISTANCE_M, margin_m)
     return create_bbox_around(center, major_axis_m / 2 + MAX_SNAP_DISTANCE_M)
 
 
@@ -75,7 +79,9 @@ class PathFinder:
             }
         )
 
-    def find_path(self, origin: EdgePosition, destination: EdgePosition) -> GraphPath | None:
+    def find_path(
+        self, origin: EdgePosition, destination: EdgePosition, margin_m: float
+    ) -> GraphPath | None:
         direct_path = self._find_path_within_edge(origin, destination)
         first_arcs = self._list_partial_arcs(origin, is_origin=True)
         last_arcs = self._list_partial_arcs(destination, is_origin=False)
@@ -83,7 +89,7 @@ class PathFinder:
             _create_indexed_costs({node: arc.cost for node, arc in first_arcs.items()}),
             _create_indexed_costs({node: arc.cost for node, arc in last_arcs.items()}),
             self._obstacle_edges,
-            create_search_ellipse(origin, destination),
+            _create_search_ellipse(origin, destination, margin_m),
             MODES.index(self.profile.mode),
             self._access_masks,
             cost_limit=direct_path.cost if direct_path else math.inf,

@@ -6,6 +6,7 @@ from itertools import pairwise
 import numpy as np
 
 from rolvia.routing.arrays import FloatArray, IntArray
+from rolvia.routing.attributes import STREET_CLASSES
 from rolvia.routing.graph import NO_NAME_INDEX, WAY_TYPES, Graph, GraphArrays
 from rolvia.routing.line import RouteLine
 from rolvia.routing.schemas import Maneuver, RouteStep, WayType
@@ -55,17 +56,11 @@ def _calculate_turn_angle(previous: _Leg, current: _Leg) -> float:
 
 def _calculate_bearings(line: RouteLine, starts_m: FloatArray, ends_m: FloatArray) -> FloatArray:
     """Return the direction of the line between each pair of distances from its start."""
-    north_m, east_m = (
-        scale
-        * (
-            np.interp(ends_m, line.distances_m, values)
-            - np.interp(starts_m, line.distances_m, values)
-        )
-        for scale, values in zip(
-            calculate_metres_per_degree(line.points[0, 0]), line.points.T, strict=True
-        )
-    )
-    return np.asarray(np.degrees(np.arctan2(east_m, north_m)))
+    metres_per_lat, metres_per_lng = calculate_metres_per_degree(line.points[0, 0])
+    # With north as the real part and east as the imaginary part, an argument is a bearing.
+    positions = line.points[:, 0] * metres_per_lat + line.points[:, 1] * (metres_per_lng * 1j)
+    starts, ends = (np.interp(values, line.distances_m, positions) for values in (starts_m, ends_m))
+    return np.asarray(np.angle(ends - starts, deg=True))
 
 
 def _find_leg_starts(graph: GraphArrays, line: RouteLine) -> IntArray:
@@ -82,15 +77,28 @@ def _find_leg_starts(graph: GraphArrays, line: RouteLine) -> IntArray:
     return np.flatnonzero(starts_leg)
 
 
-def _split_into_legs(graph: GraphArrays, line: RouteLine) -> list[_Leg]:
-    first_edges = _find_leg_starts(graph, line)
+def _list_leg_types(graph: Graph, line: RouteLine, first_edges: list[int]) -> list[WayType]:
+    """A route that joins or leaves a street halfway along a crossing does not cross it."""
+    attribute_indices = line.edges["way_attributes"].tolist()
+    way_types = [WAY_TYPES[index] for index in line.edges["way_type"][first_edges].tolist()]
+    for position, (start, end) in enumerate(pairwise([*first_edges, len(line.edges)])):
+        if way_types[position] is WayType.CROSSING and any(
+            graph.attribute_table[index].way_class in STREET_CLASSES
+            for index in attribute_indices[max(start - 1, 0) : end + 1]
+        ):
+            way_types[position] = WayType.STREET
+    return way_types
+
+
+def _split_into_legs(graph: Graph, line: RouteLine) -> list[_Leg]:
+    first_edges = _find_leg_starts(graph.arrays, line)
     start_indices = line.boundaries[first_edges]
     starts_m = line.distances_m[start_indices]
     ends_m = np.concatenate((starts_m[1:], line.distances_m[-1:]))
     bearing_lengths_m = np.minimum(ends_m - starts_m, BEARING_LENGTH_M)
     columns = (
         line.edges["name"][first_edges].tolist(),
-        [WAY_TYPES[index] for index in line.edges["way_type"][first_edges].tolist()],
+        _list_leg_types(graph, line, first_edges.tolist()),
         start_indices.tolist(),
         starts_m.tolist(),
         (ends_m - starts_m).tolist(),
@@ -142,7 +150,7 @@ def _merge_continuations(legs: list[_Leg]) -> list[_Leg]:
 
 
 def list_route_steps(graph: Graph, line: RouteLine) -> list[RouteStep]:
-    legs = _merge_continuations(_remove_short_legs(_split_into_legs(graph.arrays, line)))
+    legs = _merge_continuations(_remove_short_legs(_split_into_legs(graph, line)))
     legs[0].start_index, legs[0].start_m = 0, 0
     turns = [classify_turn(_calculate_turn_angle(*pair)) for pair in pairwise(legs)]
     starts_m = [*(round(leg.start_m) for leg in legs), round(line.distances_m[-1])]

@@ -1,21 +1,23 @@
 import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import partial
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, FastAPI, Query, Response
 
 from rolvia.database import RequestSession
-from rolvia.geometry import parse_point
+from rolvia.geometry import BoundingBox, parse_point
 from rolvia.places.service import get_visible_place
 from rolvia.routing import parking, service
+from rolvia.routing.obstacles import Obstacle, list_obstacles
 from rolvia.routing.rules import RouteProfile
 from rolvia.routing.schemas import ParkingOptionList, Route, RouteMode
 from rolvia.routing.service import DEFAULT_PROFILE
 from rolvia.routing.storage import load_active_graph
 from rolvia.schemas import ApiModel
-from rolvia.services import RequestContext
+from rolvia.services import AppContext, RequestContext
 from rolvia.users.profile import ChairWidthCm, MaxStepCm
 
 ChairWidthParameter = Annotated[ChairWidthCm, Query(alias="chairWidthCm")]
@@ -40,10 +42,15 @@ def _create_uncached_response(body: ApiModel) -> Response:
     return Response(content, media_type="application/json", headers={"Cache-Control": "no-store"})
 
 
+def _load_obstacles(context: AppContext, bbox: BoundingBox) -> list[Obstacle]:
+    """A RequestSession would hold its connection during the search, and use two more threads."""
+    with context.session_factory.begin() as session:
+        return list_obstacles(session, bbox)
+
+
 @router.get("/route", response_model=Route)
 def get_route(
     context: RequestContext,
-    session: RequestSession,
     origin: Annotated[str, Query(alias="from", description="lat,lng", examples=["50.847,4.352"])],
     destination: Annotated[str, Query(alias="to", description="lat,lng", examples=["50.84,4.36"])],
     mode: RouteMode = DEFAULT_PROFILE.mode,
@@ -56,7 +63,8 @@ def get_route(
     points = parse_point(origin, "from"), parse_point(destination, "to")
     graph = service.get_graph(context.settings.data_directory)
     profile = RouteProfile(mode, chair_width_cm, max_step_cm)
-    return _create_uncached_response(service.plan_route(session, graph, *points, profile))
+    route = service.calculate_route(graph, *points, profile, partial(_load_obstacles, context))
+    return _create_uncached_response(route)
 
 
 @router.get("/places/{id}/parking", response_model=ParkingOptionList)

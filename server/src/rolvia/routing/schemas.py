@@ -1,7 +1,8 @@
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, SkipValidation
+from typing_extensions import TypedDict
 
 from rolvia.places.schemas import PlaceSummary
 from rolvia.schemas import ApiModel, LatLng, LocalizedText
@@ -79,6 +80,12 @@ class WayType(StrEnum):
     STEPS = "steps"
 
 
+# Not a model: validating hundreds of points would take as long as the search.
+class RoutePoint(TypedDict):
+    lat: float
+    lng: float
+
+
 class GeometryRange(ApiModel):
     start_index: int = Field(description="An index into the route's geometry.")
     end_index: int = Field(description="Inclusive. It equals startIndex for a single point.")
@@ -120,7 +127,7 @@ class RouteSummary(ApiModel):
 
 
 class Route(RouteSummary):
-    geometry: list[LatLng]
+    geometry: SkipValidation[list[RoutePoint]]
     problem_segments: list[GeometryRange] = Field(
         description="The parts of the line to mark. Each has at least two points."
     )

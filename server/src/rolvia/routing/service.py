@@ -1,21 +1,26 @@
+from collections.abc import Callable, Iterable
 from pathlib import Path
 
 import numpy as np
-from sqlalchemy.orm import Session
 
 from rolvia.errors import InvalidInputError, NotFoundError, ServiceUnavailableError
-from rolvia.geometry import Point, calculate_distance_m
+from rolvia.geometry import BoundingBox, Point, calculate_distance_m
 from rolvia.routing.costs import DELAYS_S
 from rolvia.routing.graph import Graph
 from rolvia.routing.line import RouteLine, build_route_line
-from rolvia.routing.obstacles import list_obstacles
-from rolvia.routing.paths import PathFinder, create_search_bbox
+from rolvia.routing.obstacles import Obstacle
+from rolvia.routing.paths import (
+    ELLIPSE_MARGIN_M,
+    WIDE_ELLIPSE_MARGIN_M,
+    GraphPath,
+    PathFinder,
+    create_search_bbox,
+)
 from rolvia.routing.route_steps import list_route_steps
 from rolvia.routing.route_warnings import list_problem_segments, list_route_warnings
 from rolvia.routing.rules import RouteProfile
 from rolvia.routing.schemas import Route, RouteMode, RouteSummary, WarningKind
 from rolvia.routing.snapping import MAX_SNAP_DISTANCE_M, snap_endpoint, snap_obstacle
-from rolvia.routing.spatial_index import EdgePosition
 from rolvia.routing.storage import load_active_graph
 
 MAX_DISTANCE_M = 60_000
@@ -31,11 +36,12 @@ def get_graph(data_directory: Path) -> Graph:
 
 
 def compile_search(graph: Graph) -> None:
-    """Call each numba function once, so that no request waits for the compiler."""
+    """Calculate one route, so that no request waits for numba's compiler."""
     finder = PathFinder(graph, DEFAULT_PROFILE, obstacles=[])
     for lat, lng in graph.arrays.points[graph.arrays.edges["start_point"][:1]].tolist():
-        if position := snap_obstacle(graph, Point(lat, lng), DEFAULT_PROFILE):
-            finder.find_path(position, position)
+        position = snap_obstacle(graph, Point(lat, lng), DEFAULT_PROFILE)
+        if position and (path := finder.find_path(position, position, ELLIPSE_MARGIN_M)):
+            _build_route(finder, path)
 
 
 def summarize_route(finder: PathFinder, line: RouteLine) -> RouteSummary:
@@ -54,27 +60,7 @@ def summarize_route(finder: PathFinder, line: RouteLine) -> RouteSummary:
     )
 
 
-def _require_position(
-    finder: PathFinder, point: Point, *, parameter: str, error_code: str
-) -> EdgePosition:
-    position = snap_endpoint(finder.graph, point, finder.profile)
-    if position is None:
-        mode = finder.profile.mode
-        detail = f"{parameter} is more than {MAX_SNAP_DISTANCE_M:.0f} m from any way of mode {mode}"
-        raise InvalidInputError(error_code, detail, field=parameter)
-    return position
-
-
-def calculate_route(finder: PathFinder, origin: Point, destination: Point) -> Route:
-    start = _require_position(finder, origin, parameter="from", error_code="origin_off_network")
-    end = _require_position(
-        finder, destination, parameter="to", error_code="destination_off_network"
-    )
-    path = finder.find_path(start, end)
-    if path is None:
-        detail = f"no path of mode {finder.profile.mode} connects from and to"
-        raise NotFoundError("route_not_found", detail)
-
+def _build_route(finder: PathFinder, path: GraphPath) -> Route:
     line = build_route_line(finder.graph.arrays, path)
     summary = summarize_route(finder, line)
     return Route(
@@ -82,18 +68,36 @@ def calculate_route(finder: PathFinder, origin: Point, destination: Point) -> Ro
         geometry=[{"lat": lat, "lng": lng} for lat, lng in line.points.tolist()],
         problem_segments=list_problem_segments(summary.warnings, len(line.points)),
         steps=list_route_steps(finder.graph, line),
-        origin_offset_m=round(start.query_distance_m),
-        destination_offset_m=round(end.query_distance_m),
+        origin_offset_m=round(path.origin.query_distance_m),
+        destination_offset_m=round(path.destination.query_distance_m),
     )
 
 
-def plan_route(
-    session: Session, graph: Graph, origin: Point, destination: Point, profile: RouteProfile
+def _create_off_network_error(code: str, parameter: str, mode: RouteMode) -> InvalidInputError:
+    detail = f"{parameter} is more than {MAX_SNAP_DISTANCE_M:.0f} m from any way of mode {mode}"
+    return InvalidInputError(code, detail, field=parameter)
+
+
+def calculate_route(
+    graph: Graph,
+    origin: Point,
+    destination: Point,
+    profile: RouteProfile,
+    load_obstacles: Callable[[BoundingBox], Iterable[Obstacle]],
 ) -> Route:
     distance_m = calculate_distance_m(origin, destination)
     if distance_m > MAX_DISTANCE_M:
         detail = f"from and to must be at most {MAX_DISTANCE_M} m apart, got {distance_m:.0f}"
         raise InvalidInputError("route_too_long", detail)
+    if (start := snap_endpoint(graph, origin, profile)) is None:
+        raise _create_off_network_error("origin_off_network", "from", profile.mode)
+    if (end := snap_endpoint(graph, destination, profile)) is None:
+        raise _create_off_network_error("destination_off_network", "to", profile.mode)
+
     center = Point((origin.lat + destination.lat) / 2, (origin.lng + destination.lng) / 2)
-    obstacles = list_obstacles(session, create_search_bbox(center, distance_m))
-    return calculate_route(PathFinder(graph, profile, obstacles), origin, destination)
+    for margin_m in (ELLIPSE_MARGIN_M, WIDE_ELLIPSE_MARGIN_M):
+        obstacles = load_obstacles(create_search_bbox(center, distance_m, margin_m))
+        finder = PathFinder(graph, profile, obstacles)
+        if path := finder.find_path(start, end, margin_m):
+            return _build_route(finder, path)
+    raise NotFoundError("route_not_found", f"no path of mode {profile.mode} connects from and to")

@@ -8,6 +8,7 @@ from rolvia.routing.graph import Graph
 from rolvia.routing.rules import RouteProfile
 from rolvia.routing.spatial_index import EdgePosition, NearestEdgeQuery, find_nearest_edge
 
+NEARBY_DISTANCE_M = 40.0
 MAX_SNAP_DISTANCE_M = 300.0
 MAX_OBSTACLE_DISTANCE_M = 10.0
 # A blocking or underground edge is chosen only when it is this much nearer than any other.
@@ -25,8 +26,13 @@ def _create_query(point: Point, radius_m: float, access: Access) -> NearestEdgeQ
 
 def snap_endpoint(graph: Graph, point: Point, profile: RouteProfile) -> EdgePosition | None:
     table = graph.get_cost_table(profile)
-    query = _create_query(point, MAX_SNAP_DISTANCE_M, ACCESS_BY_MODE[profile.mode])
     is_unusable = table.is_blocking | table.is_underground
+    # Nearly every point has a usable edge nearby, which a smaller query finds sooner.
+    query = _create_query(point, NEARBY_DISTANCE_M, ACCESS_BY_MODE[profile.mode])
+    position = find_nearest_edge(graph.arrays, query, is_unusable, UNUSABLE_EDGE_PENALTY_M)
+    if position and not is_unusable[graph.arrays.edges["way_attributes"][position.edge_index]]:
+        return position
+    query = query._replace(radius_m=MAX_SNAP_DISTANCE_M)
     return find_nearest_edge(graph.arrays, query, is_unusable, UNUSABLE_EDGE_PENALTY_M)
 
 

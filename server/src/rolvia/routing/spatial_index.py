@@ -15,6 +15,8 @@ from rolvia.routing.graph import GraphArrays
 
 CELL_SIZE_DEG = 0.002
 COLUMN_COUNT = round(360 / CELL_SIZE_DEG)
+# The precision of OSM coordinates.
+COORDINATE_DECIMALS = 7
 
 
 class NearestEdgeQuery(NamedTuple):
@@ -30,8 +32,6 @@ class EdgePosition(NamedTuple):
     """The point of an edge that is nearest to a query point."""
 
     edge_index: int
-    # The first point of the segment that holds the position.
-    point_index: int
     # The distance from the edge's start.
     offset_m: float
     lat: float
@@ -91,12 +91,13 @@ def _create_position(
 ) -> EdgePosition:
     distances_m, points = graph.point_distances_m, graph.points
     edge_start_m = distances_m[graph.edges[edge_index]["start_point"]]
+    lat = _interpolate_value(points[index, 0], points[index + 1, 0], fraction)
+    lng = _interpolate_value(points[index, 1], points[index + 1, 1], fraction)
     return EdgePosition(
         edge_index,
-        index,
         _interpolate_value(distances_m[index], distances_m[index + 1], fraction) - edge_start_m,
-        _interpolate_value(points[index, 0], points[index + 1, 0], fraction),
-        _interpolate_value(points[index, 1], points[index + 1, 1], fraction),
+        round(lat, COORDINATE_DECIMALS),
+        round(lng, COORDINATE_DECIMALS),
         query_distance_m,
     )
 

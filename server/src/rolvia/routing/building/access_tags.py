@@ -2,8 +2,9 @@
 
 from enum import IntEnum, auto
 
+from rolvia.osm.tags.values import Tags
 from rolvia.routing.attributes import ACCESS_BY_MODE, Access
-from rolvia.routing.building.tag_values import Tags, split_values
+from rolvia.routing.building.tag_values import split_values
 from rolvia.routing.schemas import RouteMode
 
 

@@ -12,6 +12,7 @@ from rolvia.routing.building.connectivity import (
 )
 from rolvia.routing.building.edges import calculate_point_distances, split_ways
 from rolvia.routing.building.extract import ValueTable, read_network
+from rolvia.routing.building.sidewalks import mark_parallel_sidewalks
 from rolvia.routing.building.street_names import assign_street_names
 from rolvia.routing.graph import MODES, Graph, GraphArrays
 from rolvia.routing.spatial_index import build_spatial_index
@@ -27,6 +28,7 @@ def build_graph(extract_path: Path) -> Graph:
         close_isolated_edges(edges, len(node_points), mode)
     edges = edges[edges["access"] != Access.NONE]
     assign_street_names(network, distances_m, edges)
+    mark_parallel_sidewalks(network, distances_m, edges, attribute_table)
 
     arcs, tails, _heads = list_arcs(edges, Access.ALL)
     arc_order = np.argsort(tails, kind="stable")

@@ -3,6 +3,7 @@
 from typing import NamedTuple
 
 from rolvia.osm.lengths import parse_barrier_gap_cm, parse_height_cm, parse_width_cm
+from rolvia.osm.tags.values import Tags
 from rolvia.routing.attributes import (
     NO_ATTRIBUTES,
     UNKNOWN_KERB,
@@ -12,7 +13,7 @@ from rolvia.routing.attributes import (
     KerbAccuracy,
 )
 from rolvia.routing.building.access_tags import parse_access
-from rolvia.routing.building.tag_values import Tags, select_limiting_width, split_values
+from rolvia.routing.building.tag_values import select_limiting_width, split_values
 from rolvia.routing.schemas import WarningCause
 
 # An assumption: in OSM, `raised` only means above 3 cm.

@@ -60,9 +60,10 @@ def _calculate_contexts(network: Network, distances_m: FloatArray) -> tuple[Bool
         # An untagged path that continues on the other side of a street.
         | ((street_counts > 1) & (_count_branches(network, ~is_road) > 1))
     )
-    # A crossing way that meets no road, such as one over tram rails, crosses at every point.
+    # A crossing way that meets no road, such as one over tram rails, counts at its start.
     crossing_counts = np.bincount(network.way_indices, is_crossing)[network.way_indices]
-    is_crossing |= is_crossing_way & (crossing_counts == 0)
+    is_first_point = np.diff(network.way_indices, prepend=-1) != 0
+    is_crossing |= is_crossing_way & is_first_point & (crossing_counts == 0)
     kerb_distances_m = _calculate_kerb_distances(network, distances_m)
     has_kerb_data = kerb_distances_m < np.where(is_crossing_way, np.inf, MAX_KERB_DISTANCE_M)
 

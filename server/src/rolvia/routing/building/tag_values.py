@@ -1,9 +1,8 @@
 """Helpers that the way, node and access rules share."""
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable
 
-# Values are trimmed and in lower case.
-Tags = Mapping[str, str]
+from rolvia.osm.tags.values import Tags
 
 # The widest chair (120 cm) with its margin fits through this.
 UNLIMITED_WIDTH_CM = 150

@@ -4,6 +4,7 @@ import math
 from typing import NamedTuple
 
 from rolvia.osm.lengths import parse_height_cm, parse_incline_percent, parse_width_cm
+from rolvia.osm.tags.values import Tags
 from rolvia.routing.attributes import (
     ROAD_CLASSES,
     Access,
@@ -19,7 +20,7 @@ from rolvia.routing.building.access_tags import (
     parse_directions,
     parse_sidepath_modes,
 )
-from rolvia.routing.building.tag_values import Tags, select_limiting_width, split_values
+from rolvia.routing.building.tag_values import select_limiting_width, split_values
 from rolvia.routing.schemas import WayType
 
 MAX_GENTLE_INCLINE_PERCENT = 6
