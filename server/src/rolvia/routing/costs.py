@@ -84,6 +84,7 @@ class CostTable(NamedTuple):
     seconds_per_m: FloatArray
     has_findings: BoolArray
     is_blocking: BoolArray
+    has_steps: BoolArray
     is_underground: BoolArray
 
 
@@ -149,6 +150,7 @@ def _build_cost_row(attributes: Attributes, profile: RouteProfile) -> tuple[floa
         1 / (SPEEDS_M_PER_S[profile.mode] * speed_factor),
         bool(findings),
         is_blocking,
+        attributes.steps is not None,
         attributes.is_underground,
     )
 

@@ -57,6 +57,8 @@ class GraphArrays(NamedTuple):
     # arcs[arc_offsets[node] : arc_offsets[node + 1]] leave that node.
     arc_offsets: IntArray
     arcs: IntArray
+    # Indexed by mode and node. No path connects two nodes with different values.
+    components: IntArray
     # Lower bounds of the cost to each landmark, indexed by mode, node and landmark.
     landmark_costs: FloatArray
     # Pairs of a grid cell and an edge that can pass through it, sorted by cell.

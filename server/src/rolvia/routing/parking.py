@@ -47,6 +47,7 @@ def _build_option(
     return ParkingOption(
         **summary.model_dump(exclude={"warnings"}),
         place=bay,
+        destination_offset_m=round(path.destination.query_distance_m),
         warning_kinds=sorted({warning.kind for warning in summary.warnings}),
         blocking_warning_kinds=sorted(blocking_kinds),
     )

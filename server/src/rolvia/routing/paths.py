@@ -82,6 +82,8 @@ class PathFinder:
     def find_path(
         self, origin: EdgePosition, destination: EdgePosition, margin_m: float
     ) -> GraphPath | None:
+        if self._get_component(origin) != self._get_component(destination):
+            return None
         direct_path = self._find_path_within_edge(origin, destination)
         first_arcs = self._list_partial_arcs(origin, is_origin=True)
         last_arcs = self._list_partial_arcs(destination, is_origin=False)
@@ -99,6 +101,10 @@ class PathFinder:
             return direct_path
         arcs = np.concatenate(([first_arcs[source].arc], arcs, [last_arcs[target].arc]))
         return GraphPath(arcs, origin, destination, cost)
+
+    def _get_component(self, position: EdgePosition) -> int:
+        node = self.graph.arrays.edges["start_node"][position.edge_index]
+        return int(self.graph.arrays.components[MODES.index(self.profile.mode), node])
 
     def _find_path_within_edge(
         self, origin: EdgePosition, destination: EdgePosition

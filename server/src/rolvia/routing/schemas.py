@@ -144,6 +144,7 @@ class ParkingOption(ApiModel):
     duration_s: int | None = None
     is_compliant: bool | None = None
     unknown_kerb_count: int | None = None
+    destination_offset_m: int | None = None
     warning_kinds: list[WarningKind] = Field(default=[], description="The blocking ones included.")
     blocking_warning_kinds: list[WarningKind] = []
 

@@ -10,7 +10,7 @@ from typing import NamedTuple
 import numpy as np
 from numba import njit
 
-from rolvia.routing.arrays import BoolArray, FloatArray, IntArray, RecordArray, enumerate_repeats
+from rolvia.routing.arrays import FloatArray, IntArray, RecordArray, enumerate_repeats
 from rolvia.routing.graph import GraphArrays
 
 CELL_SIZE_DEG = 0.002
@@ -110,9 +110,9 @@ def _calculate_cell_range(center_deg: float, radius_deg: float) -> tuple[int, in
 
 @njit(cache=True)
 def find_nearest_edge(
-    graph: GraphArrays, query: NearestEdgeQuery, is_avoided: BoolArray, penalty_m: float
+    graph: GraphArrays, query: NearestEdgeQuery, penalties_m: FloatArray
 ) -> EdgePosition | None:
-    """An edge whose attributes are marked in is_avoided counts as penalty_m farther away."""
+    """penalties_m, indexed by way attributes, is added to the distance of each edge."""
     first_row, end_row = _calculate_cell_range(query.lat, query.radius_m / query.metres_per_lat)
     columns = _calculate_cell_range(query.lng, query.radius_m / query.metres_per_lng)
     best_score = math.inf
@@ -126,7 +126,7 @@ def find_nearest_edge(
                 continue
             for index in range(edge["start_point"], edge["end_point"]):
                 distance_m, fraction = _project_onto_segment(graph.points, index, query)
-                score = distance_m + penalty_m * is_avoided[edge["way_attributes"]]
+                score = distance_m + penalties_m[edge["way_attributes"]]
                 if distance_m <= query.radius_m and score < best_score:
                     best_score = score
                     best_position = _create_position(graph, edge_index, index, fraction, distance_m)

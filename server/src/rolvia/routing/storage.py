@@ -16,7 +16,7 @@ from rolvia.routing.attributes import Attributes
 from rolvia.routing.graph import Graph, GraphArrays
 
 # A server ignores graphs of another version, so an upgrade that changes it needs a new import.
-FORMAT_VERSION = 1
+FORMAT_VERSION = 2
 
 GRAPHS_DIRECTORY_NAME = "routing"
 POINTER_FILE_NAME = f"active-v{FORMAT_VERSION}"

@@ -6,8 +6,10 @@ import numpy as np
 
 from rolvia.routing.attributes import NO_ATTRIBUTES, Access
 from rolvia.routing.building.connectivity import (
+    build_lower_bound_matrix,
     calculate_landmark_costs,
     close_isolated_edges,
+    label_components,
     list_arcs,
 )
 from rolvia.routing.building.edges import calculate_point_distances, split_ways
@@ -34,6 +36,10 @@ def build_graph(extract_path: Path) -> Graph:
     arc_order = np.argsort(tails, kind="stable")
     cell_keys, cell_edges = build_spatial_index(network.points, edges)
     names = [name.encode() for name in network.names]
+    matrices = [
+        build_lower_bound_matrix(edges, len(node_points), attribute_table.values, mode)
+        for mode in MODES
+    ]
     arrays = GraphArrays(
         points=network.points,
         point_distances_m=distances_m,
@@ -41,11 +47,9 @@ def build_graph(extract_path: Path) -> Graph:
         node_points=node_points,
         arc_offsets=tails[arc_order].searchsorted(np.arange(len(node_points) + 1)).astype(np.int32),
         arcs=arcs[arc_order].astype(np.int32),
+        components=np.stack([label_components(matrix) for matrix in matrices]),
         landmark_costs=np.stack(
-            [
-                calculate_landmark_costs(edges, node_points, attribute_table.values, mode)
-                for mode in MODES
-            ]
+            [calculate_landmark_costs(matrix, node_points) for matrix in matrices]
         ),
         cell_keys=cell_keys,
         cell_edges=cell_edges,

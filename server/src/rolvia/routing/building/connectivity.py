@@ -19,7 +19,6 @@ MIN_COMPONENT_LENGTH_M = 10_000
 LANDMARK_COUNT = 16
 # Keeps sums over blocking edges within the precision of float32.
 MAX_LANDMARK_EDGE_COST = 5000
-MAX_STEP_CM = 100
 
 
 def list_arcs(edges: RecordArray, access: Access) -> tuple[IntArray, IntArray, IntArray]:
@@ -50,11 +49,12 @@ def _find_group_minima(groups: IntArray, values: FloatArray) -> IntArray:
     return candidates[np.unique(groups[candidates], return_index=True)[1]]
 
 
-def _build_lower_bound_matrix(
+def build_lower_bound_matrix(
     edges: RecordArray, node_count: int, attribute_table: Sequence[Attributes], mode: RouteMode
 ) -> csr_array:
     """Return symmetric edge costs that no profile and no direction of mode is below."""
-    table = build_cost_table(attribute_table, RouteProfile(mode, 0, MAX_STEP_CM))
+    permissive_profile = RouteProfile(mode, chair_width_cm=0, max_step_cm=100)
+    table = build_cost_table(attribute_table, permissive_profile)
     edges = edges[edges["access"] & int(ACCESS_BY_MODE[mode]) != 0]
     costs = np.minimum(calculate_edge_cost.py_func(table, edges), MAX_LANDMARK_EDGE_COST)
     rows = np.minimum(edges["start_node"], edges["end_node"])
@@ -66,15 +66,13 @@ def _build_lower_bound_matrix(
     return matrix + matrix.T
 
 
-def calculate_landmark_costs(
-    edges: RecordArray,
-    node_points: FloatArray,
-    attribute_table: Sequence[Attributes],
-    mode: RouteMode,
-) -> FloatArray:
+def label_components(matrix: csr_array) -> IntArray:
+    return np.asarray(connected_components(matrix)[1])
+
+
+def calculate_landmark_costs(matrix: csr_array, node_points: FloatArray) -> FloatArray:
     """Each connected component has its own landmarks: its outermost node in each direction."""
-    matrix = _build_lower_bound_matrix(edges, len(node_points), attribute_table, mode)
-    components = connected_components(matrix)[1]
+    components = label_components(matrix)
     costs = np.empty((len(node_points), LANDMARK_COUNT), np.float32)
     for index in range(LANDMARK_COUNT):
         angle = math.tau * index / LANDMARK_COUNT
