@@ -1,4 +1,3 @@
-
 import hypothesis
 import pytest
 from fastapi.testclient import TestClient
