@@ -121,6 +121,7 @@ def test_import_refuses_concurrent_import(run_import, engine, extract_path, tmp_
         ("error_page.osm.pbf", "<html>404</html>", "is not an .osm.pbf or .osm file"),
         ("places.csv", "name,lat,lng", "is not an .osm.pbf or .osm file"),
         ("comma.osm", '<osm version="0.6"><node id="1" lat="50,8" lon="4"/></osm>', "coordinate"),
+        ("MAP.OSM", '<osm version="0.6"/>', "lower-case suffix"),
         ("daily.osc", '<osmChange version="0.6"/>', "is a change or history file"),
     ],
 )

@@ -30,6 +30,8 @@ def validate_extract(path: Path) -> None:
         raise InvalidExtractError(f"{path} is empty")
     if {".osc", ".osh"}.intersection(path.suffixes):
         raise InvalidExtractError(f"{path} is a change or history file, not an extract")
+    if path.suffix != path.suffix.lower():
+        raise InvalidExtractError(f"{path} must have a lower-case suffix: .osm.pbf or .osm")
     try:
         list(scan_file(path, OBJECT, EntityFilter(NOTHING)))
     except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
