@@ -1,15 +1,24 @@
-import {floorZoom, MAX_ZOOM, projectPoint, type WorldPoint} from './camera';
+import {
+  floorZoom,
+  MAX_ZOOM,
+  projectPoint,
+  type WorldPoint,
+  ZOOM_LEVELS,
+} from './camera';
 import {type BoundingBox, containsPoint} from './geometry';
 import {isListedAsAccessible, type RatedPlace} from './placeFilter';
-import {SpatialGrid} from './SpatialGrid';
+import {getCellKey, SpatialGrid} from './SpatialGrid';
 
 export const MAX_MARKER_COUNT = 150;
 
 /** The distance between marker centres at which their images cannot overlap. */
 export const MIN_SPACING_PT = 52;
 const MAX_SPACING_PT = 120;
-/** With more neighbours than this, the spacing grows to keep the marker density constant. */
-const SPARSE_NEIGHBOR_COUNT = 12;
+const LISTED_SPACING_PT = 90;
+
+const DENSITY_CELL_SIZE_PT = 240;
+/** With more places in a density cell, the spacing grows to keep about this many markers. */
+const MARKERS_PER_CELL = {zoomedOut: 6, street: 12};
 
 /** The places of one marker, which is drawn at the first of them. */
 export type Cluster = [RatedPlace, ...RatedPlace[]];
@@ -23,7 +32,11 @@ export const PRIORITIES = {
   accessible: 4,
 };
 
-type PlacePoint = WorldPoint & {ratedPlace: RatedPlace; priority: number};
+type PlacePoint = WorldPoint & {
+  ratedPlace: RatedPlace;
+  priority: number;
+  idPrefix: number;
+};
 type Anchor = WorldPoint & {cluster: Cluster};
 
 export function getPriority(ratedPlace: RatedPlace): number {
@@ -47,11 +60,14 @@ function projectInPriorityOrder(
   return ratedPlaces
     .map(ratedPlace => {
       const {x, y} = projectPoint(ratedPlace.place, zoom);
-      return {x, y, ratedPlace, priority: getPriority(ratedPlace)};
+      // Comparing this number first is faster than comparing ids.
+      const idPrefix = parseInt(ratedPlace.place.id.slice(0, 7), 16);
+      return {x, y, ratedPlace, priority: getPriority(ratedPlace), idPrefix};
     })
     .sort(
       (a, b) =>
         b.priority - a.priority ||
+        a.idPrefix - b.idPrefix ||
         (a.ratedPlace.place.id < b.ratedPlace.place.id ? -1 : 1),
     );
 }
@@ -59,11 +75,18 @@ function projectInPriorityOrder(
 /** Returns a function that gives the marker spacing for the local density of points. */
 function createSpacingFunction(
   points: readonly PlacePoint[],
+  zoom: number,
 ): (point: WorldPoint) => number {
-  const grid = new SpatialGrid<PlacePoint>(MAX_SPACING_PT);
-  points.forEach(point => grid.addItem(point));
+  const isStreetZoom = floorZoom(zoom) >= ZOOM_LEVELS.street;
+  const markerCount = MARKERS_PER_CELL[isStreetZoom ? 'street' : 'zoomedOut'];
+  const countByCellKey = new Map<number, number>();
+  for (const point of points) {
+    const cellKey = getCellKey(point, DENSITY_CELL_SIZE_PT);
+    countByCellKey.set(cellKey, (countByCellKey.get(cellKey) ?? 0) + 1);
+  }
   return point => {
-    const density = grid.countNeighbors(point) / SPARSE_NEIGHBOR_COUNT;
+    const cellKey = getCellKey(point, DENSITY_CELL_SIZE_PT);
+    const density = (countByCellKey.get(cellKey) ?? 0) / markerCount;
     return Math.min(
       MIN_SPACING_PT * Math.sqrt(Math.max(density, 1)),
       MAX_SPACING_PT,
@@ -82,9 +105,10 @@ export function clusterPlaces(
   zoom: number,
 ): Cluster[] {
   const points = projectInPriorityOrder(ratedPlaces, floorZoom(zoom));
-  const getSpacing = createSpacingFunction(points);
+  const getSpacing = createSpacingFunction(points, zoom);
   const getPrioritySpacing = createSpacingFunction(
     points.filter(({priority}) => priority > PRIORITIES.listedAsAccessible),
+    zoom,
   );
   const priorityAnchors = new SpatialGrid<Anchor>(MAX_SPACING_PT);
   const clusterAnchors = new SpatialGrid<Anchor>(MAX_SPACING_PT);
@@ -114,7 +138,7 @@ export function clusterPlaces(
       return false;
     }
     const isListed = point.priority === PRIORITIES.listedAsAccessible;
-    const spacing = isListed ? MAX_SPACING_PT : getPrioritySpacing(point);
+    const spacing = isListed ? LISTED_SPACING_PT : getPrioritySpacing(point);
     return !priorityAnchors.findNearestItem(point, spacing);
   });
 

@@ -5,6 +5,7 @@ import {actionQueueAtom, uploadProgressAtom} from '@/atoms/actionQueue';
 import {i18nAtom} from '@/atoms/i18n';
 import {placeContextAtom} from '@/atoms/placeContext';
 import {queryClientAtom} from '@/atoms/queryClient';
+import {sentActionsAtom} from '@/atoms/sentActions';
 import {servicesAtom} from '@/atoms/services';
 import {
   ACCOUNT_QUERY_KEY,
@@ -48,6 +49,7 @@ export function useQueueSender(): void {
         store.set(uploadProgressAtom, {photoId, fraction}),
       onActionSent: action => {
         storeSentAction(placeContext.placeStore, action);
+        store.set(sentActionsAtom, action);
         batcher.addPlaceId(action.place.id);
       },
       onActionFailed: () =>

@@ -2,6 +2,7 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import MapIcon from 'lucide-react-native/icons/map';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useTranslation} from 'react-i18next';
@@ -9,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 import type {GlyphProps, IconComponent} from '@/components/Icon';
 import {MapScreen} from '@/screens/MapScreen';
 import {ProfileScreen} from '@/screens/ProfileScreen';
+import {SavedScreen} from '@/screens/SavedScreen';
 
 import type {TabParamList} from './routeParams';
 import {TabBar} from './TabBar';
@@ -17,6 +19,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 const TABS = [
   {name: 'Map', component: MapScreen, icon: MapIcon},
+  {name: 'Saved', component: SavedScreen, icon: Bookmark},
   {name: 'Profile', component: ProfileScreen, icon: UserRound},
 ] as const;
 

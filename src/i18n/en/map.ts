@@ -49,6 +49,7 @@ export const map = {
   notCovered: {
     title: 'Area not yet covered — add places',
     message: 'Rolvia knows no places within 5 km of here.',
+    action: 'Add the first place',
   },
   noMatches: {
     title: 'No places match your filters',

@@ -1,13 +1,10 @@
 import {useSetAtom} from 'jotai';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 
 import {updateUserLocationAtom} from '@/atoms/userLocation';
 import type {LatLng} from '@/domain/geometry';
-import {useServices} from '@/hooks/useServices';
-import {useShowToast} from '@/hooks/useShowToast';
-import {useUserLocation} from '@/hooks/useUserLocation';
+import {useRequestPosition} from '@/hooks/useRequestPosition';
 
 /**
  * Updates the user's location on mount and on each return to the foreground.
@@ -16,11 +13,8 @@ import {useUserLocation} from '@/hooks/useUserLocation';
 export function useLocateUser(
   onLocated: (position: LatLng) => void,
 ): () => Promise<void> {
-  const {t} = useTranslation('map');
-  const {permissions} = useServices();
-  const {requestLocation} = useUserLocation();
+  const requestPosition = useRequestPosition();
   const updateUserLocation = useSetAtom(updateUserLocationAtom);
-  const showToast = useShowToast();
 
   useEffect(() => {
     updateUserLocation({canPrompt: true});
@@ -33,24 +27,9 @@ export function useLocateUser(
   }, [updateUserLocation]);
 
   return async () => {
-    const {permission, position} = await requestLocation();
+    const position = await requestPosition();
     if (position) {
       onLocated(position);
-    } else if (permission === 'granted') {
-      showToast({
-        kind: 'error',
-        title: t('location.unavailable'),
-        message: t('location.unavailableHelp'),
-      });
-    } else if (permission === 'blocked') {
-      showToast({
-        kind: 'error',
-        title: t('location.blocked'),
-        action: {
-          label: t('location.openSettings'),
-          onPress: () => permissions.openSettings(),
-        },
-      });
     }
   };
 }

@@ -19,6 +19,7 @@ import {
 import {isDefaultProfileAtom, profileAtom} from '@/atoms/profile';
 import type {Notice} from '@/components/Notice';
 import {hasParkingProfile} from '@/domain/fit';
+import {useOpenAddPlace} from '@/hooks/useOpenAddPlace';
 import {useUserLocation} from '@/hooks/useUserLocation';
 import {describeRequestError} from '@/i18n/describeRequestError';
 import {formatDateTime} from '@/i18n/format';
@@ -52,6 +53,7 @@ export function useMapNotice(
   const resetFilters = useSetAtom(resetFiltersAtom);
   const [fitFilter, setFitFilter] = useAtom(fitFilterAtom);
   const [dismissedKeys, setDismissedKeys] = useAtom(dismissedKeysAtom);
+  const openAddPlace = useOpenAddPlace();
   const {isDenied} = useUserLocation();
 
   const {
@@ -83,6 +85,7 @@ export function useMapNotice(
       icon: MapPinned,
       title: t('notCovered.title'),
       message: t('notCovered.message'),
+      action: {label: t('notCovered.action'), onPress: () => openAddPlace()},
     },
     {
       isApplicable: isParkingOnly && !hasParkingProfile(profile),

@@ -8,6 +8,7 @@ import {IconButton} from '@/components/IconButton';
 import {MapAttribution} from '@/components/map/MapAttribution';
 import {overlayStyles} from '@/components/map/overlayStyles';
 import {ZoomButtons} from '@/components/map/ZoomButtons';
+import {AddPlaceButton} from '@/components/placeForm/AddPlaceButton';
 import {ToastAnchor} from '@/components/ToastAnchor';
 import {useUserLocation} from '@/hooks/useUserLocation';
 import {useIsLargeText} from '@/theme/useIsLargeText';
@@ -48,8 +49,7 @@ export function ControlsSection({
         <View
           className="flex-row items-center justify-between gap-2 px-3"
           style={overlayStyles.container}>
-          {/* This spacer balances the locate button, which centres the list button. */}
-          <View className="max-w-[52px] flex-1" />
+          <AddPlaceButton />
           <ViewToggleButton
             icon={List}
             label={listLabel}

@@ -1,0 +1,28 @@
+import {createPlace} from '@test/fixtures/places';
+
+import {BRUSSELS_CENTER} from './geometry';
+import {searchPlaces} from './placeSearch';
+
+const places = [
+  createPlace({name: 'L’Étoile Saint-Géry', lat: 50.86, address: null}),
+  createPlace({name: 'Maison Orla', localizedNames: {nl: 'Huis Orla'}}),
+];
+
+it.each([
+  ["l'etoile", ['L’Étoile Saint-Géry']],
+  ['letoile', ['L’Étoile Saint-Géry']],
+  ['GERY saint', ['L’Étoile Saint-Géry']],
+  ['huis', ['Maison Orla']],
+  ['exemple 12', ['Maison Orla']],
+  ['restaurant', ['Maison Orla', 'L’Étoile Saint-Géry']],
+  ['orla etoile', []],
+  ['--', []],
+])('for %s finds %j', (text, expectedNames) => {
+  const matches = searchPlaces(places, {
+    text,
+    proximity: BRUSSELS_CENTER,
+    categoryLabels: new Map([[1, 'Restaurant']]),
+  });
+
+  expect(matches.map(({label}) => label)).toEqual(expectedNames);
+});

@@ -1,0 +1,109 @@
+import * as fc from 'fast-check';
+
+import {BRUSSELS_CENTER, calculateBbox} from '@/domain/geometry';
+import {listTiles} from '@/domain/tiles';
+import {FakeStorage} from '@test/fakeServices';
+import {createPlace} from '@test/fixtures/places';
+
+import {PlaceCache} from './PlaceCache';
+
+const DETAIL = {place: createPlace(), fetchedAt: 1};
+
+function createCache(storage: FakeStorage, detailCapacity = 2) {
+  return new PlaceCache(
+    storage,
+    detailCapacity * JSON.stringify(DETAIL).length,
+  );
+}
+
+it('reads a tile after a restart', () => {
+  const storage = new FakeStorage();
+  const tile = listTiles(calculateBbox([BRUSSELS_CENTER]))[0]!;
+  const list = {items: [], isTruncated: false, isCovered: true, fetchedAt: 1};
+  createCache(storage).writeTile(tile, list);
+
+  const cache = createCache(storage);
+
+  expect(cache.listTiles()).toEqual([tile]);
+  expect(cache.readTile(tile)).toEqual(list);
+});
+
+it('keeps the most recently used entries across restarts', async () => {
+  const operations = fc.array(
+    fc.tuple(
+      fc.constantFrom('read', 'write'),
+      fc.constantFrom('a', 'b', 'c', 'd'),
+    ),
+    {maxLength: 30},
+  );
+  await fc.assert(
+    fc.property(operations, steps => {
+      const storage = new FakeStorage();
+      let expectedIds: string[] = [];
+      for (const [operation, id] of steps) {
+        if (operation === 'write') {
+          createCache(storage).writeDetail(id, DETAIL);
+        } else {
+          createCache(storage).readDetail(id);
+        }
+        if (operation === 'write' || expectedIds.includes(id)) {
+          expectedIds = [
+            ...expectedIds.filter(otherId => otherId !== id),
+            id,
+          ].slice(-2);
+        }
+      }
+      expect(createCache(storage).listDetailIds()).toEqual(expectedIds);
+      expect(
+        storage.listKeys().filter(key => key.includes('detail')),
+      ).toHaveLength(expectedIds.length);
+    }),
+    {seed: 1},
+  );
+});
+
+it('never evicts a pinned place', () => {
+  const cache = createCache(new FakeStorage());
+  cache.setPinnedPlaceIds(['a']);
+
+  ['a', 'b', 'c', 'd'].forEach(id => cache.writeDetail(id, DETAIL));
+
+  expect(cache.listDetailIds()).toEqual(['a', 'c', 'd']);
+});
+
+it.each([
+  ['truncated', '{"version":1,"val'],
+  ['of another version', JSON.stringify({version: 0, value: DETAIL})],
+  ['invalid', JSON.stringify({version: 1, value: {place: {}, fetchedAt: 1}})],
+])('drops only an entry that is %s', (_description, text) => {
+  const storage = new FakeStorage();
+  const cache = createCache(storage);
+  ['a', 'b'].forEach(id => cache.writeDetail(id, DETAIL));
+
+  storage.setItem('placeCache.detail.a', text);
+
+  expect(cache.readDetail('a')).toBeUndefined();
+  expect(cache.listDetailIds()).toEqual(['b']);
+});
+
+it('rebuilds a damaged index', () => {
+  const storage = new FakeStorage();
+  createCache(storage).writeDetail('a', DETAIL);
+
+  storage.setItem('placeCache.index', '[');
+
+  expect(createCache(storage).readDetail('a')).toEqual(DETAIL);
+});
+
+it('drops the old copy when storage refuses the new one', () => {
+  const storage = new FakeStorage();
+  const cache = createCache(storage);
+  cache.writeDetail('a', DETAIL);
+  storage.setItem = () => {
+    throw new Error('storage is full');
+  };
+
+  cache.writeDetail('a', {place: null, fetchedAt: 2});
+
+  expect(createCache(storage).readDetail('a')).toBeUndefined();
+});
