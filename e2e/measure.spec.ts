@@ -70,7 +70,9 @@ test('saves a door and a step in 6 taps from the Place sheet', async ({
   await tapButton('Next');
   await typeDigits('Step height', '2');
   await tapButton('Next');
-  while (await page.getByRole('button', {name: 'Skip'}).isVisible()) {
+  while (
+    await page.getByRole('button', {name: 'Skip', exact: true}).isVisible()
+  ) {
     await tapButton('Skip');
   }
   await tapButton('Save measurement');

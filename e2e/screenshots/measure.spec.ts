@@ -72,7 +72,7 @@ test('measure: known values of a place without an entrance', async ({page}) => {
   await openSeedPlaceForm(page, 'Willow playground');
   await captureStep(page, 'passage', 'How wide is the way in?');
   await pressButton(page, 'Skip');
-  await captureStep(page, 'highest-step', 'How high is the highest step?');
+  await captureStep(page, 'highest-step', 'What is the highest step?');
   await fillMeasureForm(page, {'Step height': 4});
   await captureStep(page, 'dropped-value', 'Check and save');
   await pressButton(page, 'Close');

@@ -5,7 +5,8 @@ export const measure = {
     edit: 'Change answers',
     next: 'Next',
     previous: 'Previous step',
-    save: 'Save measurement',
+    save: 'Save',
+    saveMeasurement: 'Save measurement',
     saveChanges: 'Save changes',
   },
   progress: {
@@ -42,7 +43,7 @@ export const measure = {
       label: 'Step height',
     },
     highestStep: {
-      title: 'How high is the highest step?',
+      title: 'What is the highest step?',
       instruction: 'Measure the highest step or kerb that you cannot avoid.',
       tip: 'No step? Enter 0. Higher than {{max}} cm? Enter {{max}}.',
       label: 'Step height',
@@ -50,7 +51,7 @@ export const measure = {
     ramp: {
       title: 'Is there a fixed ramp?',
       instruction: 'It counts if it is always there and covers the whole rise.',
-      tip: 'Others will see a portable ramp, but the step still counts.',
+      tip: 'A portable ramp is shown to others, but doesn’t make a high step accessible.',
       label: 'Ramp',
     },
     toilet: {
@@ -99,7 +100,7 @@ export const measure = {
     rounded: 'Rounded to {{value}} cm, to be on the safe side.',
   },
   known: {
-    title: 'On the map now',
+    title: 'Measured before',
     confirm: 'Still correct',
   },
   review: {
@@ -114,21 +115,17 @@ export const measure = {
     droppedTitle_other: 'Saving removes these from the map',
     droppedMessage:
       'Your measurement replaces the earlier one. Confirm what should stay.',
-    saveFailed:
-      'This couldn’t be saved on your phone. Your answers are still here. Free up some storage and try again.',
   },
   note: {
     label: 'Entrance note',
-    placeholder: 'Side door in the courtyard',
+    placeholder: 'For example: side door in the courtyard',
     hint: 'Optional, and visible to everyone. {{length}} of {{max}} characters.',
   },
   draftRestored: 'Your answers from {{time}} are still here',
   leave: {
-    title: 'Leave without saving?',
     message:
       'Your answers aren’t on the map yet. You can keep them on this phone and finish later.',
     later: 'Finish later',
-    discard: 'Discard',
     stay: 'Keep measuring',
   },
   success: {

@@ -1,9 +1,7 @@
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '@/components/EmptyState';
 import {ErrorState} from '@/components/ErrorState';
+import {PlaceNotFoundState} from '@/components/place/PlaceNotFoundState';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {usePlaceQuery} from '@/hooks/usePlaceQuery';
@@ -15,7 +13,6 @@ import {SuccessSection} from './sections/SuccessSection';
 import type {SavedMeasurement} from './useSaveMeasurement';
 
 export function MeasureScreen({route, navigation}: ScreenProps<'Measure'>) {
-  const {t} = useTranslation('place');
   const {placeId, measurement} = route.params;
   const {detail, summary, error, isNotFound, refetch} = usePlaceQuery(placeId);
   const [savedMeasurement, setSavedMeasurement] = useState<SavedMeasurement>();
@@ -25,15 +22,7 @@ export function MeasureScreen({route, navigation}: ScreenProps<'Measure'>) {
   if (isNotFound) {
     return (
       <ScreenLayout header={header}>
-        <EmptyState
-          icon={MapPinOff}
-          title={t('notFound.title')}
-          message={t('notFound.body')}
-          action={{
-            label: t('action.backToMap'),
-            onPress: () => navigation.popTo('Tabs', {screen: 'Map'}),
-          }}
-        />
+        <PlaceNotFoundState />
       </ScreenLayout>
     );
   }

@@ -15,14 +15,16 @@ import type {useDraftForm} from './useDraftForm';
 export function useStepNavigation(
   definition: FormDefinition,
   {answers, setAnswer, step, setStep}: ReturnType<typeof useDraftForm>,
+  isEdit: boolean,
 ) {
-  /** True from opening a question in the review until the return to the review. */
-  const [isCorrecting, setIsCorrecting] = useState(false);
+  const [isOpenedFromReview, setIsOpenedFromReview] = useState(false);
+  // An edit starts at the review, so each of its questions returns there.
+  const isCorrecting = isEdit || isOpenedFromReview;
 
   function openStep(nextStep: FormStep) {
     setStep(nextStep);
     if (nextStep === 'review') {
-      setIsCorrecting(false);
+      setIsOpenedFromReview(false);
     }
   }
 
@@ -36,15 +38,18 @@ export function useStepNavigation(
   const previousStep = isCorrecting
     ? 'review'
     : findPreviousStep(definition, answers, step);
-  const openPreviousStep = previousStep && (() => openStep(previousStep));
+  const openPreviousStep =
+    previousStep && previousStep !== step
+      ? () => openStep(previousStep)
+      : undefined;
   useHardwareBack(openPreviousStep);
 
   return {
-    /** undefined at the first question. */
+    /** undefined at the first step. */
     openPreviousStep,
     submitAnswer,
     correctQuestion(question: Question) {
-      setIsCorrecting(true);
+      setIsOpenedFromReview(true);
       setStep(question);
     },
   };

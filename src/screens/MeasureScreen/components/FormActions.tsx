@@ -5,23 +5,28 @@ import {View} from 'react-native';
 import {AppPressable} from '@/components/AppPressable';
 import {Button} from '@/components/Button';
 import {Icon} from '@/components/Icon';
+import {useIsLargeText} from '@/theme/useIsLargeText';
 
 type Props = {
-  submitLabel: string;
+  isEdit: boolean;
   canSubmit: boolean;
   onSubmit: () => void;
+  /** undefined in the review, where submitting saves. */
   onSkip?: () => void;
   onBack?: () => void;
 };
 
 export function FormActions({
-  submitLabel,
+  isEdit,
   canSubmit,
   onSubmit,
   onSkip,
   onBack,
 }: Props) {
   const {t} = useTranslation(['measure', 'common']);
+  const isLargeText = useIsLargeText();
+  const saveLabel = t(isEdit ? 'action.saveChanges' : 'action.saveMeasurement');
+  const submitProps = {isDisabled: !canSubmit, onPress: onSubmit};
   return (
     <View className="flex-row flex-wrap gap-2">
       {onBack && (
@@ -33,20 +38,28 @@ export function FormActions({
           <Icon icon={ChevronLeft} size={24} />
         </AppPressable>
       )}
-      {onSkip && (
+      {onSkip ? (
+        <>
+          <Button
+            variant="tint"
+            label={t('common:skip')}
+            onPress={onSkip}
+            className="grow"
+          />
+          <Button
+            {...submitProps}
+            label={t('action.next')}
+            className="grow-[4]"
+          />
+        </>
+      ) : (
         <Button
-          variant="tint"
-          label={t('common:skip')}
-          onPress={onSkip}
+          {...submitProps}
+          label={isLargeText ? t('action.save') : saveLabel}
+          accessibilityLabel={saveLabel}
           className="grow"
         />
       )}
-      <Button
-        label={submitLabel}
-        isDisabled={!canSubmit}
-        onPress={onSubmit}
-        className={onSkip ? 'grow-[4]' : 'flex-1'}
-      />
     </View>
   );
 }

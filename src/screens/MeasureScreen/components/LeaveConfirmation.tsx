@@ -1,46 +1,31 @@
-import {
-  type NavigationAction,
-  useNavigation,
-  usePreventRemove,
-} from '@react-navigation/native';
-import {useState} from 'react';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {ConfirmationSheet} from '@/components/ConfirmationSheet';
+import {useLeaveConfirmation} from '@/hooks/useLeaveConfirmation';
 
 type Props = {hasChanges: boolean; onDiscard: () => void};
 
-/** While hasChanges is true, asks before any navigation that removes the screen. */
+/** Adds a third choice to the confirmation: leaving with the draft kept. */
 export function LeaveConfirmation({hasChanges, onDiscard}: Props) {
   const {t} = useTranslation('measure');
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
+  const {sheetProps} = useLeaveConfirmation(hasChanges);
+  const {isVisible, onConfirm: leaveScreen} = sheetProps;
 
-  usePreventRemove(hasChanges, ({data}) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  // On iOS the keypad stays open over a modal, and would cover the sheet.
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
 
-  if (!blockedAction) {
-    return null;
-  }
-  const leaveScreen = () => {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
-  };
   return (
     <ConfirmationSheet
-      isVisible
-      isDestructive
-      title={t('leave.title')}
+      {...sheetProps}
       message={t('leave.message')}
       cancelLabel={t('leave.stay')}
-      confirmLabel={t('leave.discard')}
-      onClose={() => setBlockedAction(null)}
       onConfirm={() => {
         onDiscard();
         leaveScreen();

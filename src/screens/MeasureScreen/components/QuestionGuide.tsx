@@ -15,8 +15,9 @@ import {QuestionIllustration} from './illustrations/QuestionIllustration';
 export function QuestionGuide({variant}: {variant: QuestionVariant}) {
   const {t} = useTranslation('measure');
   const isLargeText = useIsLargeText();
-  const isCompact = useIsKeyboardVisible() || isLargeText;
-  const isRow = isCompact && !isLargeText;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isTextCompact = isKeyboardVisible || isLargeText;
+  const isRow = isKeyboardVisible && !isLargeText;
   const title = t(`question.${variant}.title`);
   const instruction = t(`question.${variant}.instruction`);
   useAnnouncement(joinLabels(title, instruction));
@@ -25,19 +26,22 @@ export function QuestionGuide({variant}: {variant: QuestionVariant}) {
     <View className="gap-1.5">
       <AppText
         role="heading"
-        size={isCompact ? 'subtitle' : 'title'}
+        size={isTextCompact ? 'subtitle' : 'title'}
         weight="bold">
         {title}
       </AppText>
       <View className={clsx('gap-4', isRow && 'flex-row items-center')}>
         <AppText
-          size={isCompact ? 'secondary' : 'body'}
+          size={isTextCompact ? 'secondary' : 'body'}
           color="textSecondary"
           className={clsx(isRow && 'flex-1')}>
           {instruction}
         </AppText>
         <View className={clsx(isRow && 'w-[124px]')}>
-          <QuestionIllustration variant={variant} isCompact={isCompact} />
+          <QuestionIllustration
+            variant={variant}
+            isCompact={isKeyboardVisible}
+          />
         </View>
       </View>
     </View>

@@ -1,6 +1,5 @@
-import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, type ScrollViewInstance} from 'react-native';
+import {ScrollView} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 
 import type {PlaceSummary} from '@/api/generated';
@@ -26,6 +25,7 @@ import {LeaveConfirmation} from '../components/LeaveConfirmation';
 import {useDraftForm} from '../useDraftForm';
 import {type SavedMeasurement, useSaveMeasurement} from '../useSaveMeasurement';
 import {useStepNavigation} from '../useStepNavigation';
+import {useStepScroll} from '../useStepScroll';
 import {QuestionStep} from './QuestionStep';
 import {ReviewStep} from './ReviewStep';
 
@@ -36,7 +36,7 @@ type Props = {
 };
 
 export function FormSection({place, editedMeasurement, onSaved}: Props) {
-  const {t} = useTranslation('measure');
+  const {t} = useTranslation(['measure', 'errors']);
   const isEdit = editedMeasurement !== undefined;
   const definition = createFormDefinition(place, editedMeasurement);
   const [firstQuestion = 'review'] = definition.questions;
@@ -49,6 +49,7 @@ export function FormSection({place, editedMeasurement, onSaved}: Props) {
   const {openPreviousStep, submitAnswer, correctQuestion} = useStepNavigation(
     definition,
     form,
+    isEdit,
   );
   const {saveMeasurement, hasSaveFailed} = useSaveMeasurement({
     type: isEdit ? 'measurement.update' : 'measurement.create',
@@ -59,10 +60,7 @@ export function FormSection({place, editedMeasurement, onSaved}: Props) {
     },
   });
 
-  const scrollViewRef = useRef<ScrollViewInstance>(null);
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({y: 0, animated: false});
-  }, [step]);
+  const {scrollViewRef, onViewportLayout, onInputLayout} = useStepScroll(step);
 
   const canSubmit =
     step === 'review'
@@ -82,7 +80,6 @@ export function FormSection({place, editedMeasurement, onSaved}: Props) {
     });
   }
 
-  const saveLabel = t(isEdit ? 'action.saveChanges' : 'action.save');
   const stepProps = {
     category: getCategory(place.categoryId),
     definition,
@@ -102,10 +99,10 @@ export function FormSection({place, editedMeasurement, onSaved}: Props) {
       actions={
         <>
           {hasSaveFailed && step === 'review' && (
-            <Notice tone="danger" message={t('review.saveFailed')} />
+            <Notice tone="danger" message={t('errors:saveFailed')} />
           )}
           <FormActions
-            submitLabel={step === 'review' ? saveLabel : t('action.next')}
+            isEdit={isEdit}
             canSubmit={canSubmit}
             onSubmit={submitStep}
             onSkip={
@@ -117,6 +114,7 @@ export function FormSection({place, editedMeasurement, onSaved}: Props) {
       }>
       <ScrollView
         ref={scrollViewRef}
+        onLayout={onViewportLayout}
         className="flex-1"
         contentContainerClassName="gap-4 px-5 pb-5 pt-3"
         keyboardShouldPersistTaps="handled">
@@ -124,12 +122,14 @@ export function FormSection({place, editedMeasurement, onSaved}: Props) {
           <ReviewStep
             {...stepProps}
             isEdit={isEdit}
+            onInputLayout={onInputLayout}
             onOpenQuestion={correctQuestion}
           />
         ) : (
           <QuestionStep
             {...stepProps}
             question={step}
+            onInputLayout={onInputLayout}
             onConfirmKnown={() =>
               submitAnswer(step, definition.knownAnswers[step])
             }

@@ -1,6 +1,9 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, type ViewProps} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Card} from '@/components/Card';
@@ -23,8 +26,11 @@ const CHOICES = {
   toiletAccessible: ['yes', 'no'],
 } as const;
 
+const CHOICE_ICONS = {yes: CircleCheck, no: CircleX, portable: BellRing};
+
 type Props = StepProps & {
   question: Question;
+  onInputLayout: ViewProps['onLayout'];
   onConfirmKnown: () => void;
   /** undefined while the answer is empty or invalid. */
   onSubmit: (() => void) | undefined;
@@ -36,6 +42,7 @@ export function QuestionStep({
   answers,
   onAnswer,
   question,
+  onInputLayout,
   onConfirmKnown,
   onSubmit,
 }: Props) {
@@ -64,19 +71,22 @@ export function QuestionStep({
           label={label}
           options={CHOICES[question].map(value => ({
             value,
+            icon: CHOICE_ICONS[value],
             label: i18n.t(CHOICE_KEYS[value]),
           }))}
           value={answers[question]}
           onChange={choice => onAnswer(question, choice)}
         />
       ) : (
-        <LengthField
-          question={question}
-          label={label}
-          text={answers[question]}
-          onChangeText={text => onAnswer(question, text)}
-          onSubmit={onSubmit}
-        />
+        <View onLayout={onInputLayout}>
+          <LengthField
+            question={question}
+            label={label}
+            text={answers[question]}
+            onChangeText={text => onAnswer(question, text)}
+            onSubmit={onSubmit}
+          />
+        </View>
       )}
       <View className="flex-row gap-2">
         <Icon icon={Lightbulb} size={18} color="textSecondary" />

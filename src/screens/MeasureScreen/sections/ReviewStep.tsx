@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, type ViewProps} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Card} from '@/components/Card';
@@ -19,10 +19,16 @@ import type {StepProps} from '../stepProps';
 
 type Props = StepProps & {
   isEdit: boolean;
+  onInputLayout: ViewProps['onLayout'];
   onOpenQuestion: (question: Question) => void;
 };
 
-export function ReviewStep({isEdit, onOpenQuestion, ...stepProps}: Props) {
+export function ReviewStep({
+  isEdit,
+  onInputLayout,
+  onOpenQuestion,
+  ...stepProps
+}: Props) {
   const {t} = useTranslation('measure');
   const {category, definition, answers, onAnswer} = stepProps;
   const questions = listApplicableQuestions(definition, answers);
@@ -62,20 +68,24 @@ export function ReviewStep({isEdit, onOpenQuestion, ...stepProps}: Props) {
         ))}
       </Card>
       {!category.isParking && (
-        <TextField
-          multiline
-          label={t('note.label')}
-          placeholder={category.hasEntrance ? t('note.placeholder') : undefined}
-          hint={t('note.hint', {
-            length: answers.entranceNote.length,
-            max: MAX_NOTE_LENGTH,
-          })}
-          maxLength={MAX_NOTE_LENGTH}
-          returnKeyType="done"
-          submitBehavior="blurAndSubmit"
-          value={answers.entranceNote}
-          onChangeText={text => onAnswer('entranceNote', text)}
-        />
+        <View onLayout={onInputLayout}>
+          <TextField
+            multiline
+            label={t('note.label')}
+            placeholder={
+              category.hasEntrance ? t('note.placeholder') : undefined
+            }
+            hint={t('note.hint', {
+              length: answers.entranceNote.length,
+              max: MAX_NOTE_LENGTH,
+            })}
+            maxLength={MAX_NOTE_LENGTH}
+            returnKeyType="done"
+            submitBehavior="blurAndSubmit"
+            value={answers.entranceNote}
+            onChangeText={text => onAnswer('entranceNote', text)}
+          />
+        </View>
       )}
     </>
   );

@@ -11,7 +11,13 @@ export function StepDrawing() {
   const colors = useThemeColors();
   return (
     <>
-      <Rect x={238} y={-4} width={400} height={140} fill={colors.background} />
+      <Rect
+        x={238}
+        y={-4}
+        width={400}
+        height={140}
+        fill={colors.illustrationGround}
+      />
       <Rect
         x={254}
         y={24}
