@@ -51,7 +51,10 @@ export function formatPlaceName(
 }
 
 /** Returns the function type, such as "Bakery", or the category when there is none. */
-export function formatFunctionType(place: PlaceSummary, i18n: I18n): string {
+export function formatFunctionType(
+  place: Pick<PlaceSummary, 'categoryId' | 'functionType'>,
+  i18n: I18n,
+): string {
   const value = place.functionType;
   if (!value || value === 'yes') {
     return formatCategory(place, i18n);

@@ -51,7 +51,7 @@ export function DraftPhotoRow({photo, position, onTagChange, onRemove}: Props) {
         aria-label={t('field.tagLabel', {position})}
         className={clsx('flex-row flex-wrap gap-2', !isLargeText && 'flex-1')}>
         {zPhotoTag.options.map(tag => (
-          <View key={tag} className="min-w-[45%] max-w-full grow">
+          <View key={tag} className="min-w-[47%] max-w-full grow">
             <Chip
               role="radio"
               label={t(`tag.${tag}`)}

@@ -10,7 +10,7 @@ import {AppText} from '@/components/AppText';
 import {PhotoImage} from './PhotoImage';
 
 const SIZE_CLASSES = {
-  small: 'min-h-[88px] min-w-[112px]',
+  small: 'min-h-[88px] min-w-[111px]',
   large: 'min-h-[124px] min-w-[150px]',
 };
 

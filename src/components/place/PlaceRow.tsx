@@ -68,18 +68,21 @@ export const PlaceRow = memo(function PlaceRowContent({
       onPress={() => onPress(place)}
       className="flex-row items-center gap-3 border-b border-divider py-3.5">
       <View className="flex-1 gap-0.5">
-        <View className="mb-1 flex-row flex-wrap gap-1.5">
-          <FitBadge {...fit} label={fitTitle} />
-          {disputedLabel && (
-            <Tag
-              label={disputedLabel}
-              leading={<Icon icon={Flag} size={14} />}
-            />
-          )}
+        {/* The name is first in reading order, as in the label, and drawn below the badges. */}
+        <View className="flex-col-reverse gap-0.5">
+          <AppText size="heading" weight="bold">
+            {name}
+          </AppText>
+          <View className="mb-1 flex-row flex-wrap gap-1.5">
+            <FitBadge {...fit} label={fitTitle} />
+            {disputedLabel && (
+              <Tag
+                label={disputedLabel}
+                leading={<Icon icon={Flag} size={14} />}
+              />
+            )}
+          </View>
         </View>
-        <AppText size="heading" weight="bold">
-          {name}
-        </AppText>
         <AppText size="secondary">{reasonText}</AppText>
         {facts.some(Boolean) && (
           <AppText size="caption" color="textSecondary">

@@ -2,7 +2,6 @@ import {clsx} from 'clsx';
 import Info from 'lucide-react-native/icons/info';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Share2 from 'lucide-react-native/icons/share-2';
-import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -14,6 +13,7 @@ import {DraggableSheet} from '@/components/DraggableSheet';
 import {IconButton} from '@/components/IconButton';
 import {Notice} from '@/components/Notice';
 import {PhotoStrip} from '@/components/photos/PhotoStrip';
+import {SavePlaceButton} from '@/components/SavePlaceButton';
 import {useOpenPlaceDetail} from '@/hooks/useOpenPlaceDetail';
 import {usePlaceActions} from '@/hooks/usePlaceActions';
 import {usePlaceQuery} from '@/hooks/usePlaceQuery';
@@ -43,7 +43,7 @@ export function PlaceSheet({
   onClose,
   onHeightChange,
 }: Props) {
-  const {t, i18n} = useTranslation(['place', 'common']);
+  const {t, i18n} = useTranslation('place');
   const isLargeText = useIsLargeText();
   const openPlaceDetail = useOpenPlaceDetail();
   const {openDirections, sharePlace} = usePlaceActions();
@@ -69,17 +69,12 @@ export function PlaceSheet({
         />
       </View>
       <View className="flex-row justify-end gap-2">
+        <SavePlaceButton place={place} variant="tile" />
         <IconButton
           variant="tile"
           icon={Share2}
           label={t('action.share')}
           onPress={() => sharePlace(place)}
-        />
-        <IconButton
-          variant="tile"
-          icon={X}
-          label={t('common:close')}
-          onPress={onClose}
         />
       </View>
     </View>

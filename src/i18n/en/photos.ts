@@ -50,7 +50,7 @@ export const photos = {
       privacy:
         'Leave out faces and number plates. We remove the location from each photo.',
     },
-    tagTitle: 'What does each photo show?',
+    tagTitle: 'Tag your photos',
     submit_one: 'Upload {{count}} photo',
     submit_other: 'Upload {{count}} photos',
     saveFailed:

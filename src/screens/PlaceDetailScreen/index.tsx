@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '@/components/IconButton';
 import {PlaceSkeleton} from '@/components/place/PlaceSkeleton';
 import {PlaceUnavailable} from '@/components/place/PlaceUnavailable';
+import {SavePlaceButton} from '@/components/SavePlaceButton';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {usePlaceActions} from '@/hooks/usePlaceActions';
@@ -32,16 +33,19 @@ export function PlaceDetailScreen({route}: ScreenProps<'PlaceDetail'>) {
   }
 
   const openingHours = detail?.status === 'closed' ? null : place.openingHours;
-  const shareButton = (
-    <IconButton
-      icon={Share2}
-      label={t('action.share')}
-      onPress={() => sharePlace(place)}
-    />
+  const headerButtons = (
+    <>
+      <SavePlaceButton place={place} variant="plain" />
+      <IconButton
+        icon={Share2}
+        label={t('action.share')}
+        onPress={() => sharePlace(place)}
+      />
+    </>
   );
   return (
     <ScreenLayout
-      header={<ScreenHeader trailing={shareButton} />}
+      header={<ScreenHeader trailing={headerButtons} />}
       actions={<PlaceActionBar place={place} />}
       contentClassName="gap-4">
       <TitleSection place={place} detail={detail} openingHours={openingHours} />
