@@ -4,10 +4,12 @@ import {
 } from '@react-navigation/bottom-tabs';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import MapIcon from 'lucide-react-native/icons/map';
+import Ruler from 'lucide-react-native/icons/ruler';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useTranslation} from 'react-i18next';
 
 import type {GlyphProps, IconComponent} from '@/components/Icon';
+import {ContributeScreen} from '@/screens/ContributeScreen';
 import {MapScreen} from '@/screens/MapScreen';
 import {ProfileScreen} from '@/screens/ProfileScreen';
 import {SavedScreen} from '@/screens/SavedScreen';
@@ -20,6 +22,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const TABS = [
   {name: 'Map', component: MapScreen, icon: MapIcon},
   {name: 'Saved', component: SavedScreen, icon: Bookmark},
+  {name: 'Contribute', component: ContributeScreen, icon: Ruler},
   {name: 'Profile', component: ProfileScreen, icon: UserRound},
 ] as const;
 

@@ -23,6 +23,7 @@ export const contributions = {
   },
   offline: 'You’re offline, so what you sent earlier may be missing here.',
   loadFailed: 'Some contributions didn’t load',
+  showMore: 'Show more',
   filterLabel: 'Kind of contribution',
   filters: {
     all: 'All',
@@ -34,11 +35,11 @@ export const contributions = {
   filterWithCount: '{{label}} {{total, number}}',
   summary: {
     newPlace: 'New place',
-    editedPlace: 'Changed details',
-    place: 'Place',
+    editedPlace: 'Change to a place',
     measurement: 'Measurement',
     photo: 'Photo',
     report: 'Report',
+    reportWithReason: 'Report: {{reason}}',
     photoByTag: {
       entrance: 'Entrance photo',
       interior: 'Interior photo',

@@ -28,6 +28,7 @@ export const errors = {
     measurement_removed: 'A moderator has removed this measurement.',
     not_owner: 'Only the person who added this, or a moderator, can change it.',
     photo_file_missing: 'This photo is no longer on your phone. Add it again.',
+    photo_not_found: 'This photo has been removed.',
     place_hidden: 'This place is hidden from the map.',
     report_closed: 'A moderator has already handled this report.',
     storage_unavailable: 'We can’t store photos right now. Try again later.',

@@ -1,0 +1,240 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import type {ActionInput} from '@/offline/queue/pendingAction';
+import {
+  createContributorServices,
+  openContributeTab,
+  pressControl,
+  readStoredQueue,
+} from '@test/contribute';
+import {FAKE_PAGE_SIZE} from '@test/fakeApi/contributionHandlers';
+import {FakeApiError} from '@test/fakeApi/handler';
+import type {FakeServices} from '@test/fakeServices';
+import {fixtureAccounts} from '@test/fixtures/accounts';
+import {
+  createMeasurementInput,
+  createPhotoInput,
+  createPlaceInput,
+  createRenameInput,
+  createReportInput,
+} from '@test/fixtures/actions';
+import {createPlace} from '@test/fixtures/places';
+import {createOnboardedServices} from '@test/renderApp';
+import {storeSession} from '@test/storeSession';
+
+const ownPlace = createPlace();
+let services: FakeServices;
+
+beforeEach(async () => {
+  services = await createContributorServices(ownPlace);
+});
+
+async function openWithActions(...inputs: ActionInput[]) {
+  const queue = readStoredQueue(services);
+  inputs.forEach(input => queue.enqueueAction(input));
+  await openContributeTab(services);
+}
+
+function findRow(name: RegExp) {
+  return screen.findByRole('button', {name});
+}
+
+function failRequests(
+  method: string,
+  path: string,
+  status: number,
+  code: string,
+) {
+  services.fakeApi.interceptRequest = request => {
+    if (request.method === method && request.url.pathname === path) {
+      throw new FakeApiError(status, code);
+    }
+  };
+}
+
+async function openWithFailedPlace() {
+  const input = createPlaceInput();
+  failRequests('POST', '/places', 403, 'account_suspended');
+  await openWithActions(input, createMeasurementInput(input.place));
+  await findRow(/New place.*Not sent/);
+  services.fakeApi.interceptRequest = null;
+}
+
+it('offers a visitor the sign-in', async () => {
+  await openContributeTab(createOnboardedServices());
+
+  await pressControl('button', 'Sign in');
+
+  expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+});
+
+it.each([
+  ['moderator', 1],
+  ['contributor', 0],
+] as const)(
+  'shows a %s %i entries to the moderation queue',
+  async (role, expectedCount) => {
+    await openContributeTab(
+      await storeSession(createOnboardedServices(), fixtureAccounts[role]),
+    );
+
+    await screen.findByText('What you add or measure will appear here.');
+    expect(screen.queryAllByText('Moderation queue')).toHaveLength(
+      expectedCount,
+    );
+  },
+);
+
+it('filters by kind, with a count on each chip', async () => {
+  await openWithActions(
+    createMeasurementInput(ownPlace),
+    createReportInput(ownPlace),
+  );
+  await findRow(/With a moderator/);
+
+  await pressControl('radio', 'Measurements 1');
+
+  expect(
+    await findRow(/Door 78 cm, step 2 cm · today, Published/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('With a moderator')).toBeNull();
+});
+
+it('loads the next page at the end of the list', async () => {
+  const places = Array.from({length: FAKE_PAGE_SIZE + 1}, (_value, index) =>
+    createPlace({name: `Place ${index}`}),
+  );
+
+  await openContributeTab(await createContributorServices(...places));
+
+  expect(await screen.findByText(`Place ${FAKE_PAGE_SIZE}`)).toBeOnTheScreen();
+});
+
+it('loads the list on Retry', async () => {
+  failRequests('GET', '/contributions', 500, 'internal_error');
+  await openWithActions();
+  await screen.findByText('This didn’t load');
+  services.fakeApi.interceptRequest = null;
+
+  await pressControl('button', 'Retry');
+
+  expect(await findRow(/^Maison Orla, New place/)).toBeOnTheScreen();
+});
+
+it('merges a queued update with its server row', async () => {
+  failRequests('PATCH', `/places/${ownPlace.id}`, 403, 'not_owner');
+
+  await openWithActions(createRenameInput(ownPlace, 'Orla'));
+
+  expect(await findRow(/^Orla, New place.*Not sent/)).toBeOnTheScreen();
+  expect(screen.queryByText('Maison Orla')).toBeNull();
+});
+
+it('keeps a sent row while the list cannot be fetched', async () => {
+  services.network.setConnectivity('offline');
+  failRequests('GET', '/contributions', 500, 'internal_error');
+  await openWithActions(createPlaceInput());
+  await findRow(/^Café Lumen.*Waiting for a connection/);
+
+  await act(async () => services.network.setConnectivity('online'));
+
+  expect(await findRow(/^Café Lumen.*Published/)).toBeOnTheScreen();
+});
+
+it('gives the reason for a failed item and for its dependant', async () => {
+  await openWithFailedPlace();
+
+  expect(screen.getByText(/suspended this account/)).toBeOnTheScreen();
+  expect(screen.getByText(/has to be sent first/)).toBeOnTheScreen();
+});
+
+it('sends a failed place and its measurement on Retry', async () => {
+  await openWithFailedPlace();
+
+  await pressControl('button', /^Retry: Café Lumen, New place/);
+
+  await waitFor(() =>
+    expect(services.fakeApi.database.measurements).toHaveLength(1),
+  );
+});
+
+it('discards a failed place with its measurement after a confirmation', async () => {
+  await openWithFailedPlace();
+
+  await pressControl('button', /^Discard: Café Lumen, New place/);
+  await pressControl('button', 'Discard');
+
+  expect(readStoredQueue(services).listActions()).toEqual([]);
+});
+
+it('sends a failed place again once it is edited', async () => {
+  await openWithFailedPlace();
+  await pressControl('button', /New place.*Not sent/);
+  await pressControl('button', 'Edit');
+
+  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Lumen');
+  await pressControl('button', 'Save changes');
+
+  await waitFor(() =>
+    expect(services.fakeApi.database.places.at(-1)?.name).toBe('Lumen'),
+  );
+});
+
+it('keeps the queue visible when the session expires', async () => {
+  services.fakeApi.database.accountsByAccessToken.clear();
+  services.fakeApi.database.accountsByRefreshToken.clear();
+
+  await openWithActions(createPlaceInput());
+
+  expect(
+    await findRow(/^Café Lumen.*Waiting for you to sign in/),
+  ).toBeOnTheScreen();
+});
+
+it('deletes a published measurement after a confirmation', async () => {
+  await openWithActions(createMeasurementInput(ownPlace));
+  await pressControl('button', /Door 78 cm.*Published/);
+
+  await pressControl('button', 'Delete');
+  await screen.findByText('Delete this measurement?');
+  await pressControl('button', 'Delete');
+
+  await waitFor(() =>
+    expect(services.fakeApi.database.measurements).toEqual([]),
+  );
+});
+
+it("changes a photo's tag", async () => {
+  await openWithActions(createPhotoInput(services, ownPlace));
+  await pressControl('button', /Entrance photo.*Published/);
+
+  await pressControl('button', 'Change what it shows');
+  await pressControl('radio', 'Toilet');
+
+  await waitFor(() =>
+    expect(services.fakeApi.database.photos).toMatchObject([{tag: 'toilet'}]),
+  );
+});
+
+it('opens a measurement in Measure with its values', async () => {
+  await openWithActions(createMeasurementInput(ownPlace));
+  await pressControl('button', /Door 78 cm.*Published/);
+
+  await pressControl('button', 'Edit');
+
+  expect(await findRow(/^Door width, 78 cm/)).toBeOnTheScreen();
+});
+
+it("changes an open report's reason", async () => {
+  await openWithActions(createReportInput(ownPlace));
+  await pressControl('button', /With a moderator/);
+  await pressControl('button', 'Edit');
+
+  await pressControl('radio', /^Wrong location/);
+  await pressControl('button', 'Save changes');
+
+  await screen.findByText('Report sent');
+  expect(services.fakeApi.database.reports).toMatchObject([
+    {reason: 'wrong_location'},
+  ]);
+});

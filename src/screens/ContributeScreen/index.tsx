@@ -1,0 +1,67 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState} from 'react';
+
+import {ScreenLayout} from '@/components/ScreenLayout';
+
+import {ContributionRow} from './components/ContributionRow';
+import {
+  ContributionSheets,
+  type SheetName,
+} from './components/ContributionSheets';
+import {HeaderSection} from './sections/HeaderSection';
+import {ListStatusSection} from './sections/ListStatusSection';
+import {type ContributionFilter, useContributions} from './useContributions';
+
+export function ContributeScreen() {
+  const [filter, setFilter] = useState<ContributionFilter>('all');
+  const [selection, setSelection] = useState<{
+    id: string;
+    sheetName: SheetName;
+  } | null>(null);
+  const contributions = useContributions(filter);
+  const {items, query} = contributions;
+  const selectedItem = items.find(({id}) => id === selection?.id);
+
+  function loadNextPage() {
+    if (
+      query.isEnabled &&
+      query.hasNextPage &&
+      !query.isFetching &&
+      !query.isError
+    ) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <ScreenLayout isScrollable={false}>
+      <FlashList
+        data={items}
+        keyExtractor={({id}) => id}
+        renderItem={({item}) => (
+          <ContributionRow
+            item={item}
+            onPress={() => setSelection({id: item.id, sheetName: 'menu'})}
+            onDiscard={() => setSelection({id: item.id, sheetName: 'discard'})}
+          />
+        )}
+        ListHeaderComponent={
+          <HeaderSection filter={filter} onFilterChange={setFilter} />
+        }
+        ListFooterComponent={
+          <ListStatusSection filter={filter} contributions={contributions} />
+        }
+        maintainVisibleContentPosition={{disabled: true}}
+        onEndReached={loadNextPage}
+      />
+      {selection && selectedItem && (
+        <ContributionSheets
+          item={selectedItem}
+          sheetName={selection.sheetName}
+          onOpen={sheetName => setSelection({...selection, sheetName})}
+          onClose={() => setSelection(null)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
