@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import {useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -14,10 +14,15 @@ import {ScreenLayout} from '../ScreenLayout';
 import {SearchField} from '../search/SearchField';
 import {SearchResults} from '../search/SearchResults';
 
-type Props = {onSelect: (result: SearchMatch) => void; onClose: () => void};
+type Props = {
+  onSelect: (result: SearchMatch) => void;
+  onClose: () => void;
+  /** Replaces the hint while the field is empty. */
+  idleContent?: ReactNode;
+};
 
 /** A whole screen that picks a place or address by name. */
-export function PositionSearch({onSelect, onClose}: Props) {
+export function PositionSearch({onSelect, onClose, idleContent}: Props) {
   const {t} = useTranslation(['placeForm', 'common']);
   const [text, setText] = useState('');
   const state = useSearchQuery(text);
@@ -37,7 +42,9 @@ export function PositionSearch({onSelect, onClose}: Props) {
         </View>
       }>
       {state.status === 'idle' ? (
-        <EmptyState icon={MapPin} message={t('pin.searchHint')} />
+        (idleContent ?? (
+          <EmptyState icon={MapPin} message={t('pin.searchHint')} />
+        ))
       ) : (
         <SearchResults
           text={text}
