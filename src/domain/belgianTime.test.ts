@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import * as fc from 'fast-check';
 
 import {convertToBelgianTime} from './belgianTime';
 
@@ -11,4 +12,26 @@ it.each([
   expect(
     dayjs(convertToBelgianTime(new Date(instant))).format('YYYY-MM-DD HH:mm'),
   ).toBe(expected);
+});
+
+it("agrees with Node's time zone database", async () => {
+  // The Swedish short format is YYYY-MM-DD HH:mm.
+  const referenceFormat = new Intl.DateTimeFormat('sv', {
+    timeZone: 'Europe/Brussels',
+    dateStyle: 'short',
+    timeStyle: 'short',
+  });
+  await fc.assert(
+    fc.property(
+      fc.integer({min: Date.UTC(2020, 0), max: Date.UTC(2037, 0)}),
+      timeMs => {
+        expect(
+          dayjs(convertToBelgianTime(new Date(timeMs))).format(
+            'YYYY-MM-DD HH:mm',
+          ),
+        ).toBe(referenceFormat.format(timeMs));
+      },
+    ),
+    {seed: 1, numRuns: 1000},
+  );
 });

@@ -1,26 +1,30 @@
-const belgianFormat = new Intl.DateTimeFormat('en-GB', {
-  timeZone: 'Europe/Brussels',
-  year: 'numeric',
-  month: 'numeric',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: 'numeric',
-  hourCycle: 'h23',
-});
+const HOUR_MS = 3_600_000;
+const MARCH_INDEX = 2;
+const OCTOBER_INDEX = 9;
+
+/** EU summer time starts and ends at 01:00 UTC on the last Sunday of a month. */
+function getTransitionMs(year: number, monthIndex: number): number {
+  const lastDay = new Date(Date.UTC(year, monthIndex + 1, 0, 1));
+  return lastDay.getTime() - lastDay.getUTCDay() * 24 * HOUR_MS;
+}
 
 /**
  * Returns a Date whose local fields show the time in Belgium at instant, to the minute.
  * It is not the same instant: opening_hours reads local fields only.
  */
 export function convertToBelgianTime(instant: Date): Date {
-  const parts = belgianFormat.formatToParts(instant);
-  const getPart = (type: Intl.DateTimeFormatPartTypes) =>
-    Number(parts.find(part => part.type === type)?.value);
+  // Not Intl.DateTimeFormat: in Hermes on iOS, the device's 12-hour setting can override hourCycle.
+  const year = instant.getUTCFullYear();
+  const timeMs = instant.getTime();
+  const isSummerTime =
+    timeMs >= getTransitionMs(year, MARCH_INDEX) &&
+    timeMs < getTransitionMs(year, OCTOBER_INDEX);
+  const shifted = new Date(timeMs + (isSummerTime ? 2 : 1) * HOUR_MS);
   return new Date(
-    getPart('year'),
-    getPart('month') - 1,
-    getPart('day'),
-    getPart('hour'),
-    getPart('minute'),
+    shifted.getUTCFullYear(),
+    shifted.getUTCMonth(),
+    shifted.getUTCDate(),
+    shifted.getUTCHours(),
+    shifted.getUTCMinutes(),
   );
 }

@@ -1,6 +1,7 @@
 import {useAtomValue} from 'jotai';
 import Globe from 'lucide-react-native/icons/globe';
 import Phone from 'lucide-react-native/icons/phone';
+import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {PlaceDetail, PlaceSummary} from '@/api/generated';
@@ -11,21 +12,21 @@ import {MeasureButton} from '@/components/measure/MeasureButton';
 import {calculatePlaceFit} from '@/domain/fit';
 import {usePlaceContacts} from '@/hooks/usePlaceContacts';
 
-type Props = {place: PlaceSummary; detail: PlaceDetail | undefined};
+type Props = PropsWithChildren<{
+  place: PlaceSummary;
+  detail: PlaceDetail | undefined;
+}>;
 
 /** Measure, and for an unknown fit the ways to ask the place itself. */
-export function FitActions({place, detail}: Props) {
+export function FitActions({place, detail, children}: Props) {
   const {t} = useTranslation('place');
   const {status} = calculatePlaceFit(place, useAtomValue(profileAtom));
   const {phone, website} = usePlaceContacts(
-    status === 'unknown' ? detail : undefined,
+    status === 'unknown' && detail?.status === 'active' ? detail : undefined,
   );
-  if (detail?.status === 'closed') {
-    return null;
-  }
   return (
     <ButtonRow>
-      <MeasureButton place={place} />
+      {detail?.status !== 'closed' && <MeasureButton place={place} />}
       {phone && (
         <Button
           variant="neutral"
@@ -44,6 +45,7 @@ export function FitActions({place, detail}: Props) {
           onPress={website.open}
         />
       )}
+      {children}
     </ButtonRow>
   );
 }

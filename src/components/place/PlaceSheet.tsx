@@ -1,6 +1,5 @@
 import {clsx} from 'clsx';
 import Info from 'lucide-react-native/icons/info';
-import Navigation from 'lucide-react-native/icons/navigation';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,7 +7,6 @@ import {View} from 'react-native';
 import type {PlaceSummary} from '@/api/generated';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
-import {ButtonRow} from '@/components/ButtonRow';
 import {DraggableSheet} from '@/components/DraggableSheet';
 import {IconButton} from '@/components/IconButton';
 import {Notice} from '@/components/Notice';
@@ -25,6 +23,7 @@ import {AccessNotes} from './AccessNotes';
 import {FitActions} from './FitActions';
 import {FitSummary} from './FitSummary';
 import {MeasurementTiles} from './MeasurementTiles';
+import {PlaceActionBar} from './PlaceActionBar';
 import {PlaceFacts} from './PlaceFacts';
 import {PlaceWarnings} from './PlaceWarnings';
 import {ProfilePrompt} from './ProfilePrompt';
@@ -46,7 +45,7 @@ export function PlaceSheet({
   const {t, i18n} = useTranslation('place');
   const isLargeText = useIsLargeText();
   const openPlaceDetail = useOpenPlaceDetail();
-  const {openDirections, sharePlace} = usePlaceActions();
+  const {sharePlace} = usePlaceActions();
   const {detail, isNotFound} = usePlaceQuery(summary.id);
 
   const place = detail ?? summary;
@@ -80,27 +79,11 @@ export function PlaceSheet({
     </View>
   );
 
-  const actions = (
-    <ButtonRow>
-      <Button
-        variant="tint"
-        icon={Info}
-        label={t('action.details')}
-        onPress={() => openPlaceDetail(place)}
-      />
-      <Button
-        icon={Navigation}
-        label={t('action.directions')}
-        onPress={() => openDirections(place)}
-      />
-    </ButtonRow>
-  );
-
   return (
     <DraggableSheet
       name={name}
       header={header}
-      actions={!isNotFound && actions}
+      actions={!isNotFound && <PlaceActionBar place={place} />}
       onClose={onClose}
       onDragUp={() => openPlaceDetail(place)}
       onHeightChange={onHeightChange}>
@@ -119,7 +102,15 @@ export function PlaceSheet({
           {detail?.photos.length ? (
             <PhotoStrip place={detail} size="small" />
           ) : null}
-          <FitActions place={place} detail={detail} />
+          <FitActions place={place} detail={detail}>
+            <Button
+              variant="neutral"
+              size="small"
+              icon={Info}
+              label={t('action.details')}
+              onPress={() => openPlaceDetail(place)}
+            />
+          </FitActions>
           <ProfilePrompt place={place} />
         </>
       )}

@@ -2,6 +2,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '@/components/IconButton';
+import {PlaceActionBar} from '@/components/place/PlaceActionBar';
 import {PlaceSkeleton} from '@/components/place/PlaceSkeleton';
 import {PlaceUnavailable} from '@/components/place/PlaceUnavailable';
 import {SavePlaceButton} from '@/components/SavePlaceButton';
@@ -12,7 +13,6 @@ import {usePlaceQuery} from '@/hooks/usePlaceQuery';
 import type {ScreenProps} from '@/navigation/routeParams';
 
 import {LoadErrorNotice} from './components/LoadErrorNotice';
-import {PlaceActionBar} from './components/PlaceActionBar';
 import {CorrectionsSection} from './sections/CorrectionsSection';
 import {FitSection} from './sections/FitSection';
 import {InformationSection} from './sections/InformationSection';

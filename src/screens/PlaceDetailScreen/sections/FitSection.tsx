@@ -16,8 +16,8 @@ export function FitSection({place, detail}: Props) {
       <PlaceWarnings place={detail ?? place} />
       <FitCard place={place} contributorCount={detail?.contributorCount ?? 0} />
       <AccessNotes place={place} />
-      <FitActions place={place} detail={detail} />
       <ProfilePrompt place={place} />
+      <FitActions place={place} detail={detail} />
     </View>
   );
 }
