@@ -1,12 +1,5 @@
 import type {CurrentMeasurement, MeasurementUpdate} from '@/api/generated';
-
-const FIELDS_BY_GROUP = {
-  entrance: ['doorWidthCm', 'stepHeightCm', 'hasRamp'],
-  toilet: ['toiletAccessible', 'toiletDoorCm'],
-  bay: ['bayWidthCm', 'bayLengthCm'],
-} as const;
-
-const GROUPS = ['entrance', 'toilet', 'bay'] as const;
+import {FIELDS_BY_GROUP, MEASUREMENT_GROUPS} from '@/domain/measurementGroups';
 
 export const EMPTY_MEASUREMENT: CurrentMeasurement = {
   doorWidthCm: null,
@@ -37,7 +30,7 @@ export function applyMeasurement(
     ...current,
     entranceNote: values.entranceNote ?? current.entranceNote,
   };
-  for (const group of GROUPS) {
+  for (const group of MEASUREMENT_GROUPS) {
     const entries = FIELDS_BY_GROUP[group].map(field => [
       field,
       values[field] ?? null,
