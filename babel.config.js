@@ -6,6 +6,10 @@ module.exports = {
     ['module-resolver', {alias: {'@': './src', '@test': './test'}}],
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Bundles only the Paper components that the app imports.
+    production: {plugins: ['react-native-paper/babel']},
+  },
   // Replaces the nativewind/babel preset, which also rewrites node_modules and
   // would let library components take classes on the phone but not in the preview.
   overrides: [

@@ -29,10 +29,12 @@ function listSources(sourceMap: SourceMap): string[] {
 /** Builds the bundle of platform, and returns a message for each rule that it breaks. */
 function checkBundle(platform: string): string[] {
   const basePath = `${OUTPUT_DIRECTORY}/${platform}`;
+  // Metro and Hermes get the options that the Gradle and Xcode release builds pass.
   runCommand('react-native', [
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
+    '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${basePath}.js`,
     `--sourcemap-output=${basePath}.map`,
@@ -42,6 +44,7 @@ function checkBundle(platform: string): string[] {
   runCommand(HERMES_COMPILER, [
     '-O',
     '-w',
+    '-output-source-map',
     '-emit-binary',
     '-out',
     `${basePath}.hbc`,
