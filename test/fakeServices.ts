@@ -1,7 +1,7 @@
 import {BRUSSELS_CENTER} from '@/domain/geometry';
 import type {
   Connectivity,
-  KeyValueStorage,
+  LinkService,
   NetworkService,
   PermissionName,
   PermissionService,
@@ -19,27 +19,8 @@ import {
   FakeImageResizer,
   FakePhotoPicker,
 } from './fakeMedia';
+import {FakeStorage} from './FakeStorage';
 import {FakeWebSockets} from './fakeWebSockets';
-
-export class FakeStorage implements KeyValueStorage {
-  private readonly items = new Map<string, string>();
-
-  getItem(key: string) {
-    return this.items.get(key) ?? null;
-  }
-
-  setItem(key: string, value: string) {
-    this.items.set(key, value);
-  }
-
-  removeItem(key: string) {
-    this.items.delete(key);
-  }
-
-  listKeys() {
-    return [...this.items.keys()];
-  }
-}
 
 export class FakeNetwork implements NetworkService {
   private connectivity: Connectivity = 'online';
@@ -84,6 +65,24 @@ export class FakePermissions implements PermissionService {
   }
 }
 
+export class FakeLinks implements LinkService {
+  readonly openUrl = jest.fn().mockResolvedValue(undefined);
+  readonly openDirections = jest.fn().mockResolvedValue(undefined);
+  readonly getLaunchUrl = jest.fn().mockResolvedValue(null);
+  private readonly listeners = new Set<(url: string) => void>();
+
+  addUrlListener(listener: (url: string) => void) {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+
+  emitUrl(url: string) {
+    this.listeners.forEach(listener => listener(url));
+  }
+}
+
 export function createFakeServices() {
   const fakeApi = new FakeApi();
   const network = new FakeNetwork();
@@ -104,10 +103,7 @@ export function createFakeServices() {
       shareText: jest.fn().mockResolvedValue(undefined),
       shareJsonFile: jest.fn().mockResolvedValue(undefined),
     },
-    links: {
-      openUrl: jest.fn().mockResolvedValue(undefined),
-      openDirections: jest.fn().mockResolvedValue(undefined),
-    },
+    links: new FakeLinks(),
     crashReporter: {recordError: jest.fn()},
     tokenStore: new FakeTokenStore(),
     passkeys: new FakePasskeys(),

@@ -15,4 +15,7 @@ export const webLinks: LinkService = {
     openUrl(
       `https://www.openstreetmap.org/directions?engine=${ROUTING_ENGINES[travelMode]}&to=${lat},${lng}`,
     ),
+  // A browser opens every link in a new page, so only the page's own URL arrives.
+  getLaunchUrl: async () => window.location.href,
+  addUrlListener: () => () => {},
 };

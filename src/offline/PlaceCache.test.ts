@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import {BRUSSELS_CENTER, calculateBbox} from '@/domain/geometry';
 import {listTiles} from '@/domain/tiles';
-import {FakeStorage} from '@test/fakeServices';
+import {FakeStorage} from '@test/FakeStorage';
 import {createPlace} from '@test/fixtures/places';
 
 import {PlaceCache} from './PlaceCache';

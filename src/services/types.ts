@@ -64,6 +64,10 @@ export interface LinkService {
     destination: LatLng,
     travelMode: 'walking' | 'driving',
   ): Promise<void>;
+  /** Returns the deep link that launched the app, if any. Every call returns the same link. */
+  getLaunchUrl(): Promise<string | null>;
+  /** Calls listener with each deep link that arrives while the app is running. */
+  addUrlListener(listener: (url: string) => void): Unsubscribe;
 }
 
 export interface CrashReporter {

@@ -40,7 +40,10 @@ export function createNativeServices(): Services {
     imageResizer: nativeImageResizer,
     files: nativeFiles,
     webSockets: standardWebSockets,
-    deviceLanguageTags: getLocales().map(({languageTag}) => languageTag),
+    // A getter: after a language change, Android remounts App with the same services.
+    get deviceLanguageTags() {
+      return getLocales().map(({languageTag}) => languageTag);
+    },
     initialWindowMetrics,
     CachedImage: NativeCachedImage,
     MapView: NativeMapView,

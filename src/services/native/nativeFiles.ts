@@ -3,6 +3,7 @@ import {v4 as generateUuid} from 'uuid';
 
 import type {FileStore} from '../media';
 
+// Android's data_extraction_rules.xml names this directory.
 const DIRECTORY_PATH = `${FileSystem.DocumentDirectoryPath}/files`;
 
 function getFilePath(fileName: string): string {

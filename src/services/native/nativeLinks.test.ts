@@ -27,3 +27,20 @@ it('opens a geo URL on Android when no app navigates', async () => {
 
   expect(openUrl).toHaveBeenLastCalledWith('geo:50.85,4.35?q=50.85,4.35');
 });
+
+it('returns the deep link of a cold start', async () => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue('rolvia://path?a=1');
+
+  expect(await nativeLinks.getLaunchUrl()).toBe('rolvia://path?a=1');
+});
+
+it('passes the deep link of a warm start to the listener', () => {
+  const listener = jest.fn();
+  nativeLinks.addUrlListener(listener);
+
+  jest
+    .mocked(Linking.addEventListener)
+    .mock.lastCall?.[1]({url: 'rolvia://path?a=1'});
+
+  expect(listener).toHaveBeenCalledWith('rolvia://path?a=1');
+});

@@ -20,4 +20,13 @@ export const nativeLinks: LinkService = {
       `google.navigation:q=${lat},${lng}&mode=${flag}`,
     ).catch(() => Linking.openURL(`geo:${lat},${lng}?q=${lat},${lng}`));
   },
+
+  getLaunchUrl: async () => (await Linking.getInitialURL()) ?? null,
+
+  addUrlListener(listener) {
+    const subscription = Linking.addEventListener('url', ({url}) =>
+      listener(url),
+    );
+    return () => subscription.remove();
+  },
 };

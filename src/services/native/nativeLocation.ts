@@ -16,6 +16,8 @@ export const nativeLocation: LocationService = {
           reject(new Error(`getCurrentPosition failed with code ${code}`)),
         {
           enableHighAccuracy: true,
+          // On Android, declining Google's accuracy dialog would otherwise fail the request.
+          forceRequestLocation: true,
           timeout: POSITION_TIMEOUT_MS,
           maximumAge: MAX_POSITION_AGE_MS,
         },

@@ -1,7 +1,13 @@
+import {mkdir} from '@dr.pogodin/react-native-fs';
+
 import {createNativeStorage} from './nativeStorage';
 
 // Under Jest, createMMKV returns the library's own in-memory mock.
 jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  DocumentDirectoryPath: '/documents',
+  mkdir: jest.fn(),
+}));
 
 it('returns the value that was set', () => {
   const storage = createNativeStorage();
@@ -21,4 +27,12 @@ it('does not list a removed key', () => {
   storage.removeItem('removed');
 
   expect(storage.listKeys()).toEqual(['kept']);
+});
+
+it('excludes its directory from backups', () => {
+  createNativeStorage();
+
+  expect(mkdir).toHaveBeenLastCalledWith('/documents/storage', {
+    NSURLIsExcludedFromBackupKey: true,
+  });
 });

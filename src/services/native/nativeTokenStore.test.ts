@@ -1,6 +1,6 @@
 import {getGenericPassword} from 'react-native-keychain';
 
-import {FakeStorage} from '@test/fakeServices';
+import {FakeStorage} from '@test/FakeStorage';
 
 import {createNativeTokenStore} from './nativeTokenStore';
 
