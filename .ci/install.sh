@@ -23,7 +23,10 @@ get_postgresql_version() {
 }
 
 install_debian_packages() {
-  has_command pg_lsclusters || install_packages postgresql
+  # pg_lsclusters is in postgresql-common, which can be installed without a server.
+  if ! has_command pg_lsclusters || [[ -z $(get_postgresql_version) ]]; then
+    install_packages postgresql
+  fi
 
   local version packages=()
   version=$(get_postgresql_version)
