@@ -46,7 +46,9 @@ test('search-empty', async ({page}) => {
 
 test('search-error', async ({page}) => {
   await failRequests(page, /^\/search$/);
-  await searchFor(page, 'museum');
-  await expect(page.getByText('The search didn’t work')).toBeVisible();
+  await searchFor(page, '1000');
+  await expect(
+    page.getByRole('heading', {name: 'The search didn’t work'}),
+  ).toBeVisible();
   await captureState(page, 'search-error');
 });

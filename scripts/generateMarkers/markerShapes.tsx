@@ -190,3 +190,15 @@ export function PinMarker() {
     </>
   );
 }
+
+export function RoutePointMarker() {
+  return (
+    <circle
+      r={7.5}
+      fill={colors.background}
+      stroke={colors.text}
+      strokeWidth={4}
+      filter="url(#shadow)"
+    />
+  );
+}

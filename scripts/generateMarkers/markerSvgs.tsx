@@ -10,7 +10,12 @@ import {
 } from '@/domain/markerImages';
 import {defaultColors} from '@/theme/tokens';
 
-import {ClusterMarker, PinMarker, PlaceMarker} from './markerShapes';
+import {
+  ClusterMarker,
+  PinMarker,
+  PlaceMarker,
+  RoutePointMarker,
+} from './markerShapes';
 
 // The whole image is the touch target, so a small marker has the same size.
 const IMAGE_SIZE_PT = 48;
@@ -71,5 +76,10 @@ export function renderMarkerSvgs(): MarkerSvg[] {
       <ClusterMarker count={count} hasAccessiblePlace />,
     ),
   ]);
-  return [...placeSvgs, ...clusterSvgs, renderMarker('pin', <PinMarker />)];
+  return [
+    ...placeSvgs,
+    ...clusterSvgs,
+    renderMarker('pin', <PinMarker />),
+    renderMarker('route_point', <RoutePointMarker />),
+  ];
 }

@@ -57,6 +57,7 @@ it('adds a check to a cluster with an accessible place', () => {
 it('has a generated file for every image name and density', () => {
   const imageNames = [
     'pin',
+    'route_point',
     ...CLUSTER_COUNTS.flatMap(count => [
       `cluster_${count}`,
       `cluster_${count}_accessible`,

@@ -22,7 +22,8 @@ export type ClusterCount = (typeof CLUSTER_COUNTS)[number];
 export type MarkerImageName =
   | `${CategoryKey}_${MarkerVariant}${'' | '_selected'}`
   | `cluster_${ClusterCount}${'' | '_accessible'}`
-  | 'pin';
+  | 'pin'
+  | 'route_point';
 
 function getMarkerVariant(ratedPlace: RatedPlace): MarkerVariant {
   const {place, fitStatus} = ratedPlace;

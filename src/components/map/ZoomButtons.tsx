@@ -1,5 +1,5 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -17,14 +17,14 @@ export function ZoomButtons({zoom, onZoomChange}: Props) {
       className="w-[52px] items-center rounded-full border-2 border-outline bg-background"
       style={shadowStyle}>
       <IconButton
-        icon={Plus}
+        icon={ZoomIn}
         label={t('controls.zoomIn')}
         isDisabled={floorZoom(zoom) >= MAX_ZOOM}
         onPress={() => onZoomChange(1)}
       />
       <View className="h-px w-6 bg-divider" />
       <IconButton
-        icon={Minus}
+        icon={ZoomOut}
         label={t('controls.zoomOut')}
         isDisabled={floorZoom(zoom) <= MIN_ZOOM}
         onPress={() => onZoomChange(-1)}

@@ -1,6 +1,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
 import {Platform, View} from 'react-native';
+import Config from 'react-native-config';
 
 import {BRUSSELS_CENTER} from '@/domain/geometry';
 
@@ -27,6 +28,13 @@ jest.mock('react-native-maps', () => {
 });
 
 const GHENT = {lat: 51.0543, lng: 3.7174};
+const MARKER = {
+  id: 'a',
+  position: GHENT,
+  imageName: 'cluster_2',
+  label: '2 places',
+  zIndex: 1,
+} as const;
 
 async function renderMapView(props: Partial<MapViewProps> = {}) {
   await render(
@@ -92,15 +100,7 @@ it('reports a marker press with the marker id', async () => {
   const onMarkerPress = jest.fn();
   await renderMapView({
     onMarkerPress,
-    markers: [
-      {
-        id: 'a',
-        position: GHENT,
-        imageName: 'cluster_2',
-        label: '2 places',
-        zIndex: 1,
-      },
-    ],
+    markers: [MARKER],
   });
 
   await fireEvent.press(screen.getByLabelText('2 places'));
@@ -125,6 +125,27 @@ it.each([
     });
 
     expect(onMapPress.mock.calls).toEqual(expectedCalls);
+  },
+);
+
+it.each([
+  ['ios', {image: undefined, childSources: [1]}],
+  ['android', {image: 1, childSources: []}],
+] as const)(
+  'on %s passes the marker image as %j',
+  async (platform, expected) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    jest.replaceProperty(Config, 'GOOGLE_MAPS_API_KEY', 'key');
+    await renderMapView({markers: [MARKER]});
+
+    const marker = screen.getByLabelText('2 places');
+
+    expect({
+      image: marker.props.image,
+      childSources: marker
+        .queryAll(({type}) => type === 'Image')
+        .map(({props}) => props.source),
+    }).toEqual(expected);
   },
 );
 

@@ -5,7 +5,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import {PixelRatio, Platform, StyleSheet, View} from 'react-native';
+import {Image, PixelRatio, Platform, StyleSheet, View} from 'react-native';
 import Config from 'react-native-config';
 import MapView, {
   type LatLng as Coordinate,
@@ -164,16 +164,25 @@ export function NativeMapView({
           {markers.map(marker => (
             // No `title`: it opens a callout. The list view serves screen readers.
             <Marker
-              key={marker.id}
+              // Apple Maps never shrinks a marker's frame, so another image needs another marker.
+              key={`${marker.id}:${marker.imageName}`}
               coordinate={createCoordinate(marker.position)}
-              image={markerImages[marker.imageName]}
+              image={
+                Platform.OS === 'android'
+                  ? markerImages[marker.imageName]
+                  : undefined
+              }
               anchor={{x: 0.5, y: 0.5}}
               zIndex={marker.zIndex}
               tracksViewChanges={false}
               accessibilityRole="button"
               accessibilityLabel={marker.label}
-              onPress={() => onMarkerPress?.(marker.id)}
-            />
+              onPress={() => onMarkerPress?.(marker.id)}>
+              {/* On iOS, `image` loads through the removed bridge (react-native-maps#5912). */}
+              {Platform.OS === 'ios' && (
+                <Image source={markerImages[marker.imageName]} />
+              )}
+            </Marker>
           ))}
         </MapView>
       )}

@@ -9,6 +9,7 @@ import {MapAttribution} from '@/components/map/MapAttribution';
 import {overlayStyles} from '@/components/map/overlayStyles';
 import {ZoomButtons} from '@/components/map/ZoomButtons';
 import {AddPlaceButton} from '@/components/placeForm/AddPlaceButton';
+import {PlanRouteButton} from '@/components/route/PlanRouteButton';
 import {ToastAnchor} from '@/components/ToastAnchor';
 import {useUserLocation} from '@/hooks/useUserLocation';
 import {useIsLargeText} from '@/theme/useIsLargeText';
@@ -40,7 +41,10 @@ export function ControlsSection({
 
   return (
     <>
-      <View className="mb-2.5 mr-4 self-end">
+      <View
+        className="mx-4 mb-2.5 flex-row items-end justify-between"
+        style={overlayStyles.container}>
+        <PlanRouteButton />
         <ZoomButtons zoom={zoom} onZoomChange={onZoomChange} />
       </View>
       <ToastAnchor
