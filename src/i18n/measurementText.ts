@@ -2,10 +2,10 @@ import type {i18n as I18n} from 'i18next';
 
 import type {CurrentMeasurement} from '@/api/generated';
 import type {FitInput} from '@/domain/fit';
+import type {MeasurementGroup} from '@/domain/measurementGroups';
 
 import {getWidthTextKey} from './fitText';
 
-export type MeasurementGroup = 'entrance' | 'toilet' | 'bay';
 export type MeasuredValue = {label: string; value: string};
 
 export function formatCentimetres(

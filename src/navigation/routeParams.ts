@@ -3,6 +3,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {MeasurementCreate, ReportCreate} from '@/api/generated';
 import type {LatLng} from '@/domain/geometry';
+import type {Question} from '@/domain/measurementAnswers';
 
 /** An end of a route: a place, an address or a picked point. */
 export type RouteEndpoint = LatLng & {label: string; placeId?: string};
@@ -33,6 +34,8 @@ export type StackParamList = {
     placeId: string;
     /** The record to edit. */
     measurement?: MeasurementCreate & {measuredAt: string};
+    /** The question to start at, instead of the first. */
+    initialQuestion?: Question;
   };
   AddPlace: {initialPosition?: LatLng} | undefined;
   EditPlace: {placeId: string};

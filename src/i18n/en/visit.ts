@@ -1,1 +1,114 @@
-export const visit = {};
+export const visit = {
+  title: 'Your whole visit',
+  away: '{{distance}} away',
+  checking: 'Checking…',
+  unchecked: 'Couldn’t be checked right now',
+  measureLabel: 'Measure: {{name}}',
+  origin: {label: 'Search around', user: 'Near me', map: 'Map centre'},
+  list: {
+    offline:
+      'You’re offline. This list shows what is saved on your phone and may be incomplete.',
+    incomplete: 'Some of this didn’t load, so the list may be incomplete.',
+  },
+  stop: {
+    title: 'Nearest stop',
+    none: 'No stop on the map within {{distance}}',
+  },
+  route: {
+    fromBay: 'From the bay',
+    fromStop: 'From the stop',
+    unchecked: 'Route not checked',
+  },
+  entrance: {
+    spare: '{{spareCm}} cm to spare',
+    tooNarrow: 'Too narrow at {{doorWidthCm}} cm',
+    stepTooHigh: 'The {{stepHeightCm}} cm step is too high',
+    stepUnmeasured: 'The step still needs measuring',
+    widthUnmeasured: 'The width still needs measuring',
+    unmeasured: 'Still needs measuring',
+    sourcesDisagree: 'Needs measuring again',
+  },
+  parking: {
+    rowTitle: 'Parking',
+    title: 'Parking nearby',
+    count_one: '{{count}} place to park near {{name}}',
+    count_other: '{{count}} places to park near {{name}}',
+    order:
+      'Best fit first, then the shortest route to the door. Most slopes are not checked.',
+    bayName: 'Disabled bay',
+    garageName: 'Garage',
+    baySize: 'Bay {{bayWidthCm}} × {{bayLengthCm}} cm',
+    sizeUnmeasured: 'Size not measured yet',
+    heightUnknown: 'Height limit unknown',
+    straightDistance: '{{distance}} in a straight line',
+    routeLength: '{{distance}} to the door, {{duration}}',
+    routeBlocked: 'The route breaks your limits: {{reason}}',
+    drive: 'Drive',
+    route: 'Route to door',
+    none: 'No disabled bay on the map within {{distance}}',
+    emptyTitle: 'No bays nearby',
+    emptyMessage:
+      'The map has no disabled bay within {{distance}} of {{name}}.',
+    add: 'Add a bay',
+  },
+  toilets: {
+    shortcut: 'Nearest toilet',
+    title: 'Toilets nearby',
+    count_one: '{{count}} toilet',
+    count_other: '{{count}} toilets',
+    countNear_one: '{{count}} toilet near {{name}}',
+    countNear_other: '{{count}} toilets near {{name}}',
+    order:
+      'Accessible, public and open ones come first. Distances are in a straight line.',
+    kind: {
+      fits: 'Accessible for you',
+      fitsInside: 'Toilet fits, entrance unknown',
+      listed: 'Listed as accessible',
+      unmeasured: 'Unknown',
+    },
+    nearestFitting: 'Nearest toilet that fits',
+    nearby: 'Toilet nearby',
+    noneOpen: 'No accessible toilet is known to be open nearby',
+    hoursUnknown: 'Hours unknown',
+    accessUnknown: 'May be for customers only',
+    emptyTitle: 'No toilets found',
+    emptyMessage:
+      'The map has no toilet within {{distance}} that could suit you.',
+    add: 'Add a toilet',
+  },
+  measureNearby: {
+    title: 'Measure nearby',
+    count: {
+      user_one: '{{count}} place near you needs measuring',
+      user_other: '{{count, number}} places near you need measuring',
+      map_one: '{{count}} place in this area needs measuring',
+      map_other: '{{count, number}} places in this area need measuring',
+    },
+    nearest: 'The nearest is {{distance}} away',
+    order: 'The most useful come first. Tap one to measure it.',
+    reason: {
+      disputed: 'Disputed',
+      questioned: 'Measurement questioned',
+      unmeasured: 'Not measured',
+      incomplete: 'Partly measured',
+      outdated: 'Over two years old',
+    },
+    details: 'Details of {{name}}',
+    next: 'Measure the next place',
+    emptyTitle: 'Nothing to measure here',
+    emptyMessage:
+      'No place on the map within {{distance}} needs measuring. Is one missing?',
+    add: 'Add a place',
+  },
+  parkingGuide: {
+    open: 'How to measure your space',
+    side: {
+      title: 'Getting out at the side',
+      body: 'Open the door fully and put your chair beside it. For the width, measure from the far mirror to the outside of your chair. With a side ramp, add the room to roll off it.',
+    },
+    rear: {
+      title: 'With a rear lift or ramp',
+      body: 'Fold it out and roll off it. For the length, measure from the front bumper to behind your chair, with room to turn.',
+    },
+  },
+};

@@ -13,7 +13,7 @@ import {SuccessSection} from './sections/SuccessSection';
 import type {SavedMeasurement} from './useSaveMeasurement';
 
 export function MeasureScreen({route, navigation}: ScreenProps<'Measure'>) {
-  const {placeId, measurement} = route.params;
+  const {placeId, measurement, initialQuestion} = route.params;
   const {detail, summary, error, isNotFound, refetch} = usePlaceQuery(placeId);
   const [savedMeasurement, setSavedMeasurement] = useState<SavedMeasurement>();
   const place = detail ?? summary;
@@ -52,6 +52,7 @@ export function MeasureScreen({route, navigation}: ScreenProps<'Measure'>) {
   ) : (
     <FormSection
       place={place}
+      initialQuestion={initialQuestion}
       editedMeasurement={measurement}
       onSaved={setSavedMeasurement}
     />

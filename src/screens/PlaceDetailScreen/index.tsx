@@ -8,6 +8,7 @@ import {PlaceUnavailable} from '@/components/place/PlaceUnavailable';
 import {SavePlaceButton} from '@/components/SavePlaceButton';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenLayout} from '@/components/ScreenLayout';
+import {VisitSummary} from '@/components/visit/VisitSummary';
 import {usePlaceActions} from '@/hooks/usePlaceActions';
 import {usePlaceQuery} from '@/hooks/usePlaceQuery';
 import type {ScreenProps} from '@/navigation/routeParams';
@@ -57,6 +58,7 @@ export function PlaceDetailScreen({route}: ScreenProps<'PlaceDetail'>) {
         />
       )}
       <FitSection place={place} detail={detail} />
+      {detail?.status !== 'closed' && <VisitSummary place={place} />}
       <PhotosSection place={place} detail={detail} />
       <MeasurementsSection place={place} />
       {openingHours ? (

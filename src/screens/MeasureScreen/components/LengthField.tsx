@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInputInstance} from 'react-native';
 
@@ -8,6 +8,7 @@ import {
   type LengthQuestion,
   parseLength,
 } from '@/domain/measurementAnswers';
+import {useDebouncedValue} from '@/hooks/useDebouncedValue';
 
 // "7" is out of range on the way to "78", so the error waits for a pause in typing.
 const ERROR_DELAY_MS = 700;
@@ -40,12 +41,7 @@ export function LengthField({
 }: Props) {
   const {t} = useTranslation(['measure', 'common']);
   const inputRef = useRef<TextInputInstance>(null);
-  const [debouncedText, setDebouncedText] = useState(text);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), ERROR_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const debouncedText = useDebouncedValue(text, ERROR_DELAY_MS);
 
   useEffect(() => {
     inputRef.current?.focus();

@@ -11,6 +11,7 @@ import {
   isAnswered,
   isAnswerInvalid,
   parseAnswers,
+  type Question,
 } from '@/domain/measurementAnswers';
 import {
   clearInapplicableAnswers,
@@ -32,10 +33,16 @@ import {ReviewStep} from './ReviewStep';
 type Props = {
   place: PlaceSummary;
   editedMeasurement: StackParamList['Measure']['measurement'];
+  initialQuestion: Question | undefined;
   onSaved: (measurement: SavedMeasurement) => void;
 };
 
-export function FormSection({place, editedMeasurement, onSaved}: Props) {
+export function FormSection({
+  place,
+  editedMeasurement,
+  initialQuestion,
+  onSaved,
+}: Props) {
   const {t} = useTranslation(['measure', 'errors']);
   const isEdit = editedMeasurement !== undefined;
   const definition = createFormDefinition(place, editedMeasurement);
@@ -43,7 +50,7 @@ export function FormSection({place, editedMeasurement, onSaved}: Props) {
   const form = useDraftForm(
     editedMeasurement?.id ?? place.id,
     createAnswers(editedMeasurement),
-    isEdit ? 'review' : firstQuestion,
+    isEdit ? 'review' : (initialQuestion ?? firstQuestion),
   );
   const {answers, step} = form;
   const {openPreviousStep, submitAnswer, correctQuestion} = useStepNavigation(

@@ -14,6 +14,7 @@ import {DeliveryStatus} from '../components/DeliveryStatus';
 import {SuccessIllustration} from '../components/illustrations/SuccessIllustration';
 import type {SavedMeasurement} from '../useSaveMeasurement';
 import {NewFitSection} from './NewFitSection';
+import {NextPlaceSection} from './NextPlaceSection';
 
 type Props = {
   place: PlaceSummary;
@@ -30,7 +31,7 @@ export function SuccessSection({place, measurement, isEdit, onEdit}: Props) {
 
   return (
     <ScreenLayout
-      contentClassName="justify-center gap-6 pt-5"
+      contentClassName="justify-center gap-4 pt-2"
       actions={
         <ButtonRow>
           <Button variant="tint" label={t('action.edit')} onPress={onEdit} />
@@ -56,6 +57,7 @@ export function SuccessSection({place, measurement, isEdit, onEdit}: Props) {
       </View>
       <NewFitSection place={place} measurement={measurement} />
       <DeliveryStatus measurementId={measurement.id} />
+      {!isEdit && <NextPlaceSection measuredPlace={place} />}
     </ScreenLayout>
   );
 }

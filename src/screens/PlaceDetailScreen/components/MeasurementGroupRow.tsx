@@ -20,8 +20,6 @@ type Props = {
   fit: Fit;
   values: MeasuredValue[];
   provenance: GroupProvenance | null;
-  /** The reason for fit, where the fit card does not give it. */
-  explanation?: string;
 };
 
 export function MeasurementGroupRow({
@@ -30,7 +28,6 @@ export function MeasurementGroupRow({
   fit,
   values,
   provenance,
-  explanation,
 }: Props) {
   const {t, i18n} = useTranslation('place');
   return (
@@ -59,11 +56,6 @@ export function MeasurementGroupRow({
         {values.map(({label, value}) => (
           <ValueRow key={label} label={label} lines={[value]} />
         ))}
-        {explanation ? (
-          <AppText size="caption" color={fit.status}>
-            {explanation}
-          </AppText>
-        ) : null}
       </View>
     </View>
   );

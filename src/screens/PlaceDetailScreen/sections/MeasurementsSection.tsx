@@ -10,7 +10,6 @@ import {CATEGORY_ICONS} from '@/components/place/categoryIcons';
 import {SectionHeading} from '@/components/SectionHeading';
 import {getCategory} from '@/domain/categories';
 import {calculateAccessFit, calculateToiletFit} from '@/domain/fit';
-import {formatFitReason} from '@/i18n/fitText';
 import {formatMeasuredValues} from '@/i18n/measurementText';
 
 import {MeasurementGroupRow} from '../components/MeasurementGroupRow';
@@ -57,11 +56,6 @@ export function MeasurementsSection({place}: {place: PlaceSummary}) {
           fit={toiletFit}
           values={values.toilet}
           provenance={measurement.toilet}
-          explanation={
-            toiletFit.reason.kind === 'toiletDoorTooNarrow'
-              ? formatFitReason(toiletFit.reason, place, profile, i18n)
-              : undefined
-          }
         />
       )}
     </View>

@@ -1,10 +1,10 @@
 import {G, Path, Rect} from 'react-native-svg';
 
+import {DimensionArrow} from '@/components/measure/DimensionArrow';
+import {TapeMeasure} from '@/components/measure/TapeMeasure';
 import {useThemeColors} from '@/theme/useThemeColors';
 
-import {DimensionArrow} from './DimensionArrow';
 import {DrawingLabel} from './DrawingLabel';
-import {TapeMeasure} from './TapeMeasure';
 
 const BAY_WIDTH = 124;
 const BAY_LENGTH = 168;

@@ -1,10 +1,10 @@
 import {Circle, Path, Rect} from 'react-native-svg';
 
+import {DimensionArrow} from '@/components/measure/DimensionArrow';
+import {TapeMeasure} from '@/components/measure/TapeMeasure';
 import {useThemeColors} from '@/theme/useThemeColors';
 
-import {DimensionArrow} from './DimensionArrow';
 import {DrawingLabel} from './DrawingLabel';
-import {TapeMeasure} from './TapeMeasure';
 import {ToiletBowl} from './ToiletBowl';
 
 /** The tape starts at the open leaf, not at the frame behind it. */

@@ -1,10 +1,10 @@
 import {Path, Rect} from 'react-native-svg';
 
+import {DimensionArrow} from '@/components/measure/DimensionArrow';
+import {TapeMeasure} from '@/components/measure/TapeMeasure';
 import {useThemeColors} from '@/theme/useThemeColors';
 
-import {DimensionArrow} from './DimensionArrow';
 import {DrawingLabel} from './DrawingLabel';
-import {TapeMeasure} from './TapeMeasure';
 
 /** A high and a low step on the way to a bench, with the tape at the high one. */
 export function KerbDrawing() {

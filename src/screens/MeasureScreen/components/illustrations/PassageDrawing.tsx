@@ -1,10 +1,10 @@
 import {Circle, G, Path, Rect} from 'react-native-svg';
 
+import {DimensionArrow} from '@/components/measure/DimensionArrow';
+import {TapeMeasure} from '@/components/measure/TapeMeasure';
 import {useThemeColors} from '@/theme/useThemeColors';
 
-import {DimensionArrow} from './DimensionArrow';
 import {DrawingLabel} from './DrawingLabel';
-import {TapeMeasure} from './TapeMeasure';
 
 function Barrier({x}: {x: number}) {
   const colors = useThemeColors();

@@ -1,0 +1,215 @@
+import {act, screen} from '@testing-library/react-native';
+
+import type {PlaceDetail} from '@/api/generated';
+import {setRouteFactory} from '@test/fakeApi/routeHandlers';
+import {createRoute, createWarning} from '@test/fixtures/routes';
+import {
+  createPlaceAt,
+  FITTING_ENTRANCE,
+  FITTING_TOILET,
+  NARROW_BAY,
+  PARKING_PROFILE,
+  SUITABLE_BAY,
+} from '@test/fixtures/visit';
+import {enterText, pressButtons} from '@test/measure';
+import {createOnboardedServices, renderApp} from '@test/renderApp';
+import {storeSession} from '@test/storeSession';
+
+const museum = createPlaceAt('Museum', 'museum', 0, FITTING_ENTRANCE);
+const nearBay = createPlaceAt('Near bay', 'parking', 80, SUITABLE_BAY);
+const farBay = createPlaceAt('Far bay', 'parking', 300, SUITABLE_BAY);
+
+// Friday, 12:00 in Belgium.
+beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-08T11:00:00Z')}));
+
+async function openMuseumSheet(
+  otherPlaces: PlaceDetail[],
+  services = createOnboardedServices(PARKING_PROFILE),
+) {
+  services.fakeApi.database.places = structuredClone([museum, ...otherPlaces]);
+  await renderApp(await storeSession(services));
+  await pressButtons(/^Museum, /);
+  return services;
+}
+
+async function openVisit(...args: Parameters<typeof openMuseumSheet>) {
+  const services = await openMuseumSheet(...args);
+  await pressButtons('Details');
+  return services;
+}
+
+async function expectButton(name: string | RegExp) {
+  expect(await screen.findByRole('button', {name})).toBeOnTheScreen();
+}
+
+describe('parking', () => {
+  it('prefers a farther bay to the nearest one that steps cut off', async () => {
+    const services = createOnboardedServices(PARKING_PROFILE);
+    const steps = createWarning({kind: 'steps', isBlocking: true});
+    setRouteFactory(services.fakeApi.database, request =>
+      createRoute({
+        ...request,
+        warnings: request.origin.lat === nearBay.lat ? [steps] : [],
+      }),
+    );
+    await openVisit([nearBay, farBay], services);
+    await expectButton(/^Parking, Fits, Far bay/);
+
+    await pressButtons('Parking nearby');
+
+    const [first, second] = await screen.findAllByRole('button', {
+      name: /^(Near|Far) bay/,
+    });
+    expect(first).toHaveAccessibleName(/^Far bay/);
+    expect(second).toHaveAccessibleName(/The route breaks your limits: Steps$/);
+  });
+
+  it('gives the reason for a bay that is too narrow', async () => {
+    await openVisit([createPlaceAt('', 'parking', 80, NARROW_BAY)]);
+
+    await expectButton(
+      /^Parking, Does not fit.*Bay 330 cm wide, you need 350 cm/,
+    );
+  });
+
+  it('shows parking as unknown when no bay is within 600 m', async () => {
+    await openVisit([createPlaceAt('', 'parking', 700, SUITABLE_BAY)]);
+
+    await pressButtons(/^Parking, Not checked, No disabled bay/);
+
+    expect(await screen.findByText('No bays nearby')).toBeOnTheScreen();
+  });
+
+  it('shows the height limit of a garage', async () => {
+    await openVisit([
+      createPlaceAt(
+        '',
+        'parking',
+        80,
+        {},
+        {details: {parking: 'underground', maxheight: '1.9'}},
+      ),
+    ]);
+
+    await pressButtons('Parking nearby');
+
+    await expectButton(/^Garage, .*Height limit 1.9 m/);
+  });
+
+  it('opens driving directions to a bay', async () => {
+    const services = await openVisit([nearBay]);
+    const openDirections = jest.spyOn(services.links, 'openDirections');
+
+    await pressButtons('Parking nearby', 'Drive, Near bay');
+
+    expect(openDirections).toHaveBeenCalledWith(
+      {lat: nearBay.lat, lng: nearBay.lng},
+      'driving',
+    );
+  });
+
+  it('returns from a bay to the visit', async () => {
+    await openVisit([nearBay]);
+
+    await pressButtons(/^Parking, Fits/, 'Back');
+
+    expect(await screen.findByText('Your whole visit')).toBeOnTheScreen();
+  });
+
+  it('updates the row after its bay is measured', async () => {
+    await openVisit([createPlaceAt('', 'parking', 80)]);
+
+    await pressButtons('Measure: Parking');
+    await enterText('Bay width', '330');
+    await pressButtons('Next', 'Skip', 'Save measurement');
+    await screen.findByText('Published for everyone');
+    await pressButtons('Done');
+
+    await expectButton(/^Parking, Does not fit/);
+  });
+
+  it('shows the entrance while the parking request is pending', async () => {
+    const services = await openMuseumSheet([nearBay]);
+    services.fakeApi.interceptRequest = () => new Promise(() => {});
+
+    await pressButtons('Details');
+
+    await expectButton('Entrance, Fits, 20 cm to spare');
+    expect(screen.getByLabelText('Parking, Checking…')).toBeOnTheScreen();
+  });
+
+  it('shows a cached bay with an unchecked route offline', async () => {
+    const services = await openMuseumSheet([nearBay]);
+    await act(() => services.network.setConnectivity('offline'));
+
+    await pressButtons('Details');
+
+    await expectButton(/^Parking, Fits, Near bay/);
+    await expectButton('From the bay, Not checked, Route not checked');
+  });
+});
+
+it('starts at the nearest stop without a parking profile', async () => {
+  await openVisit(
+    [
+      nearBay,
+      createPlaceAt('Far stop', 'transit_stop', 900),
+      createPlaceAt('Near stop', 'transit_stop', 700),
+    ],
+    createOnboardedServices(),
+  );
+
+  await expectButton(/^Nearest stop, Not checked, Near stop/);
+  await expectButton(/^From the stop, Fits, 700 m to the door/);
+});
+
+describe('toilet', () => {
+  it('names the nearest one that fits', async () => {
+    await openVisit([createPlaceAt('Café', 'bar', 120, FITTING_TOILET)]);
+
+    await expectButton(/^Nearest toilet that fits, Fits, Café · 120 m away/);
+  });
+
+  it('opens Measure at the toilet question', async () => {
+    await openVisit([]);
+
+    await pressButtons('Measure: Toilet');
+
+    expect(
+      await screen.findByText('Is there an accessible toilet?'),
+    ).toBeOnTheScreen();
+  });
+
+  it('lists fee, access and unknown hours', async () => {
+    await openVisit([
+      createPlaceAt('Market', 'toilet', 120, FITTING_TOILET, {
+        details: {fee: 'yes', access: 'customers'},
+      }),
+    ]);
+
+    await pressButtons('Toilets nearby');
+
+    await expectButton(/^Market, .*Hours unknown, Paid, Customers only$/);
+  });
+});
+
+it('offers the next place after a measurement, offline too', async () => {
+  const services = await openMuseumSheet([
+    createPlaceAt('Bakery', 'food_shop', 60),
+  ]);
+  await act(() => services.network.setConnectivity('offline'));
+  await pressButtons(
+    'Measure',
+    /^Still correct/,
+    /^Still correct/,
+    'Skip',
+    'Save measurement',
+  );
+
+  await pressButtons(/^Bakery, 60 m/);
+
+  expect(
+    await screen.findByRole('heading', {name: 'Bakery'}),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Door width')).toHaveDisplayValue('');
+});

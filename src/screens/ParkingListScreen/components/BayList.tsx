@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+
+import type {PlaceSummary} from '@/api/generated';
+import {EmptyState} from '@/components/EmptyState';
+import {CATEGORY_ICONS} from '@/components/place/categoryIcons';
+import {ProfilePrompt} from '@/components/place/ProfilePrompt';
+import {NearbyListLayout} from '@/components/visit/NearbyListLayout';
+import {useAddPlaceAt} from '@/components/visit/useAddPlaceAt';
+import {PARKING_RADIUS_M} from '@/domain/parkingRanking';
+import {useNearbyBays} from '@/hooks/useNearbyBays';
+import {formatDistance} from '@/i18n/format';
+import {formatPlaceName} from '@/i18n/placeText';
+
+import {BayRow} from './BayRow';
+
+export function BayList({destination}: {destination: PlaceSummary}) {
+  const {t, i18n} = useTranslation('visit');
+  const list = useNearbyBays(destination);
+  const addPlace = useAddPlaceAt(destination);
+  const name = formatPlaceName(destination, i18n);
+  const [firstBay] = list.items;
+  return (
+    <NearbyListLayout
+      title={t('parking.title')}
+      list={list}
+      countText={t('parking.count', {count: list.items.length, name})}
+      orderText={t('parking.order')}
+      notice={firstBay && <ProfilePrompt place={firstBay.place} />}
+      renderRow={bay => <BayRow bay={bay} destination={destination} />}
+      emptyState={
+        <EmptyState
+          icon={CATEGORY_ICONS.parking}
+          title={t('parking.emptyTitle')}
+          message={t('parking.emptyMessage', {
+            name,
+            distance: formatDistance(PARKING_RADIUS_M, t),
+          })}
+          action={{label: t('parking.add'), onPress: addPlace}}
+        />
+      }
+    />
+  );
+}
