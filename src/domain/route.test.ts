@@ -73,7 +73,28 @@ describe('assignWarningsToSteps', () => {
     ).toEqual(expected);
   });
 
-  it('assigns every warning exactly once', async () => {
+  it.each([
+    [370, 100, [[30], [70], []]],
+    [397, 100, [[], [97], []]],
+    [398, 4, [[4], [], []]],
+  ])(
+    'splits a stretch from %d m of %d m into %j',
+    (distanceFromStartM, lengthM, expected) => {
+      const stretch = createWarning({
+        kind: 'rough_surface',
+        distanceFromStartM,
+        lengthM,
+      });
+
+      const entries = assignWarningsToSteps(createRoute({warnings: [stretch]}));
+
+      expect(
+        entries.map(({warnings}) => warnings.map(part => part.lengthM)),
+      ).toEqual(expected);
+    },
+  );
+
+  it('assigns every point warning exactly once', async () => {
     await fc.assert(
       fc.property(warningsArbitrary, warnings => {
         const assignedWarnings = assignWarningsToSteps(

@@ -9,18 +9,20 @@ import type {
 
 import type {FitStatus} from './fit';
 import type {LatLng} from './geometry';
-import type {Profile} from './profile';
 
 /** A place's position is inside its building, so a shorter offset from the line is normal. */
 const MAX_NEAR_OFFSET_M = 40;
+/** A shorter part of a stretch is only its overlap with a street corner. */
+const MIN_PART_LENGTH_M = 5;
+
+/** The kinds that are described by their length. */
+export const STRETCH_KINDS = ['rough_surface', 'steep', 'roadway'] as const;
 
 export type RouteRequest = {
   origin: LatLng;
   destination: LatLng;
   mode: RouteMode;
 };
-
-export type RouteLimits = Pick<Profile, 'chairWidthCm' | 'maxStepCm'>;
 
 /** What decides a route's status. A ParkingOption is one; its fields are null without a route. */
 export type RouteSummary = Omit<ParkingOption, 'place'> & {
@@ -87,11 +89,44 @@ export function groupWarnings(
   ];
 }
 
-/** Pairs each step with the warnings that start on it. The arrival step has none. */
-export function assignWarningsToSteps({
-  steps,
-  warnings,
-}: Route): {step: RouteStep; warnings: RouteWarning[]}[] {
+/** Returns one part for each step that a stretch covers. Other warnings stay whole. */
+function splitWarningAtSteps(
+  warning: RouteWarning,
+  {steps, geometry}: Route,
+): RouteWarning[] {
+  if (!STRETCH_KINDS.some(kind => kind === warning.kind)) {
+    return [warning];
+  }
+  const startM = warning.distanceFromStartM;
+  const endM = startM + warning.lengthM;
+  const laterParts = steps
+    .filter(
+      step =>
+        step.distanceFromStartM > startM && step.distanceFromStartM < endM,
+    )
+    .map(({distanceFromStartM, geometryIndex}) => ({
+      ...warning,
+      ...geometry[geometryIndex],
+      distanceFromStartM,
+      startIndex: geometryIndex,
+    }));
+  const parts = [warning, ...laterParts].map((part, index) => ({
+    ...part,
+    lengthM:
+      (laterParts[index]?.distanceFromStartM ?? endM) - part.distanceFromStartM,
+  }));
+  const longParts = parts.filter(({lengthM}) => lengthM >= MIN_PART_LENGTH_M);
+  return longParts.length > 0 ? longParts : [warning];
+}
+
+/** Pairs each step with the warnings on it. The arrival step has none. */
+export function assignWarningsToSteps(
+  route: Route,
+): {step: RouteStep; warnings: RouteWarning[]}[] {
+  const {steps} = route;
+  const warnings = route.warnings.flatMap(warning =>
+    splitWarningAtSteps(warning, route),
+  );
   return steps.map((step, index) => {
     const nextStep = steps[index + 1];
     if (!nextStep) {

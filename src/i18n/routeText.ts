@@ -4,6 +4,7 @@ import type {RouteWarning} from '@/api/generated';
 import {
   calculateUncheckedDistanceM,
   type RouteSummary,
+  STRETCH_KINDS,
   type WarningGroup,
 } from '@/domain/route';
 
@@ -15,7 +16,7 @@ const ns = 'route';
 
 const MAX_IMMEDIATE_DISTANCE_M = 4;
 
-const stretchKindPattern = P.union('rough_surface', 'steep', 'roadway');
+const stretchKindPattern = P.union(...STRETCH_KINDS);
 const stretchCausePattern = P.union(
   'uneven',
   'cobbles',

@@ -131,13 +131,13 @@ export const route = {
     firstImmediate: 'The first straight away',
     first: 'The first after {{distance}}',
   },
+  blocking: 'May stop you',
   showOnMapHint: 'Shows it on the map',
   limits: 'For a width of {{chairWidthCm}} cm and steps up to {{maxStepCm}} cm',
   turns: {
     show: 'Show each turn',
     hide: 'Show summary',
-    arrive: 'You have arrived',
-    end: 'End of the route',
+    arrive: 'End of the route',
     onto: {
       depart: 'Head {{direction}} on {{street}}',
       straight: 'Continue on {{street}}',
@@ -148,6 +148,16 @@ export const route = {
       right: 'Turn right onto {{street}}',
       sharp_right: 'Turn sharp right onto {{street}}',
       u_turn: 'Turn back onto {{street}}',
+    },
+    along: {
+      straight: 'Stay on {{street}}',
+      slight_left: 'Bear left to stay on {{street}}',
+      left: 'Turn left to stay on {{street}}',
+      sharp_left: 'Turn sharp left to stay on {{street}}',
+      slight_right: 'Bear right to stay on {{street}}',
+      right: 'Turn right to stay on {{street}}',
+      sharp_right: 'Turn sharp right to stay on {{street}}',
+      u_turn: 'Turn back along {{street}}',
     },
     across: {
       depart: 'Head {{direction}} across {{street}}',
@@ -198,7 +208,6 @@ export const route = {
       'Your profile has changed. This route is not checked for your new sizes.',
   },
   errors: {
-    noRoute: 'No route found',
     failed: 'The route didn’t load',
     offline: 'You’re offline',
     offlineMessage: 'Planning a new route needs a connection.',
