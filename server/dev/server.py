@@ -3,6 +3,7 @@
 import signal
 import sys
 from contextlib import ExitStack
+from functools import partial
 from pathlib import Path
 from typing import Annotated
 
@@ -13,6 +14,14 @@ from fastapi import FastAPI
 from dev.basemap_router import create_basemap_router
 from dev.databases import create_temporary_database
 from dev.extract import compute_digest, is_imported, record_import, run_import
+from dev.fake_osm.seeding import load_place_elements
+from dev.fake_osm.server import (
+    LOOPBACK_HOST,
+    create_fake_osm_app,
+    create_osm_settings,
+    serve_on_loopback,
+)
+from dev.fake_osm.state import FakeOsm
 from dev.job_queue import ThreadJobQueue
 from dev.logins import create_test_users, format_test_logins
 from dev.prerequisites import bind_api_socket, check_database_server, create_missing_database
@@ -50,6 +59,22 @@ def prepare_extract(settings: Settings, osm_extract: Path | None) -> tuple[Path,
         run_import(settings, extract_path, allow_mass_closure=osm_extract is not None)
         record_import(settings, digest)
     return extract_path, digest
+
+
+def start_fake_osm(
+    settings: Settings, dev_settings: DevSettings, extract_path: Path, stack: ExitStack
+) -> Settings:
+    """Serve the fake until stack exits. Return settings with every OSM setting replaced."""
+    osm = FakeOsm(
+        redirect_uri=f"http://{LOOPBACK_HOST}:{dev_settings.api_port}/osm/callback",
+        load_elements=partial(load_place_elements, extract_path),
+    )
+    url = stack.enter_context(
+        serve_on_loopback(create_fake_osm_app(osm), dev_settings.fake_osm_port)
+    )
+    preview_url = f"http://localhost:{dev_settings.preview_port}/osm-link"
+    app_redirect = {"osm_app_redirect_uri": dev_settings.osm_app_redirect_uri or preview_url}
+    return settings.model_copy(update=create_osm_settings(osm, url) | app_redirect)
 
 
 def create_dev_app(settings: Settings, stack: ExitStack) -> FastAPI:
@@ -93,6 +118,7 @@ def run_server(
 
         settings = create_settings(dev_settings, database_url)
         extract_path, digest = prepare_extract(settings, dev_settings.osm_extract)
+        settings = start_fake_osm(settings, dev_settings, extract_path, stack)
         app = create_dev_app(settings, stack)
         basemap_path = settings.data_directory / f"basemap-{digest}.geojson"
         app.include_router(create_basemap_router(extract_path, basemap_path))

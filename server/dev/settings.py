@@ -19,6 +19,10 @@ class DevSettings(EnvironmentSettings):
     api_host: str = "127.0.0.1"
     api_port: int = 8000
     preview_port: int = 5173
+    # 0 selects a free port.
+    fake_osm_port: int = 0
+    # Defaults to the preview. On a phone, it has to be rolvia://osm-link.
+    osm_app_redirect_uri: str | None = None
 
     @field_validator("data_directory", "osm_extract")
     @classmethod

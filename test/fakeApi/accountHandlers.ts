@@ -44,6 +44,8 @@ function serializeUser({account, profile}: FakeUser): Api.UserProfile {
     ...account,
     ...(profile ?? NO_PROFILE),
     isProfileSynced: profile !== null,
+    osmLinked: false,
+    osmUserId: null,
     createdAt: CREATED_AT,
     updatedAt: CREATED_AT,
   };
@@ -242,6 +244,7 @@ export function createAccountHandlers(database: FakeDatabase): Handler[] {
       '/me/export',
       ({accessToken}) => ({
         exportedAt: new Date().toISOString(),
+        osmDisplayName: null,
         profile: serializeUser(getUser(accessToken)),
         passkeys: getUser(accessToken).passkeys,
         places: [],

@@ -83,6 +83,8 @@ function createMeasurementHandlers(database: FakeDatabase): Handler[] {
             source: 'contributor',
             status: 'active',
             syncedToOsm: false,
+            osmSyncState: 'not_requested',
+            osmSyncReason: null,
             createdAt: getCurrentTime(),
           },
           accessToken,

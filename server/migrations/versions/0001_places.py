@@ -162,6 +162,16 @@ def upgrade() -> None:
         "ix_places_inactive_id", "places", ["id"], postgresql_where=sa.text("status <> 'active'")
     )
     op.create_index(
+        "ix_places_obstacle_geom",
+        "places",
+        ["geom"],
+        postgresql_using="gist",
+        postgresql_where=sa.text(
+            "category_id = 13 AND status = 'active' AND "
+            "(osm_id IS NULL OR current_measurement -> 'entrance' ->> 'source' = 'contributor')"
+        ),
+    )
+    op.create_index(
         "ix_places_measured_geom",
         "places",
         ["geom"],
@@ -196,7 +206,6 @@ def upgrade() -> None:
             server_default=sa.text("now()"),
             nullable=False,
         ),
-        sa.Column("synced_to_osm", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.ForeignKeyConstraint(["place_id"], ["places.id"], ondelete="CASCADE"),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="SET NULL"),
         sa.PrimaryKeyConstraint("id"),

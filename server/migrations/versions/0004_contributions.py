@@ -44,7 +44,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), primary_key=True),
         build_reference_column("place_id", "places.id", "CASCADE"),
         build_reference_column("photo_id", "photos.id", "SET NULL"),
-        build_reference_column("user_id", "users.id"),
+        sa.Column("user_id", sa.Uuid(), sa.ForeignKey("users.id"), nullable=True, index=True),
         sa.Column("reason", sa.String(32), nullable=False),
         sa.Column("note", sa.Text(), nullable=True),
         sa.Column("status", sa.String(32), nullable=False),

@@ -2,10 +2,17 @@
 
 from rolvia.auth.cleanup import delete_expired_rows
 from rolvia.auth.password_reset import SEND_RESET_CODE_JOB
+from rolvia.osm.links.revocation import REVOKE_OSM_TOKEN_JOB
+from rolvia.osm.push.job import PUSH_PLACE_JOB
 from rolvia.photos.objects import DELETE_PHOTO_OBJECTS_JOB
 from rolvia.services import AppContext, Job
 
-JOBS: tuple[Job, ...] = (SEND_RESET_CODE_JOB, DELETE_PHOTO_OBJECTS_JOB)
+JOBS: tuple[Job, ...] = (
+    SEND_RESET_CODE_JOB,
+    DELETE_PHOTO_OBJECTS_JOB,
+    PUSH_PLACE_JOB,
+    REVOKE_OSM_TOKEN_JOB,
+)
 JOBS_BY_NAME = {job.name: job for job in JOBS}
 
 

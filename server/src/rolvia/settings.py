@@ -40,3 +40,5 @@ class Settings(DataSettings):
     osm_client_secret: SecretStr | None = None
     osm_redirect_uri: str | None = None
     osm_contact_url: str | None = None
+    # The deep link to which GET /osm/callback sends the browser.
+    osm_app_redirect_uri: str = "rolvia://osm-link"

@@ -151,7 +151,7 @@ def test_update_to_fixed_ramp_clears_portable_ramp(patch_measurement):
 @pytest.mark.parametrize(("door_width_cm", "expected"), [(78, True), (80, False)])
 def test_update_clears_synced_to_osm_when_value_changes(patch_measurement, door_width_cm, expected):
     response = patch_measurement(
-        {"doorWidthCm": door_width_cm}, door_width_cm=78, synced_to_osm=True
+        {"doorWidthCm": door_width_cm}, door_width_cm=78, osm_sync_state="synced"
     )
 
     assert response.json()["syncedToOsm"] is expected

@@ -27,7 +27,7 @@ def import_version(run_import, session):
 
 def push_door_width(session, place, door_width_cm):
     """Store what a contributor's measurement and its successful push leave in the database."""
-    create_measurement(session, place, door_width_cm=door_width_cm, synced_to_osm=True)
+    create_measurement(session, place, door_width_cm=door_width_cm)
     place.osm_version += 1
     place.osm_values = place.osm_values | {"door_width_cm": door_width_cm}
 

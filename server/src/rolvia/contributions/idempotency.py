@@ -3,10 +3,10 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from rolvia.advisory_locks import acquire_lock
 from rolvia.contributions.models import Tombstone
 from rolvia.errors import ConflictError
 from rolvia.measurements.models import Measurement
@@ -19,8 +19,7 @@ ContributionT = TypeVar("ContributionT", bound=Place | Measurement | Photo | Rep
 
 def lock_contribution_id(session: Session, contribution_id: UUID) -> None:
     """Serialize the transactions that write contribution_id, whether or not its row exists."""
-    lock_key = func.hashtextextended(f"contribution:{contribution_id}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_lock(session, f"contribution:{contribution_id}")
 
 
 def _get_author_id(contribution: Place | Measurement | Photo | Report) -> UUID | None:

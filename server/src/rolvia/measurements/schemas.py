@@ -5,7 +5,12 @@ from uuid import UUID
 from pydantic import MISSING, AwareDatetime, ConfigDict, Field, StringConstraints, field_validator
 
 from rolvia.contributions.fields import EmptyAsNone
-from rolvia.measurements.models import MeasurementSource, MeasurementStatus
+from rolvia.measurements.models import (
+    MeasurementSource,
+    MeasurementStatus,
+    OsmSyncReason,
+    OsmSyncState,
+)
 from rolvia.schemas import ApiModel, RequestModel
 
 # The only declaration of the ranges: the app reads them from the generated zod schemas.
@@ -68,6 +73,9 @@ class MeasurementCreate(MeasurementUpdate):
     measured_at: Annotated[AwareDatetime, Field(strict=False)] | None = Field(
         default=None, description="The time on the device. Capped at the time of receipt."
     )
+    push_to_osm: bool | MISSING = Field(
+        MISSING, description="Omitted means true. Ignored unless an OSM account is linked."
+    )
 
     @field_validator("measured_at")
     @classmethod
@@ -87,3 +95,5 @@ class MeasurementRead(MeasuredValues):
     measured_at: datetime
     created_at: datetime
     synced_to_osm: bool
+    osm_sync_state: OsmSyncState
+    osm_sync_reason: OsmSyncReason | None

@@ -13,7 +13,9 @@ from rolvia.live_updates.notifications import notify_place_change
 from rolvia.measurements.current import list_measured_groups, refresh_current_measurements
 from rolvia.measurements.models import Measurement, MeasurementSource, MeasurementStatus
 from rolvia.measurements.schemas import MeasurementCreate, MeasurementUpdate
+from rolvia.osm.push.service import queue_edited_measurement, queue_new_measurement
 from rolvia.places.service import get_place, get_visible_place
+from rolvia.services import AppContext
 
 
 def publish_measurement_change(session: Session, place_id: UUID) -> None:
@@ -38,7 +40,9 @@ def _assign_values(measurement: Measurement, values: Mapping[str, Any]) -> None:
         raise InvalidInputError("empty_measurement", "at least one measured value must not be null")
 
 
-def create_measurement(session: Session, body: MeasurementCreate, *, user_id: UUID) -> Measurement:
+def create_measurement(
+    session: Session, context: AppContext, body: MeasurementCreate, *, user_id: UUID
+) -> Measurement:
     if stored := find_repeated_contribution(session, Measurement, body.id, user_id):
         return stored
     place = get_visible_place(session, body.place_id, for_update=True)
@@ -53,11 +57,18 @@ def create_measurement(session: Session, body: MeasurementCreate, *, user_id: UU
     _assign_values(measurement, body.model_dump(include=set(MeasurementUpdate.model_fields)))
     session.add(measurement)
     publish_measurement_change(session, place.id)
+    push_to_osm = body.push_to_osm is not False
+    queue_new_measurement(session, context, measurement, user_id=user_id, push_to_osm=push_to_osm)
     return measurement
 
 
 def update_measurement(
-    session: Session, measurement_id: UUID, body: MeasurementUpdate, *, user_id: UUID
+    session: Session,
+    context: AppContext,
+    measurement_id: UUID,
+    body: MeasurementUpdate,
+    *,
+    user_id: UUID,
 ) -> Measurement:
     """Correct the values. measured_at stays, so a correction never overrides a later survey."""
     measurement = get_own_contribution_for_update(session, Measurement, measurement_id, user_id)
@@ -67,8 +78,8 @@ def update_measurement(
         )
     _assign_values(measurement, body.model_dump(exclude_unset=True))
     if session.is_modified(measurement):
-        measurement.synced_to_osm = False
         publish_measurement_change(session, measurement.place_id)
+        queue_edited_measurement(session, context, measurement, user_id=user_id)
     return measurement
 
 

@@ -30,7 +30,7 @@ class Author(ApiModel):
 
 
 class ReportEvidence(ReportRead):
-    author: Author
+    author: Author | None = Field(description="null when the server filed the report.")
 
 
 class PhotoEvidence(PhotoRead):

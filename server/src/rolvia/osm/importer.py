@@ -5,9 +5,10 @@ from contextlib import contextmanager
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import func, select, text
+from sqlalchemy import text
 from sqlalchemy.orm import Session, sessionmaker
 
+from rolvia.advisory_locks import try_acquire_lock
 from rolvia.osm.extract.contents import ExtractContents, read_extract
 from rolvia.osm.extract.files import validate_extract
 from rolvia.osm.graph_build import start_graph_build
@@ -34,8 +35,7 @@ INDEX_BATCH_SIZE = 20_000
 def _acquire_import_lock(session_factory: sessionmaker[Session]) -> Iterator[None]:
     # In a transaction of its own, because the graph is activated after the import's commit.
     with session_factory.begin() as session:
-        lock_key = func.hashtextextended(IMPORT_LOCK_NAME, 0)
-        if not session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+        if not try_acquire_lock(session, IMPORT_LOCK_NAME):
             raise ConcurrentImportError("another import is running on this database")
         yield
 

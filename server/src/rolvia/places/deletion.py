@@ -11,6 +11,7 @@ from rolvia.measurements.models import Measurement
 from rolvia.moderation.action_log import record_action
 from rolvia.moderation.models import ModerationActionKind
 from rolvia.moderation.place_status import hide_place
+from rolvia.osm.models import OsmUpload
 from rolvia.photos.models import Photo
 from rolvia.photos.service import delete_matching_photos
 from rolvia.places.permissions import validate_can_modify_place
@@ -35,8 +36,9 @@ def delete_place(session: Session, job_queue: JobQueue, place_id: UUID, *, user:
         return
     validate_can_modify_place(user, place)
 
-    # The next import would create a deleted place with an osm_id again.
-    if place.osm_id is not None or _has_contributions_of_others(session, place_id, user.id):
+    # The next import would create a deleted place again, if it is in OSM.
+    may_be_in_osm = place.osm_id is not None or session.get(OsmUpload, place_id) is not None
+    if may_be_in_osm or _has_contributions_of_others(session, place_id, user.id):
         hide_place(session, place_id, actor_id=user.id)
         return
 

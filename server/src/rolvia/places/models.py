@@ -11,6 +11,12 @@ from rolvia.database import Base
 from rolvia.places.categories import CategoryId
 from rolvia.users.models import User
 
+# The obstacles that routing reads for each request: those that a contributor added or measured.
+IS_CONTRIBUTED_OBSTACLE = text(
+    f"category_id = {CategoryId.OBSTACLE.value} AND status = 'active' AND "
+    "(osm_id IS NULL OR current_measurement -> 'entrance' ->> 'source' = 'contributor')"
+)
+
 
 class PlaceStatus(StrEnum):
     ACTIVE = "active"
@@ -43,6 +49,12 @@ class Place(PointMixin, Base):
     __table_args__ = (
         Index(None, "geom", postgresql_using="gist"),
         Index(None, "category_id", "geom", postgresql_using="gist"),
+        Index(
+            "ix_places_obstacle_geom",
+            "geom",
+            postgresql_using="gist",
+            postgresql_where=IS_CONTRIBUTED_OBSTACLE,
+        ),
         Index("ix_places_inactive_id", "id", postgresql_where=text("status <> 'active'")),
         Index(
             "ix_places_measured_geom",

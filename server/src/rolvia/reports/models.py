@@ -38,7 +38,8 @@ class Report(Base):
     photo_id: Mapped[UUID | None] = mapped_column(
         ForeignKey(Photo.id, ondelete="SET NULL"), index=True
     )
-    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), index=True)
+    # NULL for a report that the server filed.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id), index=True)
     reason: Mapped[ReportReason]
     note: Mapped[str | None]
     status: Mapped[ReportStatus] = mapped_column(default=ReportStatus.OPEN)

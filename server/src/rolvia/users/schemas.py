@@ -21,6 +21,8 @@ class UserProfile(Account):
     created_at: datetime
     updated_at: datetime
     is_profile_synced: bool
+    osm_linked: bool
+    osm_user_id: str | None
     mobility_type: MobilityType | None = None
     chair_width_cm: ChairWidthCm | None = None
     max_step_cm: MaxStepCm | None = None
@@ -31,4 +33,5 @@ class UserProfile(Account):
 class AccountExport(ContributionsExport):
     exported_at: datetime
     profile: UserProfile
+    osm_display_name: str | None
     passkeys: list[PasskeyRead]

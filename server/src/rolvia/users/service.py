@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from rolvia.columns import get_current_time
 from rolvia.errors import ConflictError
+from rolvia.osm.models import OsmLink
 from rolvia.users.credentials import hash_password, normalize_email
 from rolvia.users.models import SyncedProfile, User, UserRole
 from rolvia.users.profile import Profile, ProfileChanges
@@ -29,6 +30,7 @@ def create_user(
 def get_user_profile(session: Session, user: User) -> UserProfile:
     synced_profile = session.get(SyncedProfile, user.id)
     profile_values = Profile.model_validate(synced_profile).model_dump() if synced_profile else {}
+    osm_link = session.get(OsmLink, user.id)
     return UserProfile(
         id=user.id,
         email=user.email,
@@ -36,6 +38,8 @@ def get_user_profile(session: Session, user: User) -> UserProfile:
         created_at=user.created_at,
         updated_at=synced_profile.updated_at if synced_profile else user.created_at,
         is_profile_synced=synced_profile is not None,
+        osm_linked=osm_link is not None and osm_link.encrypted_token is not None,
+        osm_user_id=str(osm_link.osm_user_id) if osm_link else None,
         **profile_values,
     )
 

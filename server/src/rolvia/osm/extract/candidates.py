@@ -4,6 +4,7 @@ from collections import Counter
 from itertools import chain
 from typing import NamedTuple
 
+from osmium import BaseFilter
 from osmium.filter import KeyFilter, TagFilter
 from osmium.osm import RELATION
 
@@ -26,6 +27,14 @@ class PlaceCandidate(NamedTuple):
     function_type: str
 
 
+def create_place_filter() -> BaseFilter:
+    """Return a filter that passes the elements with a tag of any category."""
+    return match_any_filter(
+        TagFilter(ATTRACTION_TAG, *CATEGORY_BY_TAG),
+        KeyFilter(*(key for key, value in CATEGORY_BY_TAG if value == WILDCARD)),
+    )
+
+
 def read_place_candidates(
     reader: ExtractReader,
 ) -> tuple[list[PlaceCandidate], Counter[SkipReason]]:
@@ -39,10 +48,7 @@ def read_place_candidates(
     relation_filter = TagFilter(("type", "multipolygon"))
     relation_filter.enable_for(RELATION)
     batches = reader.read_batches(
-        match_any_filter(
-            TagFilter(ATTRACTION_TAG, *CATEGORY_BY_TAG),
-            KeyFilter(*(key for key, value in CATEGORY_BY_TAG if value == WILDCARD)),
-        ),
+        create_place_filter(),
         relation_filter,
         report_incomplete=count_incomplete_place,
     )

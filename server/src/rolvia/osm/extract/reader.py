@@ -21,7 +21,7 @@ from rolvia.osm.tags.values import Tags
 # Shapely is several times faster on an array of geometries than on each one in turn.
 BATCH_SIZE = 10_000
 
-_TYPE_NAMES = {"n": "node", "w": "way", "r": "relation"}
+TYPE_NAMES = {"n": "node", "w": "way", "r": "relation"}
 _AREA_RELATION_FILTER = TagFilter(("type", "multipolygon"), ("type", "boundary"))
 _OUTLINE_ROLES = ("outer", "inner", "")
 
@@ -100,7 +100,7 @@ class ExtractReader:
     def read_relations(self, *filters: osmium.BaseFilter) -> Iterator[Relation]:
         for relation in scan_file(self._path, RELATION, *filters):
             members = [
-                Member(_TYPE_NAMES[member.type], member.ref, member.role)
+                Member(TYPE_NAMES[member.type], member.ref, member.role)
                 for member in relation.members
             ]
             yield Relation(relation.id, _copy_tags(relation.tags), members)
@@ -162,7 +162,7 @@ class ExtractReader:
         report_incomplete: Callable[[Tags], None],
     ) -> Iterator[tuple[tuple[str, int, int, datetime, Tags], bytes]]:
         for entity in entities:
-            type_name = _TYPE_NAMES[entity.type_str()]
+            type_name = TYPE_NAMES[entity.type_str()]
             if type_name == "relation" and entity.id not in self._way_ids_by_area_id:
                 continue
             tags = _copy_tags(entity.tags, keys)

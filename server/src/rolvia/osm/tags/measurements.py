@@ -42,7 +42,7 @@ _ENTRANCE_NODE_KEYS: KeysByField = {
 STEP_COUNT_KEY = "entrance:step_count"
 _PORTABLE_RAMP_KEY = "ramp:portable"
 
-PARSERS_BY_FIELD: Mapping[str, Callable[[str], int | bool | None]] = {
+_PARSERS_BY_FIELD: Mapping[str, Callable[[str], int | bool | None]] = {
     "door_width_cm": parse_width_cm,
     "step_height_cm": parse_height_cm,
     "has_ramp": parse_boolean,
@@ -70,17 +70,21 @@ def _apply_range(field: str, value: int | None) -> int | None:
     return value
 
 
+def parse_field_value(field: str, text: str) -> int | bool | None:
+    return _apply_range(field, _PARSERS_BY_FIELD[field](text))
+
+
 def _parse_fields(tags: Tags, keys_by_field: KeysByField) -> OsmValues:
     values: OsmValues = {}
     for field, keys in keys_by_field.items():
         for key in keys:
-            value = _apply_range(field, PARSERS_BY_FIELD[field](tags[key])) if key in tags else None
+            value = parse_field_value(field, tags[key]) if key in tags else None
             if value is not None:
                 values.setdefault(field, value)
     return values
 
 
-def _parse_highest_count(texts: Iterable[str | None]) -> int | None:
+def parse_highest_count(texts: Iterable[str | None]) -> int | None:
     parts = [part.strip() for text in texts if text for part in re.split("[-;]", text)]
     return max((int(part) for part in parts if part.isdecimal()), default=None)
 
@@ -113,7 +117,7 @@ def parse_place_values(tags: Tags, category_id: CategoryId) -> OsmValues:
     values = _parse_consistent_fields(
         tags,
         _select_keys(tags, category_id),
-        step_count=_parse_highest_count([tags.get(STEP_COUNT_KEY)]),
+        step_count=parse_highest_count([tags.get(STEP_COUNT_KEY)]),
         has_portable_ramp=tags.get(_PORTABLE_RAMP_KEY) == "yes",
     )
     if category_id is CategoryId.OBSTACLE:
@@ -134,7 +138,7 @@ def parse_entrance_node_values(node_tags: Tags, place_tags: Tags) -> OsmValues:
     return _parse_consistent_fields(
         node_tags,
         _ENTRANCE_NODE_KEYS,
-        step_count=_parse_highest_count(step_counts),
+        step_count=parse_highest_count(step_counts),
         has_portable_ramp="yes" in portable_ramp_values,
     )
 

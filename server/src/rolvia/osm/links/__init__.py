@@ -1,0 +1,1 @@
+"""Links between Rolvia accounts and OpenStreetMap accounts."""

@@ -1,0 +1,1 @@
+"""Writes the measurements of linked contributors to OpenStreetMap."""
