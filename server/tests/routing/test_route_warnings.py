@@ -33,7 +33,7 @@ def test_warning_has_the_value_found(network, way_tags, node_tags, expected):
 
     [warning] = network.calculate_route().warnings
 
-    assert warning.model_dump(include=set(expected)) == expected
+    assert {field: getattr(warning, field) for field in expected} == expected
 
 
 def test_adjacent_stretches_make_one_warning_with_the_worst_value(network):

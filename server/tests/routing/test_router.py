@@ -15,7 +15,8 @@ def graph(network):
 def test_get_route_returns_the_documented_schema(client):
     response = client.get("/route", params=create_route_parameters())
 
-    assert set(response.json()) == set(Route.model_json_schema()["properties"])
+    validated = Route.model_validate_json(response.content, strict=True, by_name=False)
+    assert validated.model_dump(mode="json", by_alias=True) == response.json()
 
 
 @pytest.mark.usefixtures("graph")

@@ -9,6 +9,7 @@ from typing import Any, NamedTuple
 
 import numpy as np
 from numba import njit
+from numba.extending import register_jitable
 
 from rolvia.routing.arrays import FloatArray, IntArray, RecordArray
 from rolvia.routing.costs import CostTable
@@ -49,9 +50,9 @@ class SearchQuery(NamedTuple):
     cost_limit: float
 
 
-@njit(cache=True)
+@register_jitable
 def calculate_edge_cost(table: CostTable, edge: Any) -> Any:
-    """edge is one EDGE_DTYPE record or, through py_func, an array of them."""
+    """edge is one EDGE_DTYPE record or, when called from Python, an array of them."""
     return (
         edge["length_m"] * table.costs_per_m[edge["way_attributes"]]
         + table.fixed_costs[edge["way_attributes"]]
@@ -106,7 +107,7 @@ def _trace_arcs(
         arcs.append(arc)
         node = edges[arc // 2]["end_node"] if arc % 2 else edges[arc // 2]["start_node"]
     arcs.reverse()
-    return node, np.array(arcs)
+    return node, np.array(arcs, np.int64)
 
 
 @njit(cache=True, nogil=True)

@@ -14,6 +14,7 @@ from rolvia.routing.schemas import RouteMode, WayType
 from rolvia.schemas import LANGUAGES, LocalizedText
 
 COST_TABLE_CACHE_SIZE = 256
+NAME_CACHE_SIZE = 10_000
 
 # The arrays refer to these by index.
 MODES = tuple(RouteMode)
@@ -69,6 +70,14 @@ class GraphArrays(NamedTuple):
     name_offsets: IntArray
 
 
+def _decode_name(arrays: GraphArrays, name_index: int) -> tuple[str | None, LocalizedText]:
+    """Return the name, or None for an unnamed way, and its translations."""
+    start, end = arrays.name_offsets[name_index : name_index + 2].tolist()
+    name, *translations = arrays.name_bytes[start:end].tobytes().decode().split(NAME_SEPARATOR)
+    pairs = zip(LANGUAGES, translations, strict=True)
+    return name or None, {language: value for language, value in pairs if value}
+
+
 class Graph:
     def __init__(self, arrays: GraphArrays, attribute_table: Sequence[Attributes]) -> None:
         self.arrays = arrays
@@ -76,11 +85,4 @@ class Graph:
         self.get_cost_table = lru_cache(COST_TABLE_CACHE_SIZE)(
             partial(build_cost_table, attribute_table)
         )
-
-    def get_name(self, name_index: int) -> tuple[str | None, LocalizedText]:
-        """Return the name, or None for an unnamed way, and its translations."""
-        start, end = self.arrays.name_offsets[name_index : name_index + 2].tolist()
-        text = self.arrays.name_bytes[start:end].tobytes().decode()
-        name, *translations = text.split(NAME_SEPARATOR)
-        pairs = zip(LANGUAGES, translations, strict=True)
-        return name or None, {language: value for language, value in pairs if value}
+        self.get_name = lru_cache(NAME_CACHE_SIZE)(partial(_decode_name, arrays))

@@ -1,6 +1,6 @@
 """Reduces a route to the turn-by-turn steps that a person needs to follow it."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import pairwise
 
 import numpy as np
@@ -172,11 +172,12 @@ def list_route_steps(graph: Graph, line: RouteLine) -> list[RouteStep]:
                 geometry_index=leg.start_index,
             )
         )
-    arrival = {
-        "maneuver": Maneuver.ARRIVE,
-        "bearing_deg": round(legs[-1].exit_bearing_deg) % 360,
-        "distance_m": 0,
-        "distance_from_start_m": starts_m[-1],
-        "geometry_index": len(line.points) - 1,
-    }
-    return [*steps, steps[-1].model_copy(update=arrival)]
+    arrival = replace(
+        steps[-1],
+        maneuver=Maneuver.ARRIVE,
+        bearing_deg=round(legs[-1].exit_bearing_deg) % 360,
+        distance_m=0,
+        distance_from_start_m=starts_m[-1],
+        geometry_index=len(line.points) - 1,
+    )
+    return [*steps, arrival]

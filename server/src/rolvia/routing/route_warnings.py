@@ -112,8 +112,8 @@ def list_route_warnings(finder: PathFinder, line: RouteLine) -> list[RouteWarnin
     return [
         RouteWarning(
             **occurrence.finding._asdict(),
-            lat=occurrence.point[0],
-            lng=occurrence.point[1],
+            lat=float(occurrence.point[0]),
+            lng=float(occurrence.point[1]),
             start_index=occurrence.start_index,
             end_index=occurrence.end_index,
             distance_from_start_m=round(occurrence.start_m),

@@ -1,11 +1,13 @@
+from dataclasses import dataclass
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, SkipValidation
+from pydantic import Field, SkipValidation, with_config
 from typing_extensions import TypedDict
 
 from rolvia.places.schemas import PlaceSummary
-from rolvia.schemas import ApiModel, LatLng, LocalizedText
+from rolvia.schemas import ApiModel, LocalizedText
 
 
 class RouteMode(StrEnum):
@@ -80,40 +82,55 @@ class WayType(StrEnum):
     STEPS = "steps"
 
 
-# Not a model: validating hundreds of points would take as long as the search.
+# A route has hundreds of points, warnings and steps. They are not models, because validating them
+# would take longer than the search.
 class RoutePoint(TypedDict):
     lat: float
     lng: float
 
 
-class GeometryRange(ApiModel):
-    start_index: int = Field(description="An index into the route's geometry.")
-    end_index: int = Field(description="Inclusive. It equals startIndex for a single point.")
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class GeometryRange:
+    start_index: Annotated[int, Field(description="An index into the route's geometry.")]
+    end_index: Annotated[
+        int, Field(description="Inclusive. It equals startIndex for a single point.")
+    ]
 
 
-class RouteWarning(GeometryRange, LatLng):
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class RouteWarning(GeometryRange):
     """lat and lng are where the warning starts."""
 
+    lat: float
+    lng: float
     kind: WarningKind
     cause: WarningCause | None
-    is_blocking: bool = Field(description="It breaks a limit, so the route is not compliant.")
+    is_blocking: Annotated[
+        bool, Field(description="It breaks a limit, so the route is not compliant.")
+    ]
     distance_from_start_m: int
-    length_m: int = Field(description="0 for a point, such as a kerb.")
+    length_m: Annotated[int, Field(description="0 for a point, such as a kerb.")]
     width_cm: int | None
     height_cm: int | None
-    is_estimated: bool = Field(description="heightCm is assumed from the kerb's type.")
+    is_estimated: Annotated[bool, Field(description="heightCm is assumed from the kerb's type.")]
     step_count: int | None
     incline_percent: int | None
-    place_id: UUID | None = Field(description="The place of an `obstacle` warning.")
+    place_id: Annotated[UUID | None, Field(description="The place of an `obstacle` warning.")]
 
 
-class RouteStep(ApiModel):
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class RouteStep:
     maneuver: Maneuver
     way_type: WayType
     street_name: str | None
     localized_street_names: LocalizedText
-    bearing_deg: int = Field(description="The direction after the maneuver, clockwise from north.")
-    distance_m: int = Field(description="From this maneuver to the next.")
+    bearing_deg: Annotated[
+        int, Field(description="The direction after the maneuver, clockwise from north.")
+    ]
+    distance_m: Annotated[int, Field(description="From this maneuver to the next.")]
     distance_from_start_m: int
     geometry_index: int
 

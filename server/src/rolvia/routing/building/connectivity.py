@@ -56,7 +56,7 @@ def build_lower_bound_matrix(
     permissive_profile = RouteProfile(mode, chair_width_cm=0, max_step_cm=100)
     table = build_cost_table(attribute_table, permissive_profile)
     edges = edges[edges["access"] & int(ACCESS_BY_MODE[mode]) != 0]
-    costs = np.minimum(calculate_edge_cost.py_func(table, edges), MAX_LANDMARK_EDGE_COST)
+    costs = np.minimum(calculate_edge_cost(table, edges), MAX_LANDMARK_EDGE_COST)
     rows = np.minimum(edges["start_node"], edges["end_node"])
     columns = np.maximum(edges["start_node"], edges["end_node"])
     # A sparse matrix would add up the costs of parallel edges.
