@@ -1,4 +1,4 @@
-import {NavigationContainer} from '@react-navigation/native';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useAtomValue} from 'jotai';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -28,11 +28,17 @@ import {SearchScreen} from '@/screens/SearchScreen';
 import {SignInScreen} from '@/screens/SignInScreen';
 import {SignUpScreen} from '@/screens/SignUpScreen';
 import {ToiletListScreen} from '@/screens/ToiletListScreen';
+import {defaultColors} from '@/theme/tokens';
 
 import type {StackParamList} from './routeParams';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
+
+const theme = {
+  ...DefaultTheme,
+  colors: {...DefaultTheme.colors, background: defaultColors.background},
+};
 
 export function RootNavigator() {
   const hasSeenOnboarding = useAtomValue(hasSeenOnboardingAtom);
@@ -46,7 +52,7 @@ export function RootNavigator() {
   const needsOnboarding = !hasSeenOnboarding && connectivity === 'online';
 
   return (
-    <NavigationContainer>
+    <NavigationContainer theme={theme}>
       <Stack.Navigator
         initialRouteName={needsOnboarding ? 'Onboarding' : 'Tabs'}
         screenOptions={{
