@@ -7,12 +7,12 @@ import {AppText} from './AppText';
 import {Icon, type IconComponent} from './Icon';
 
 const VARIANT_CLASSES = {
-  filled: 'border-2 border-outline bg-surface px-3',
-  floating: 'border-2 border-outline bg-background px-3',
-  outlined: 'border border-controlBorder bg-background px-[13px]',
+  filled: 'border-2 border-outline bg-surface px-3.5',
+  floating: 'border-2 border-outline bg-background px-3.5',
+  outlined: 'border border-controlBorder bg-background px-[15px]',
 };
 
-const SELECTED_CLASSES = 'border-2 border-outline bg-surfaceInverse px-3';
+const SELECTED_CLASSES = 'border-2 border-outline bg-surfaceInverse px-3.5';
 
 type Props = {
   label: string;

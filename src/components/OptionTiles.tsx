@@ -51,7 +51,7 @@ export function OptionTiles<Value>({
             )}>
             {option.icon && <Icon icon={option.icon} size={26} color={color} />}
             <AppText
-              size={option.icon ? 'caption' : 'body'}
+              size={option.icon ? 'caption' : 'secondary'}
               weight="semibold"
               color={color}
               className={isLargeText ? 'flex-1' : 'max-w-full text-center'}>

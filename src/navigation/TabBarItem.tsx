@@ -29,13 +29,13 @@ export function TabBarItem({label, renderIcon, isSelected, onPress}: Props) {
       onPress={onPress}
       className={clsx(
         'items-center py-1.5',
-        isLargeText ? 'w-1/2 flex-row justify-center gap-1' : 'flex-1 gap-0.5',
+        isLargeText ? 'w-1/2 flex-row gap-1 px-1' : 'flex-1 gap-0.5',
       )}>
       <View
         aria-hidden
         className={clsx(
           'h-8 items-center justify-center rounded-full',
-          isLargeText ? 'w-10' : 'w-[58px]',
+          isLargeText ? 'w-9' : 'w-[58px]',
           isSelected ? tones.primary.className : 'bg-background',
         )}>
         {renderIcon?.({focused: isSelected, color: colors[color], size: 22})}

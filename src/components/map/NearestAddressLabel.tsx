@@ -19,8 +19,7 @@ export function NearestAddressLabel({position}: {position: LatLng}) {
   // One line, so that the map above keeps its size while the pin moves.
   return (
     <AppText
-      size="heading"
-      weight="bold"
+      weight="semibold"
       numberOfLines={isLargeText ? undefined : 1}
       ellipsizeMode="middle">
       {label ?? t('pin.noAddress')}
