@@ -128,3 +128,11 @@ async def revoke_token(osm: RequestOsm, request: Request) -> JSONResponse:
         return _create_oauth_error(403, "unauthorized_client")
     osm.users_by_token.pop(str(form.get("token")), None)
     return JSONResponse({})
+
+
+@router.delete("/authorized_applications/{display_name}", status_code=204)
+async def revoke_user_authorization(osm: RequestOsm, display_name: str) -> None:
+    """Stands in for a user who revokes Rolvia's access on the OSM site."""
+    for token, user in list(osm.users_by_token.items()):
+        if user.display_name == display_name:
+            del osm.users_by_token[token]
