@@ -8,24 +8,19 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from rolvia.geometry import WGS84_SRID, BoundingBox, Point
-from rolvia.measurements.models import MeasurementSource
 from rolvia.measurements.schemas import MeasuredValues
-from rolvia.places.categories import CategoryId
-from rolvia.places.models import Place, PlaceStatus
+from rolvia.places.models import IS_CONTRIBUTED_OBSTACLE, Place
 from rolvia.routing.graph import Graph
 from rolvia.routing.rules import Finding, RouteProfile, evaluate_obstacle
 from rolvia.routing.snapping import snap_obstacle
 from rolvia.routing.spatial_index import EdgePosition
 
-_MEASUREMENT_SOURCE = Place.current_measurement["entrance"]["source"].astext
 _ENVELOPE = func.ST_MakeEnvelope(*map(bindparam, BoundingBox._fields), WGS84_SRID)
 # Built once, because building it takes longer than running it.
 _OBSTACLE_QUERY = select(
     Place.id, Place.lat, Place.lng, Place.current_measurement, Place.osm_id
 ).where(
-    Place.category_id == CategoryId.OBSTACLE,
-    Place.status == PlaceStatus.ACTIVE,
-    Place.osm_id.is_(None) | (_MEASUREMENT_SOURCE == MeasurementSource.CONTRIBUTOR.value),
+    IS_CONTRIBUTED_OBSTACLE,
     _ENVELOPE.bool_op("&&")(Place.geom),
 )
 
