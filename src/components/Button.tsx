@@ -16,6 +16,7 @@ const VARIANTS = {
   tint: tones.primary,
   accent: {className: 'border-2 border-outline bg-accent', color: 'text'},
   neutral: tones.neutral,
+  inverse: {className: 'bg-surfaceInverseRaised', color: 'textInverse'},
   danger: {className: 'bg-notAccessible', color: 'textInverse'},
   text: {className: '', color: 'primary'},
 } satisfies Record<string, Appearance>;

@@ -1,4 +1,5 @@
-import {configureFonts, MD3LightTheme, type MD3Theme} from 'react-native-paper';
+// Not MD3LightTheme, for which Paper's Babel plugin bundles the whole library.
+import {configureFonts, DefaultTheme, type MD3Theme} from 'react-native-paper';
 
 import {fontFamilies, type ThemeColors} from './tokens';
 
@@ -6,7 +7,7 @@ export function createPaperTheme(
   colors: ThemeColors,
   textScale: number,
 ): MD3Theme {
-  const {default: _default, ...variants} = MD3LightTheme.fonts;
+  const {default: _default, ...variants} = DefaultTheme.fonts;
   const scaledVariants = Object.entries(variants).map(
     ([name, font]) =>
       [
@@ -25,10 +26,10 @@ export function createPaperTheme(
   );
 
   return {
-    ...MD3LightTheme,
+    ...DefaultTheme,
     fonts: configureFonts({config: Object.fromEntries(scaledVariants)}),
     colors: {
-      ...MD3LightTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.textInverse,
       primaryContainer: colors.primaryTint,

@@ -1,4 +1,4 @@
-import Plus from 'lucide-react-native/icons/plus';
+import {useNavigation} from '@react-navigation/native';
 import Ruler from 'lucide-react-native/icons/ruler';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,11 +6,14 @@ import {View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {Icon} from '@/components/Icon';
+import {useMeasureNearbyText} from '@/components/visit/useMeasureNearbyText';
 import {useOpenAddPlace} from '@/hooks/useOpenAddPlace';
 import {useIsLargeText} from '@/theme/useIsLargeText';
 
 export function InvitationCard() {
-  const {t} = useTranslation(['contributions', 'placeForm']);
+  const {t} = useTranslation(['contributions', 'placeForm', 'visit']);
+  const navigation = useNavigation();
+  const nearbyText = useMeasureNearbyText();
   const openAddPlace = useOpenAddPlace();
   const isLargeText = useIsLargeText();
 
@@ -23,20 +26,26 @@ export function InvitationCard() {
       )}
       <View className={isLargeText ? 'gap-1' : 'gap-1 pr-24'}>
         <AppText size="heading" weight="bold" color="textInverse">
-          {t('invitation.title')}
+          {nearbyText?.title ?? t('invitation.title')}
         </AppText>
         <AppText size="secondary" color="textInverseSecondary">
-          {t('invitation.message')}
+          {nearbyText?.message ?? t('invitation.message')}
         </AppText>
       </View>
-      <Button
-        variant="accent"
-        size="small"
-        icon={Plus}
-        label={t('placeForm:addTitle')}
-        onPress={openAddPlace}
-        className="self-start"
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="accent"
+          size="small"
+          label={t('visit:measureNearby.title')}
+          onPress={() => navigation.navigate('MeasureNearby')}
+        />
+        <Button
+          variant="inverse"
+          size="small"
+          label={t('placeForm:addTitle')}
+          onPress={openAddPlace}
+        />
+      </View>
     </View>
   );
 }

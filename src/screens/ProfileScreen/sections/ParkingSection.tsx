@@ -8,6 +8,7 @@ import {Card} from '@/components/Card';
 import {ListRow} from '@/components/ListRow';
 import {DimensionStepper} from '@/components/profile/DimensionStepper';
 import {SectionHeading} from '@/components/SectionHeading';
+import {ParkingGuide} from '@/components/visit/ParkingGuide';
 import {INITIAL_PARKING_PROFILE} from '@/domain/profile';
 import {useShowToast} from '@/hooks/useShowToast';
 
@@ -64,6 +65,7 @@ export function ParkingSection() {
           label={t('parking.length')}
           hint={t('parking.lengthHint')}
         />
+        <ParkingGuide />
       </View>
     </Card>
   );
