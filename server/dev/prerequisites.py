@@ -58,3 +58,15 @@ def create_missing_database(database_url: str) -> None:
                 f"The PostgreSQL role {connection.info.user} may not create the database {name}: "
                 "set DATABASE_URL to a superuser's."
             ) from None
+
+
+def create_postgis_extension(database_url: str) -> None:
+    url = make_url(database_url).set(drivername="postgresql")
+    with psycopg.connect(url.render_as_string(hide_password=False), autocommit=True) as connection:
+        try:
+            connection.execute("CREATE EXTENSION IF NOT EXISTS postgis")
+        except psycopg.errors.InsufficientPrivilege:
+            raise SystemExit(
+                f"The PostgreSQL role {connection.info.user} may not create the PostGIS extension: "
+                "set DATABASE_URL to a superuser's."
+            ) from None

@@ -24,7 +24,12 @@ from dev.fake_osm.server import (
 from dev.fake_osm.state import FakeOsm
 from dev.job_queue import ThreadJobQueue
 from dev.logins import create_test_users, format_test_logins
-from dev.prerequisites import bind_api_socket, check_database_server, create_missing_database
+from dev.prerequisites import (
+    bind_api_socket,
+    check_database_server,
+    create_missing_database,
+    create_postgis_extension,
+)
 from dev.seed_data import write_seed_extract
 from dev.settings import DevSettings, create_settings, get_database_url
 from dev.smtp_sink import SMTP_SINK_HOST, run_smtp_sink
@@ -114,6 +119,7 @@ def run_server(
             database_url = stack.enter_context(create_temporary_database())
         else:
             create_missing_database(database_url)
+        create_postgis_extension(database_url)
         migrate_database(database_url)
 
         settings = create_settings(dev_settings, database_url)
