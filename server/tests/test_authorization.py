@@ -128,7 +128,6 @@ ROWS = [
     Row("POST /moderation/places/{id}/unhide", allow_moderator(204)),
     Row("POST /moderation/places/{id}/close", allow_moderator(204)),
     Row("POST /moderation/places/{id}/reopen", allow_moderator(204)),
-    Row("GET /moderation/photos/{id}", allow_moderator(200)),
     Row("GET /moderation/photos/{id}/thumb", allow_moderator(200)),
     Row("POST /moderation/photos/{id}/hide", allow_moderator(204)),
     Row("POST /moderation/photos/{id}/unhide", allow_moderator(204)),

@@ -112,12 +112,12 @@ def test_deletion_is_recorded(client, moderator_headers, place, fetch_actions):
 def test_only_moderator_sees_image_after_hide(
     client, moderator_headers, targets, post_action, noun, suffix
 ):
-    path = f"/photos/{targets['photo'].id}{suffix}"
+    path = f"/photos/{targets['photo'].id}"
 
     post_action("hide", targets[noun])
 
-    assert client.get(path).status_code == 404
-    response = client.get(f"/moderation{path}", headers=moderator_headers)
+    assert client.get(f"{path}{suffix}").status_code == 404
+    response = client.get(f"/moderation{path}/thumb", headers=moderator_headers)
     assert (response.status_code, response.headers["Cache-Control"]) == (200, "private, no-store")
 
 

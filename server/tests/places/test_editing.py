@@ -34,8 +34,6 @@ def test_created_place_is_public_and_names_no_author(client, user, auth_headers)
     [
         ("name", "  De Kelder ", "De Kelder"),
         ("address", " ", None),
-        ("website", "example.be/menu", "https://example.be/menu"),
-        ("website", "", None),
     ],
 )
 def test_create_normalizes_text(client, auth_headers, field, value, expected):
@@ -50,9 +48,6 @@ def test_create_normalizes_text(client, auth_headers, field, value, expected):
         ("categoryId", 25),
         ("lat", 91),
         ("lng", None),
-        ("website", "javascript:alert(1)"),
-        ("website", "ftp://example.be"),
-        ("website", "info@example.be"),
     ],
 )
 def test_create_names_invalid_field(client, auth_headers, field, value):
@@ -118,6 +113,15 @@ def test_move_records_both_coordinates(patch_place):
 
 def test_update_accepts_place_that_stays_unnamed(patch_place):
     assert patch_place({"name": "", "city": "Gent"}, name="").city == "Gent"
+
+
+def test_update_refuses_category_that_needs_missing_name(client, session, moderator_headers):
+    bench = create_place(session, name="", category_id=CategoryId.BENCH)
+    body = {"categoryId": CategoryId.RESTAURANT}
+
+    response = client.patch(f"/places/{bench.id}", json=body, headers=moderator_headers)
+
+    assert (response.status_code, response.json()["field"]) == (422, "name")
 
 
 @pytest.mark.parametrize("field", ["name", "categoryId", "lat", "lng"])

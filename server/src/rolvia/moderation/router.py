@@ -1,7 +1,6 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Response
 
 from rolvia.auth.dependencies import AuthenticatedModerator, WriteRateLimit
 from rolvia.database import RequestSession
@@ -32,9 +31,8 @@ def list_moderation_actions(
     _moderator: AuthenticatedModerator,
     session: RequestSession,
     page: RequestedPage,
-    place_id: Annotated[UUID | None, Query(alias="placeId")] = None,
 ) -> ModerationActionList:
-    return action_log.list_actions(session, page, place_id)
+    return action_log.list_actions(session, page, None)
 
 
 @router.get("/places/{id}")
@@ -44,19 +42,11 @@ def get_place_evidence(
     return review.build_place_evidence(session, id)
 
 
-@router.get("/photos/{id}", response_class=Response, responses=IMAGE_RESPONSES)
-def get_moderation_photo(
-    id: UUID, _moderator: AuthenticatedModerator, session: RequestSession, context: RequestContext
-) -> Response:
-    """The image, even when the photo or its place is hidden."""
-    key = get_photo(session, id).object_key
-    return create_private_image_response(context.services.storage, key)
-
-
 @router.get("/photos/{id}/thumb", response_class=Response, responses=IMAGE_RESPONSES)
 def get_moderation_photo_thumbnail(
     id: UUID, _moderator: AuthenticatedModerator, session: RequestSession, context: RequestContext
 ) -> Response:
+    """The thumbnail, even when the photo or its place is hidden."""
     key = build_thumbnail_key(get_photo(session, id).id)
     return create_private_image_response(context.services.storage, key)
 

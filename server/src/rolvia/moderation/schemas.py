@@ -69,6 +69,4 @@ class PlaceEvidence(ApiModel):
     reports: list[ReportEvidence]
     photos: list[PhotoEvidence]
     measurements: list[MeasurementEvidence]
-    actions: ModerationActionList = Field(
-        description="The first page of GET /moderation/actions for the place."
-    )
+    actions: ModerationActionList = Field(description="The latest actions on the place.")

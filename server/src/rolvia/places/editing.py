@@ -93,7 +93,7 @@ def update_place(session: Session, place_id: UUID, body: PlaceUpdate, *, user: U
     previous_point = place.point
     _apply_changes(place, changes)
     # An imported place of any category can be unnamed, and must stay editable.
-    if "name" in changes:
+    if changes.keys() & {"name", "category_id"}:
         _validate_name(place)
     publish_place_change(session, place)
     if place.point != previous_point:

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import MISSING, AfterValidator, BeforeValidator, Field, HttpUrl, StringConstraints
+from pydantic import MISSING, BeforeValidator, Field, StringConstraints
 
 from rolvia.contributions.fields import EmptyAsNone
 from rolvia.measurements.schemas import CurrentMeasurement
@@ -93,16 +93,6 @@ class PlacePermissions(ApiModel):
     own_photo_ids: list[UUID]
 
 
-def normalize_website(website: str | None) -> str | None:
-    """Return website as an HTTP or HTTPS URL. Users commonly leave out the scheme."""
-    if website is None:
-        return None
-    url = website if "://" in website else f"https://{website}"
-    if HttpUrl(url).username is not None:
-        raise ValueError("must be a URL without a user name")
-    return url
-
-
 class OptionalPlaceFields(RequestModel):
     address: OptionalPlaceText = None
     city: OptionalPlaceText = None
@@ -110,8 +100,6 @@ class OptionalPlaceFields(RequestModel):
     opening_hours: OptionalPlaceText = Field(default=None, description="OSM opening_hours syntax.")
     function_type: OptionalPlaceText = None
     food_type: OptionalPlaceText = None
-    phone: OptionalPlaceText = None
-    website: Annotated[OptionalPlaceText, AfterValidator(normalize_website)] = None
 
 
 class PlaceCreate(OptionalPlaceFields):
