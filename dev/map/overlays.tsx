@@ -73,10 +73,14 @@ export function ImageMarker({map, marker, onPress}: ImageMarkerProps) {
         // As on the phone, a marker is no tab stop: the list view is its equivalent.
         tabIndex={-1}
         style={styles.button}
-        // MapLibre cancels the mousedown event that would move the focus.
-        onPointerDown={event =>
-          event.currentTarget.focus({preventScroll: true, focusVisible: false})
-        }
+        // MapLibre's Marker cancels mousedown, after which Chromium draws a focus
+        // ring on the sheet. The event skips it and goes to the map, which pans.
+        onMouseDownCapture={event => {
+          event.stopPropagation();
+          map
+            .getCanvasContainer()
+            .dispatchEvent(new MouseEvent('mousedown', event.nativeEvent));
+        }}
         onClick={onPress}>
         <img alt="" srcSet={`${imageUrl} 3x`} draggable={false} />
       </button>

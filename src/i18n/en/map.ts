@@ -1,6 +1,7 @@
 export const map = {
   label: 'Map',
   attribution: '© OpenStreetMap contributors',
+  shortAttribution: '© OpenStreetMap',
   unavailable:
     'The map isn’t available in this version of the app. Search and the list still work.',
   loading: 'Loading places',

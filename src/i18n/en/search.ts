@@ -1,5 +1,6 @@
 export const search = {
   placeholder: 'Place or address',
+  shortPlaceholder: 'Search',
   label: 'Search for a place or address',
   clearText: 'Clear the search',
   loading: 'Searching',

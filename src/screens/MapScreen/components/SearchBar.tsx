@@ -36,7 +36,7 @@ export function SearchBar({isFloating}: {isFloating: boolean}) {
         className="flex-1 flex-row items-center gap-2.5 py-3 pl-3.5 pr-1">
         <Icon icon={Search} color="textSecondary" />
         <AppText color="textSecondary" className="shrink">
-          {t('search:placeholder')}
+          {t(isLargeText ? 'search:shortPlaceholder' : 'search:placeholder')}
         </AppText>
       </AppPressable>
       {/* With large text the pill would halve the map; the Profile tab has the same values. */}

@@ -18,6 +18,7 @@ import {sortPlaces} from '@/domain/placeFilter';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useOpenPlaceDetail} from '@/hooks/useOpenPlaceDetail';
 import {useUserLocation} from '@/hooks/useUserLocation';
+import {useIsLargeText} from '@/theme/useIsLargeText';
 
 import {EmptyPlaceList} from '../components/EmptyPlaceList';
 import {SortButton} from '../components/SortButton';
@@ -41,6 +42,7 @@ export function PlaceListSection({
   const [sortOrder, setSortOrder] = useAtom(sortOrderAtom);
   const isOffline = useAtomValue(isOfflineAtom);
   const {position, getDistanceM} = useUserLocation();
+  const isLargeText = useIsLargeText();
   const openPlaceDetail = useOpenPlaceDetail();
   const {visiblePlaces, isLoading, isTruncated, error, retry} = mapPlaces;
 
@@ -79,7 +81,7 @@ export function PlaceListSection({
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-5">
           <AppText
             role="heading"
-            size="heading"
+            size={isLargeText ? 'secondary' : 'heading'}
             weight="bold"
             className="shrink">
             {title}
