@@ -5,4 +5,4 @@ export {captureState} from './captureState';
 export {test} from './fixtures';
 export {addVirtualAuthenticator, TEST_PASSWORD} from './logins';
 export {waitForMail} from './mail';
-export {openApp, setPosition} from './openApp';
+export {openApp} from './openApp';

@@ -22,7 +22,7 @@ type AppOptions = {
 };
 
 /** Grants the location permission and moves the device to position. */
-export async function setPosition(page: Page, {lat, lng}: LatLng) {
+async function setPosition(page: Page, {lat, lng}: LatLng) {
   await page.context().grantPermissions(['geolocation']);
   await page
     .context()
