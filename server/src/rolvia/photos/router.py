@@ -1,10 +1,11 @@
+from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, Request, Response
+from fastapi import APIRouter, Depends, Form, Request, Response
 
 from rolvia.auth.dependencies import AuthenticatedUser, WriteRateLimit
-from rolvia.database import RequestSession
+from rolvia.database import MAX_REQUEST_TRANSACTION_COUNT, RequestSession
 from rolvia.photos import service
 from rolvia.photos.objects import build_thumbnail_key
 from rolvia.photos.responses import IMAGE_RESPONSES, create_public_image_response
@@ -13,8 +14,21 @@ from rolvia.services import RequestContext
 
 router = APIRouter(prefix="/photos", tags=["photos"])
 
+# A request holds its transaction while it waits for the object storage. The other half keeps the
+# rest of the API available while the storage hangs.
+MAX_STORAGE_REQUEST_COUNT = MAX_REQUEST_TRANSACTION_COUNT // 2
 
-@router.post("", status_code=201, dependencies=[WriteRateLimit])
+
+async def acquire_storage_slot() -> AsyncIterator[None]:
+    yield
+
+
+StorageConcurrencyLimit = Depends(
+    acquire_storage_slot, scope="function", max_concurrency=MAX_STORAGE_REQUEST_COUNT
+)
+
+
+@router.post("", status_code=201, dependencies=[WriteRateLimit, StorageConcurrencyLimit])
 def create_photo(
     body: Annotated[PhotoCreate, Form(media_type="multipart/form-data")],
     user: AuthenticatedUser,
@@ -24,7 +38,7 @@ def create_photo(
     return PhotoRead.model_validate(service.create_photo(session, context, body, user_id=user.id))
 
 
-@router.get("/{id}", response_class=Response, responses=IMAGE_RESPONSES)
+@router.get("/{id}", dependencies=[StorageConcurrencyLimit], response_class=Response, responses=IMAGE_RESPONSES)
 def get_photo(
     id: UUID, request: Request, session: RequestSession, context: RequestContext
 ) -> Response:
@@ -32,7 +46,7 @@ def get_photo(
     return create_public_image_response(request, context.services.storage, key)
 
 
-@router.get("/{id}/thumb", response_class=Response, responses=IMAGE_RESPONSES)
+@router.get("/{id}/thumb", dependencies=[StorageConcurrencyLimit], response_class=Response, responses=IMAGE_RESPONSES)
 def get_photo_thumbnail(
     id: UUID, request: Request, session: RequestSession, context: RequestContext
 ) -> Response:
