@@ -172,8 +172,12 @@ function createReportHandlers(database: FakeDatabase): Handler[] {
   ];
 }
 
+const checkReachability: Handler = ({url}) =>
+  url.pathname === '/reachability' ? {status: 204, body: undefined} : null;
+
 export function createWriteHandlers(database: FakeDatabase): Handler[] {
   return [
+    checkReachability,
     ...createPlaceWriteHandlers(database),
     ...createMeasurementHandlers(database),
     ...createPhotoHandlers(database),

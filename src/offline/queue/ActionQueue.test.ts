@@ -152,3 +152,25 @@ it('retries the failed dependency of a retried action', () => {
 
   expect(listStatuses(queue)).toEqual(['pending', 'pending']);
 });
+
+it('keeps the deletion of a photo when its place is deleted too', () => {
+  const services = createFakeServices();
+  const queue = new ActionQueue(services, 'account');
+  const place = fixturePlaces.unknown;
+  const {payload} = createPhotoInput(services, place);
+  queue.enqueueAction({type: 'photo.delete', payload, place});
+
+  queue.enqueueAction({type: 'place.delete', payload: place, place});
+
+  expect(listTypes(queue)).toEqual(['photo.delete', 'place.delete']);
+});
+
+it('ignores a repeated create of one record', () => {
+  const {queue, place} = createQueueWithNewPlace();
+  const input = createReportInput(place);
+  queue.enqueueAction(input);
+
+  queue.enqueueAction(input);
+
+  expect(listTypes(queue)).toEqual(['place.create', 'report.create']);
+});

@@ -105,7 +105,7 @@ export class ActionQueue {
   /** Throws when input is invalid or storage is full; nothing is queued then. */
   enqueueAction(input: ActionInput): void {
     if (isOperation(input, 'create')) {
-      this.appendAction(input);
+      this.enqueueCreation(input);
     } else if (isOperation(input, 'update')) {
       this.enqueueUpdate(input);
     } else {
@@ -149,6 +149,12 @@ export class ActionQueue {
     }
   }
 
+  private enqueueCreation(input: ActionInput): void {
+    if (!this.snapshot.some(({payload}) => payload.id === input.payload.id)) {
+      this.appendAction(input);
+    }
+  }
+
   private enqueueUpdate(input: ActionInput): void {
     const previous = this.snapshot
       .filter(({payload}) => payload.id === input.payload.id)
@@ -172,8 +178,11 @@ export class ActionQueue {
 
   private enqueueDeletion(input: ActionInput): void {
     const recordId = input.payload.id;
+    // The server may only hide a deleted place, so its records keep their own deletions.
     const obsoleteActions = this.snapshot.filter(action =>
-      refersToRecord(action, recordId),
+      isOperation(action, 'delete')
+        ? action.payload.id === recordId
+        : refersToRecord(action, recordId),
     );
     const isUnknownToServer = obsoleteActions.some(
       action =>

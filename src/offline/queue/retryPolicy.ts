@@ -1,7 +1,7 @@
 import {parseRequestFailure} from '@/api/requestFailure';
 
 import type {PendingAction} from './pendingAction';
-import {MissingPhotoFileError} from './sendAction';
+import {InterruptedUploadError, MissingPhotoFileError} from './sendAction';
 
 export const MAX_ATTEMPT_COUNT = 5;
 const FIRST_BACKOFF_MS = 2000;
@@ -36,11 +36,13 @@ export function decideAfterFailure(
   if (error instanceof MissingPhotoFileError) {
     return {...failed, lastError: {code: 'photo_file_missing', status}};
   }
+  if (error instanceof InterruptedUploadError) {
+    return {...failed, lastError: {code: 'network_error', status}};
+  }
   if (status === 401 || status === 429) {
     return {...unchanged, delayMs: retryAfterMs ?? DEFAULT_DELAY_MS};
   }
-  const isInterruptedUpload = action.type === 'photo.create' && status === null;
-  if (isRefused || isInterruptedUpload) {
+  if (isRefused) {
     return failed;
   }
   // A phone can report a connection that reaches no server: that is offline too.

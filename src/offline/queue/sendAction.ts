@@ -2,6 +2,7 @@ import {match} from 'ts-pattern';
 
 import {type ApiClient, REQUEST_TIMEOUT_MS} from '@/api/apiClient';
 import * as api from '@/api/generated';
+import {parseRequestFailure} from '@/api/requestFailure';
 import type {FileStore} from '@/services/media';
 
 import {
@@ -18,6 +19,9 @@ export type SendContext = {
 
 export class MissingPhotoFileError extends Error {}
 
+/** The server was reachable when the upload started, and no response arrived. */
+export class InterruptedUploadError extends Error {}
+
 async function uploadPhoto(
   {payload, place}: ActionOfType<'photo.create'>,
   {client, files, onUploadProgress}: SendContext,
@@ -27,6 +31,9 @@ async function uploadPhoto(
   if (file === null) {
     throw new MissingPhotoFileError(`file ${fileName} does not exist`);
   }
+  // Without a connection this rejects first, so that the photo waits instead of failing.
+  await api.checkReachability({client});
+
   const body = {id: payload.id, placeId: place.id, tag: payload.tag, file};
   // The generated serializer would write React Native's file object as JSON.
   const formData = new FormData();
@@ -52,6 +59,10 @@ async function uploadPhoto(
         onUploadProgress(payload.id, progress);
       },
     });
+  } catch (error) {
+    throw parseRequestFailure(error).status === null
+      ? new InterruptedUploadError(`upload of ${fileName} got no response`)
+      : error;
   } finally {
     clearTimeout(timeout);
   }

@@ -6,6 +6,7 @@ import {
   createMeasurementInput,
   createPhotoInput,
   createPlaceInput,
+  createRenameInput,
   createReportInput,
 } from '@test/fixtures/actions';
 import {fixturePlaces} from '@test/fixtures/places';
@@ -49,7 +50,7 @@ it('sends the actions in order on reconnect', async () => {
   services.network.setConnectivity('online');
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(listRequestPaths()).toEqual(['/places', '/photos', '/measurements']);
+  expect(listRequestPaths()).toEqual(['/places', '/reachability', '/photos', '/measurements']);
 });
 
 it('deletes the file of an uploaded photo', async () => {
@@ -156,4 +157,33 @@ it('fails a photo whose file is missing', async () => {
   expect(app.queue.listActions()).toMatchObject([
     {status: 'failed', lastError: {code: 'photo_file_missing'}},
   ]);
+});
+
+// A phone reports "unknown" at launch, and "online" before it has probed the connection.
+it('uploads a photo without Retry once an unreachable server answers', async () => {
+  services.fakeApi.interceptRequest = () => {
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+  };
+  app.queue.enqueueAction(createPhotoInput(services, place));
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  services.fakeApi.interceptRequest = null;
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(services.fakeApi.database.photos).toHaveLength(1);
+});
+
+it('sends an edit that was made while its create was in flight', async () => {
+  services.fakeApi.interceptRequest = () =>
+    new Promise(resolve => setTimeout(resolve, 100));
+  const input = createPlaceInput();
+  app.queue.enqueueAction(input);
+  await jest.advanceTimersByTimeAsync(50);
+
+  app.queue.enqueueAction(createRenameInput(input.place, 'Orla'));
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(services.fakeApi.database.places).toContainEqual(
+    expect.objectContaining({id: input.place.id, name: 'Orla'}),
+  );
 });

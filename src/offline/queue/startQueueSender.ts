@@ -63,7 +63,7 @@ export function startQueueSender(options: QueueSenderOptions): Unsubscribe {
 
   async function deliverAction(action: PendingAction) {
     // Stored first, because the app can be killed while the request is in flight.
-    queue.updateDeliveryState(action.id, {mayBeApplied: true});
+    queue.updateDeliveryState(action.id, {mayBeApplied: true, lastError: null});
     try {
       await sendAction(action, options);
     } catch (error) {

@@ -1,6 +1,12 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {
+  createContributorServices,
+  openContributeTab,
+  readStoredQueue,
+} from '@test/contribute';
 import {fixtureAccounts} from '@test/fixtures/accounts';
+import {createReportInput} from '@test/fixtures/actions';
 import {createPlaceWithPhotos} from '@test/fixtures/photos';
 import {createPlace} from '@test/fixtures/places';
 import {openPlaceDetail} from '@test/openPlace';
@@ -98,4 +104,39 @@ it('asks a visitor to sign in', async () => {
   expect(
     await screen.findByText('Sign in to tell us what’s wrong.'),
   ).toBeOnTheScreen();
+});
+
+it('creates one report when Send is pressed twice before the next render', async () => {
+  const {fakeApi} = await openReportForm();
+  await selectOption(/^Closed/);
+  const button = screen.getByRole('button', {name: 'Send report'});
+
+  await act(async () => {
+    await fireEvent.press(button);
+    await fireEvent.press(button);
+  });
+
+  await screen.findByText('Report sent');
+  expect(fakeApi.database.reports).toHaveLength(1);
+});
+
+it('changes the reason of a sent report and keeps its note', async () => {
+  const place = createPlace();
+  const services = await createContributorServices(place);
+  const input = createReportInput(place);
+  readStoredQueue(services).enqueueAction({
+    ...input,
+    payload: {...input.payload, note: 'Boarded up'},
+  });
+  await openContributeTab(services);
+  await pressButton(/, Report/);
+  await pressButton('Edit');
+  await selectOption(/^Wrong location/);
+
+  await pressButton('Save changes');
+
+  await screen.findByText('Report sent');
+  expect(services.fakeApi.database.reports).toMatchObject([
+    {id: input.payload.id, reason: 'wrong_location', note: 'Boarded up'},
+  ]);
 });

@@ -1,5 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useSetAtom} from 'jotai';
+import {useState} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -41,6 +42,7 @@ type Props = {
 export function ReportForm({place, photos, photoId, report, onQueued}: Props) {
   const {t, i18n} = useTranslation('report');
   const enqueueAction = useSetAtom(enqueueActionAtom);
+  const [reportId] = useState(() => report?.id ?? createUuid());
   const {
     control,
     handleSubmit,
@@ -76,7 +78,7 @@ export function ReportForm({place, photos, photoId, report, onQueued}: Props) {
       return;
     }
     const payload = {
-      id: report?.id ?? createUuid(),
+      id: reportId,
       reason: values.reason,
       note: values.note?.trim() || null,
     };
