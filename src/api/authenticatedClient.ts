@@ -13,6 +13,8 @@ type Options = {
   /** False once the account that this client was created for is not signed in. */
   isSessionActive: () => boolean;
   onSessionExpired: () => void;
+  /** The account was deleted on another device, or by a request whose response was lost. */
+  onAccountDeleted: () => void;
 };
 
 function isUnauthorized(error: unknown): boolean {
@@ -25,6 +27,7 @@ export function createAuthenticatedClient({
   tokenStore,
   isSessionActive,
   onSessionExpired,
+  onAccountDeleted,
 }: Options): ApiClient {
   const publicClient = createApiClient(api);
   const sendRequest = axios.getAdapter(api.adapter ?? axios.defaults.adapter);
@@ -81,12 +84,20 @@ export function createAuthenticatedClient({
     return sendWithToken(config, await readTokens());
   }
 
+  function handleRefusal(error: unknown) {
+    if (parseRequestFailure(error).code === 'account_deleted') {
+      onAccountDeleted();
+    } else {
+      onSessionExpired();
+    }
+  }
+
   return createApiClient({
     baseUrl: api.baseUrl,
     adapter: config =>
       sendWithRefresh(config).catch(error => {
         if (isUnauthorized(error) && isSessionActive()) {
-          onSessionExpired();
+          handleRefusal(error);
         }
         throw error;
       }),

@@ -4,11 +4,14 @@ import {z} from 'zod';
 import {createAuthenticatedClient} from '@/api/authenticatedClient';
 import {type Account, logOut, type TokenResponse} from '@/api/generated';
 import {zAccount} from '@/api/generated/zod.gen';
+import {ActionQueue} from '@/offline/queue/ActionQueue';
 
 import {apiClientAtom} from './apiClient';
 import {createPersistedAtom} from './createPersistedAtom';
+import {i18nAtom} from './i18n';
 import {queryClientAtom} from './queryClient';
 import {servicesAtom, storeAtom} from './services';
+import {showToastAtom} from './toast';
 
 /** The first element of the key of every query that is sent with a token. */
 export const ACCOUNT_QUERY_KEY = 'account';
@@ -49,20 +52,6 @@ const expireSessionAtom = atom(null, (get, set) => {
   set(sessionAtom, account && {account, isExpired: true});
 });
 
-/** Its requests fail with a 401 while nobody is signed in. */
-export const authenticatedClientAtom = atom(get => {
-  const accountId = get(accountIdAtom);
-  const store = get(storeAtom);
-  const {api, tokenStore} = get(servicesAtom);
-  return createAuthenticatedClient({
-    api,
-    tokenStore,
-    isSessionActive: () =>
-      accountId !== null && store.get(accountIdAtom) === accountId,
-    onSessionExpired: () => store.set(expireSessionAtom),
-  });
-});
-
 const clearSessionAtom = atom(null, (get, set) => {
   set(sessionAtom, null);
   get(queryClientAtom).removeQueries({queryKey: [ACCOUNT_QUERY_KEY]});
@@ -89,3 +78,31 @@ export const endSessionAtom = atom(null, async (get, set) => {
     logOut({client: get(apiClientAtom), body, throwOnError: false});
   }
 });
+
+/** Ends the session and deletes the queue of an account that the server has deleted. */
+export const removeDeletedAccountAtom = atom(null, async (get, set) => {
+  const session = get(sessionAtom);
+  if (session === null) {
+    return;
+  }
+  await set(endSessionAtom);
+  new ActionQueue(get(servicesAtom), session.account.id).removeAllActions();
+  const title = get(i18nAtom).t('account:deletion.done');
+  set(showToastAtom, {kind: 'success', title});
+});
+
+/** Its requests fail with a 401 while nobody is signed in. */
+export const authenticatedClientAtom = atom(get => {
+  const accountId = get(accountIdAtom);
+  const store = get(storeAtom);
+  const {api, tokenStore} = get(servicesAtom);
+  return createAuthenticatedClient({
+    api,
+    tokenStore,
+    isSessionActive: () =>
+      accountId !== null && store.get(accountIdAtom) === accountId,
+    onSessionExpired: () => store.set(expireSessionAtom),
+    onAccountDeleted: () => store.set(removeDeletedAccountAtom),
+  });
+});
+

@@ -117,3 +117,10 @@ def test_settings_require_secret_key_of_32_characters(monkeypatch, database_url,
 
     with pytest.raises(ValidationError, match="secret_key"):
         Settings(database_url=database_url)
+
+
+def test_refresh_returns_account_deleted_after_deletion(client, tokens):
+    headers = {"Authorization": f"Bearer {tokens['accessToken']}"}
+    client.delete("/me", headers=headers).raise_for_status()
+
+    assert get_error(refresh_tokens(client, tokens)) == (401, "account_deleted")

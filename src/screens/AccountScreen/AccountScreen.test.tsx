@@ -1,10 +1,9 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {DEFAULT_PROFILE} from '@/domain/profile';
-import {ActionQueue} from '@/offline/queue/ActionQueue';
 import {failRoute, listRequestBodies, pressButton} from '@test/accountSteps';
+import {readStoredQueue} from '@test/contribute';
 import {FakeApiError} from '@test/fakeApi/handler';
-import type {FakeServices} from '@test/fakeServices';
 import {fixtureAccounts} from '@test/fixtures/accounts';
 import {createPlaceInput} from '@test/fixtures/actions';
 import {createOnboardedServices, renderApp} from '@test/renderApp';
@@ -19,13 +18,9 @@ async function renderAccount(services = createOnboardedServices()) {
   return services;
 }
 
-function loadQueue(services: FakeServices) {
-  return new ActionQueue(services, fixtureAccounts.contributor.id);
-}
-
 function renderAccountWithUnsentAction() {
   const services = createOnboardedServices();
-  loadQueue(services).enqueueAction(createPlaceInput());
+  readStoredQueue(services).enqueueAction(createPlaceInput());
   failRoute(services, 'POST /places', SERVER_ERROR);
   return renderAccount(services);
 }
@@ -151,7 +146,7 @@ describe('sign-out', () => {
     await pressButton('Sign out now');
 
     await screen.findByText('You’re signed out');
-    expect(loadQueue(services).listActions()).toHaveLength(1);
+    expect(readStoredQueue(services).listActions()).toHaveLength(1);
   });
 });
 
@@ -164,7 +159,19 @@ describe('deletion', () => {
 
     await screen.findByText('Your account is deleted');
     expect(services.tokenStore.tokens).toBeNull();
-    expect(loadQueue(services).listActions()).toEqual([]);
+    expect(readStoredQueue(services).listActions()).toEqual([]);
+  });
+
+  it('removes the queue when an earlier request already deleted the account', async () => {
+    const services = await renderAccountWithUnsentAction();
+    await pressButton('Delete my account');
+    services.fakeApi.database.accountsByAccessToken.clear();
+    failRoute(services, 'POST /auth/refresh', new FakeApiError(401, 'account_deleted'));
+
+    await pressButton('Delete account');
+
+    await screen.findByText('Your account is deleted');
+    expect(readStoredQueue(services).listActions()).toEqual([]);
   });
 
   it('keeps the tokens and the queue when the request fails', async () => {
@@ -176,6 +183,6 @@ describe('deletion', () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/can’t reach/);
     expect(services.tokenStore.tokens).not.toBeNull();
-    expect(loadQueue(services).listActions()).toHaveLength(1);
+    expect(readStoredQueue(services).listActions()).toHaveLength(1);
   });
 });

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from rolvia.auth.models import LoginSession
 from rolvia.auth.tokens import TOKEN_LIFETIMES, TokenClaims, TokenType, create_token_error
 from rolvia.columns import get_current_time
-from rolvia.errors import ForbiddenError
+from rolvia.errors import ForbiddenError, UnauthorizedError
 from rolvia.users.models import User
 
 SESSION_LIFETIME = TOKEN_LIFETIMES[TokenType.REFRESH]
@@ -52,6 +52,9 @@ def rotate_refresh_token(session: Session, claims: TokenClaims) -> TokenClaims:
         .returning(LoginSession.id)
     )
     if login_session_id is None:
+        # A distinct code tells the device to delete what it still holds of the account.
+        if session.get(User, claims.user_id) is None:
+            raise UnauthorizedError("account_deleted", f"user {claims.user_id} was deleted")
         raise create_token_error(TokenType.REFRESH, "is revoked")
     return replace(claims, generation=claims.generation + 1)
 

@@ -1,34 +1,29 @@
 import {useMutation} from '@tanstack/react-query';
-import {useAtomValue, useStore} from 'jotai';
+import {useAtomValue, useSetAtom} from 'jotai';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {deleteAccount} from '@/api/generated';
-import {actionQueueAtom, queuedActionsAtom} from '@/atoms/actionQueue';
-import {endSessionAtom} from '@/atoms/session';
+import {queuedActionsAtom} from '@/atoms/actionQueue';
+import {removeDeletedAccountAtom} from '@/atoms/session';
 import {ConfirmationSheet} from '@/components/ConfirmationSheet';
 import {FieldError} from '@/components/FieldError';
 import {ListRow} from '@/components/ListRow';
 import {Notice} from '@/components/Notice';
 import {useAuthenticatedClient} from '@/hooks/useAuthenticatedClient';
-import {useShowToast} from '@/hooks/useShowToast';
 import {describeAuthError} from '@/i18n/describeAuthError';
 
 export function DeleteAccountRow() {
   const {t} = useTranslation('account');
-  const store = useStore();
+  const removeDeletedAccount = useSetAtom(removeDeletedAccountAtom);
   const client = useAuthenticatedClient();
   const unsentCount = useAtomValue(queuedActionsAtom).length;
-  const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useMutation({
     async mutationFn() {
-      const queue = store.get(actionQueueAtom);
       await deleteAccount({client});
-      queue?.removeAllActions();
-      await store.set(endSessionAtom);
-      showToast({kind: 'success', title: t('deletion.done')});
+      await removeDeletedAccount();
     },
   });
 
