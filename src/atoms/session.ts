@@ -105,4 +105,3 @@ export const authenticatedClientAtom = atom(get => {
     onAccountDeleted: () => store.set(removeDeletedAccountAtom),
   });
 });
-

@@ -50,7 +50,12 @@ it('sends the actions in order on reconnect', async () => {
   services.network.setConnectivity('online');
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(listRequestPaths()).toEqual(['/places', '/reachability', '/photos', '/measurements']);
+  expect(listRequestPaths()).toEqual([
+    '/places',
+    '/reachability',
+    '/photos',
+    '/measurements',
+  ]);
 });
 
 it('deletes the file of an uploaded photo', async () => {

@@ -166,7 +166,11 @@ describe('deletion', () => {
     const services = await renderAccountWithUnsentAction();
     await pressButton('Delete my account');
     services.fakeApi.database.accountsByAccessToken.clear();
-    failRoute(services, 'POST /auth/refresh', new FakeApiError(401, 'account_deleted'));
+    failRoute(
+      services,
+      'POST /auth/refresh',
+      new FakeApiError(401, 'account_deleted'),
+    );
 
     await pressButton('Delete account');
 

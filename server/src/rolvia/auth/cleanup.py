@@ -3,9 +3,17 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from rolvia.auth.models import LoginSession, PasskeyChallenge, PasswordReset
 from rolvia.columns import get_current_time
+from rolvia.osm.models import OsmAuthorization, OsmTokenRevocation
 from rolvia.rate_limits.models import RateLimitCounter
 
-EXPIRING_MODELS = (LoginSession, PasskeyChallenge, PasswordReset, RateLimitCounter)
+EXPIRING_MODELS = (
+    LoginSession,
+    OsmAuthorization,
+    OsmTokenRevocation,
+    PasskeyChallenge,
+    PasswordReset,
+    RateLimitCounter,
+)
 
 
 def delete_expired_rows(session_factory: sessionmaker[Session]) -> None:

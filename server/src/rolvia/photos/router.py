@@ -38,7 +38,12 @@ def create_photo(
     return PhotoRead.model_validate(service.create_photo(session, context, body, user_id=user.id))
 
 
-@router.get("/{id}", dependencies=[StorageConcurrencyLimit], response_class=Response, responses=IMAGE_RESPONSES)
+@router.get(
+    "/{id}",
+    dependencies=[StorageConcurrencyLimit],
+    response_class=Response,
+    responses=IMAGE_RESPONSES,
+)
 def get_photo(
     id: UUID, request: Request, session: RequestSession, context: RequestContext
 ) -> Response:
@@ -46,7 +51,12 @@ def get_photo(
     return create_public_image_response(request, context.services.storage, key)
 
 
-@router.get("/{id}/thumb", dependencies=[StorageConcurrencyLimit], response_class=Response, responses=IMAGE_RESPONSES)
+@router.get(
+    "/{id}/thumb",
+    dependencies=[StorageConcurrencyLimit],
+    response_class=Response,
+    responses=IMAGE_RESPONSES,
+)
 def get_photo_thumbnail(
     id: UUID, request: Request, session: RequestSession, context: RequestContext
 ) -> Response:
