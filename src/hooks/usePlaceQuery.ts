@@ -14,7 +14,7 @@ import {
 /** detail and summary have the pending actions applied. */
 export type PlaceQuery = {
   detail: PlaceDetail | undefined;
-  /** What the screen that opened the place already had. */
+  /** What the screen that opened the place already had, or else a cached tile. */
   summary: PlaceSummary | undefined;
   /** When detail was fetched, or null when it never was. */
   fetchedAt: number | null;
@@ -35,18 +35,26 @@ export function getPlaceSummaryOptions(placeId: string) {
 export function usePlaceQuery(placeId: string): PlaceQuery {
   const context = useAtomValue(placeContextAtom);
   const actions = useAtomValue(queuedActionsAtom);
+  // A failed action counts too, so that a form that is open on the place stays open.
   const createAction = actions
     .filter(action => action.type === 'place.create')
-    .find(
-      ({payload, status}) => payload.id === placeId && status === 'pending',
-    );
+    .find(({payload}) => payload.id === placeId);
 
-  const {data: storedSummary} = useQuery(getPlaceSummaryOptions(placeId));
+  const {data: passedSummary} = useQuery(getPlaceSummaryOptions(placeId));
   const {data, error, refetch} = useQuery({
     ...getDetailOptions(context, placeId),
     enabled: createAction === undefined,
   });
+  const {data: cachedSummary} = useQuery({
+    queryKey: ['cachedPlaceSummary', placeId],
+    queryFn: () =>
+      context.placeStore.listCachedPlaces().find(({id}) => id === placeId) ??
+      null,
+    enabled: !createAction && !data && !passedSummary,
+    gcTime: 0,
+  });
 
+  const storedSummary = passedSummary ?? cachedSummary ?? undefined;
   const serverPlace = data?.place;
   const detail = useMemo(() => {
     const place = createAction ? createPendingPlace(createAction) : serverPlace;

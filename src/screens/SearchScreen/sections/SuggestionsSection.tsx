@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -7,7 +8,6 @@ import {SectionHeading} from '@/components/SectionHeading';
 import type {CategoryKey} from '@/domain/categories';
 
 const SUGGESTED_CATEGORY_KEYS: CategoryKey[] = [
-  'toilet',
   'parking',
   'restaurant',
   'pharmacy',
@@ -20,11 +20,17 @@ export function SuggestionsSection({
 }: {
   onSelect: (text: string) => void;
 }) {
-  const {t} = useTranslation(['search', 'categories']);
+  const {t} = useTranslation(['search', 'categories', 'visit']);
+  const navigation = useNavigation();
   return (
     <View>
       <SectionHeading title={t('suggestionsTitle')} />
       <View className="flex-row flex-wrap gap-2">
+        <Chip
+          icon={CATEGORY_ICONS.toilet}
+          label={t('visit:toilets.shortcut')}
+          onPress={() => navigation.navigate('ToiletList')}
+        />
         {SUGGESTED_CATEGORY_KEYS.map(key => {
           const label = t(`categories:${key}`);
           return (
