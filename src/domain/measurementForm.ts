@@ -1,4 +1,8 @@
-import type {MeasurementUpdate, PlaceSummary} from '@/api/generated';
+import type {
+  CurrentMeasurement,
+  MeasurementUpdate,
+  PlaceSummary,
+} from '@/api/generated';
 
 import {type Category, getCategory} from './categories';
 import {
@@ -171,4 +175,15 @@ export function validateForm(
   return questions.some(question => isAnswered(question, answers))
     ? 'valid'
     : 'empty';
+}
+
+/** Returns the fields of the groups that were measured after time. */
+export function listSupersededFields(
+  measurement: CurrentMeasurement,
+  time: string,
+): AnswerField[] {
+  return MEASUREMENT_GROUPS.filter(group => {
+    const provenance = measurement[group];
+    return provenance && Date.parse(provenance.measuredAt) > Date.parse(time);
+  }).flatMap(listReplacedFields);
 }

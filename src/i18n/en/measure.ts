@@ -122,6 +122,8 @@ export const measure = {
     hint: 'Optional, and visible to everyone. {{length}} of {{max}} characters.',
   },
   draftRestored: 'Your answers from {{time}} are still here',
+  draftRebased:
+    'Someone has measured this place since you started, so please check that part again',
   leave: {
     message:
       'Your answers aren’t on the map yet. You can keep them on this phone and finish later.',

@@ -1,17 +1,19 @@
 import {z} from 'zod';
 
+import type {CurrentMeasurement} from '@/api/generated';
 import {answersSchema, questionSchema} from '@/domain/measurementAnswers';
+import {type FormStep, listSupersededFields} from '@/domain/measurementForm';
 import {readStoredValue, writeStoredValue} from '@/services/storedValue';
 import type {KeyValueStorage} from '@/services/types';
 
 const draftSchema = z.object({
   answers: answersSchema,
   step: questionSchema.or(z.literal('review')),
-  /** The time of the last change to answers. */
+  /** The time of the first answer. */
   answeredAt: z.iso.datetime(),
 });
 
-type Draft = z.infer<typeof draftSchema>;
+export type Draft = z.infer<typeof draftSchema> & {isRebased?: true};
 
 /** draftId is the id of the edited measurement, or of the place for a new one. */
 function getDraftFormat(draftId: string) {
@@ -23,6 +25,28 @@ export function readDraft(
   draftId: string,
 ): Draft | undefined {
   return readStoredValue(storage, getDraftFormat(draftId));
+}
+
+/**
+ * Clears the groups that someone measured after draft was started, and restarts
+ * it at firstStep. With its old date, new answers to them would have no effect.
+ */
+export function rebaseDraft(
+  draft: Draft,
+  measurement: CurrentMeasurement,
+  firstStep: FormStep,
+): Draft {
+  const fields = listSupersededFields(measurement, draft.answeredAt);
+  if (fields.length === 0) {
+    return draft;
+  }
+  const clearedEntries = fields.map(field => [field, ''] as const);
+  return {
+    answers: {...draft.answers, ...Object.fromEntries(clearedEntries)},
+    step: firstStep,
+    answeredAt: new Date().toISOString(),
+    isRebased: true,
+  };
 }
 
 export function writeDraft(

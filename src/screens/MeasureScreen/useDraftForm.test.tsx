@@ -5,13 +5,14 @@ import {createAppStore} from '@/atoms/services';
 import {endSessionAtom} from '@/atoms/session';
 import {FIXTURE_PASSWORD} from '@test/fakeApi/accountHandlers';
 import {fixtureAccounts} from '@test/fixtures/accounts';
-import {createPlace} from '@test/fixtures/places';
+import {createCurrentMeasurement, createPlace} from '@test/fixtures/places';
 import {
   enterText,
   openMeasure,
   pressButtons,
   saveMeasurement,
 } from '@test/measure';
+import {openPlaceSheet} from '@test/openPlace';
 
 const START_TIME = '2027-01-08T11:00:00Z';
 const DAY_MS = 86_400_000;
@@ -59,15 +60,32 @@ it('restores the step and the answers after a restart and a sign-in', async () =
   expect(screen.getByLabelText('Door width')).toHaveDisplayValue('78');
 });
 
-it('dates a restored draft at its last answer', async () => {
+it('dates a restored draft at its first answer', async () => {
   const services = await openHalfFilledForm();
   await screen.unmount();
   jest.setSystemTime(Date.parse(START_TIME) + 7 * DAY_MS);
 
   await openMeasure(createPlace(), services);
   await pressButtons('Skip', 'Skip', 'Skip');
+  await enterText('Entrance note', 'Side door');
 
   expect((await saveMeasurement(services))?.measuredAt).toMatch(/^2027-01-08/);
+});
+
+it('clears the answers of a group that someone measured after the draft', async () => {
+  const services = await openHalfFilledForm();
+  await screen.unmount();
+  jest.setSystemTime(Date.parse(START_TIME) + 7 * DAY_MS);
+  const currentMeasurement = createCurrentMeasurement({
+    doorWidthCm: 60,
+    entrance: {source: 'contributor', measuredAt: '2027-01-10T11:00:00Z'},
+  });
+
+  await openPlaceSheet({...createPlace(), currentMeasurement}, services);
+  await pressButtons('Measure');
+
+  expect(await screen.findByLabelText('Door width')).toHaveDisplayValue('');
+  expect(screen.getByText(/^Someone has measured/)).toBeOnTheScreen();
 });
 
 it('starts empty after a save', async () => {

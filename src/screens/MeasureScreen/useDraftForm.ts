@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import type {CurrentMeasurement} from '@/api/generated';
 import {
   type AnswerField,
   type Answers,
@@ -12,7 +13,7 @@ import {useServices} from '@/hooks/useServices';
 import {useShowToast} from '@/hooks/useShowToast';
 import {formatDateTime} from '@/i18n/format';
 
-import {deleteDraft, readDraft, writeDraft} from './draftStorage';
+import {deleteDraft, readDraft, rebaseDraft, writeDraft} from './draftStorage';
 
 const ANSWER_FIELDS = answersSchema.keyof().options;
 
@@ -21,11 +22,18 @@ export function useDraftForm(
   draftId: string,
   initialAnswers: Answers,
   initialStep: FormStep,
+  /** null for an edit, which keeps its measuredAt. */
+  currentMeasurement: CurrentMeasurement | null,
 ) {
   const {t} = useTranslation('measure');
   const {storage} = useServices();
   const showToast = useShowToast();
-  const [restoredDraft] = useState(() => readDraft(storage, draftId));
+  const [restoredDraft] = useState(() => {
+    const draft = readDraft(storage, draftId);
+    return draft && currentMeasurement
+      ? rebaseDraft(draft, currentMeasurement, initialStep)
+      : draft;
+  });
   const [step, setStep] = useState(restoredDraft?.step ?? initialStep);
   const [answeredAt, setAnsweredAt] = useState(
     restoredDraft?.answeredAt ?? new Date().toISOString(),
@@ -50,17 +58,19 @@ export function useDraftForm(
   }, [answeredAt, answers, draftId, hasChanges, step, storage]);
 
   useEffect(() => {
-    if (restoredDraft) {
+    if (restoredDraft?.isRebased) {
+      showToast({kind: 'info', title: t('draftRebased')});
+    } else if (restoredDraft) {
       const time = formatDateTime(restoredDraft.answeredAt, t);
       showToast({kind: 'info', title: t('draftRestored', {time})});
     }
   }, [restoredDraft, showToast, t]);
 
   function setAnswer(field: AnswerField, answer: string) {
-    if (answer !== answers[field]) {
-      setValue(field, answer);
+    if (!hasChanges) {
       setAnsweredAt(new Date().toISOString());
     }
+    setValue(field, answer);
   }
 
   return {

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {v4 as createUuid} from 'uuid';
@@ -44,6 +45,7 @@ export function FormSection({
   onSaved,
 }: Props) {
   const {t} = useTranslation(['measure', 'errors']);
+  const [newId] = useState(() => createUuid());
   const isEdit = editedMeasurement !== undefined;
   const definition = createFormDefinition(place, editedMeasurement);
   const [firstQuestion = 'review'] = definition.questions;
@@ -51,6 +53,7 @@ export function FormSection({
     editedMeasurement?.id ?? place.id,
     createAnswers(editedMeasurement),
     isEdit ? 'review' : (initialQuestion ?? firstQuestion),
+    isEdit ? null : place.currentMeasurement,
   );
   const {answers, step} = form;
   const {openPreviousStep, submitAnswer, correctQuestion} = useStepNavigation(
@@ -81,7 +84,7 @@ export function FormSection({
     }
     saveMeasurement({
       ...parseAnswers(clearInapplicableAnswers(definition, answers)),
-      id: editedMeasurement?.id ?? createUuid(),
+      id: editedMeasurement?.id ?? newId,
       // With answeredAt, an old draft does not override a later measurement.
       measuredAt: editedMeasurement?.measuredAt ?? form.answeredAt,
     });
