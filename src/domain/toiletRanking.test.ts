@@ -11,7 +11,7 @@ import {DEFAULT_PROFILE} from './profile';
 import {
   createOpenStateLookup,
   rankToilets,
-  selectVisitToilet,
+  selectVisitToilets,
 } from './toiletRanking';
 
 const NOON = new Date(2027, 0, 8, 12);
@@ -99,7 +99,7 @@ it.each([
   ]);
 });
 
-it('selects the nearest fitting toilet that is not known to be closed for the visit', () => {
+it('selects the nearest fitting toilet that is not known to be closed, then a better-ranked listed one', () => {
   const toilets = rankPlaces(
     createPlaceAt('closed', 'toilet', 10, FITTING_TOILET, CLOSED),
     createPlaceAt('listed', 'toilet', 20, LISTED, OPEN),
@@ -107,5 +107,8 @@ it('selects the nearest fitting toilet that is not known to be closed for the vi
     createPlaceAt('open', 'toilet', 200, FITTING_TOILET, OPEN),
   );
 
-  expect(selectVisitToilet(toilets)?.place.name).toBe('unknown hours');
+  expect(listNames(selectVisitToilets(toilets))).toEqual([
+    'unknown hours',
+    'listed',
+  ]);
 });

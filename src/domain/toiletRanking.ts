@@ -53,7 +53,7 @@ export function getToiletAccess(place: PlaceSummary): string | undefined {
   );
 }
 
-function isPublicToilet(place: PlaceSummary): boolean {
+export function isPublicToilet(place: PlaceSummary): boolean {
   return PUBLIC_ACCESS_VALUES.includes(getToiletAccess(place) ?? '');
 }
 
@@ -109,16 +109,25 @@ export function rankToilets(
   ]);
 }
 
-/** Returns the nearest toilet that fits and is not known to be closed, or else the best listed one. */
-export function selectVisitToilet(
+/**
+ * Returns the nearest toilet that fits and is not known to be closed. Unless
+ * that one is public, the best-ranked listed toilet follows if it ranks higher.
+ */
+export function selectVisitToilets(
   rankedToilets: readonly RankedToilet[],
-): RankedToilet | undefined {
-  const toilets = rankedToilets.filter(({openState}) => openState !== 'closed');
-  const fittingToilets = toilets.filter(
-    ({kind}) => kind === 'fits' || kind === 'fitsInside',
+): RankedToilet[] {
+  const toilets = rankedToilets.filter(
+    ({kind, openState}) => kind !== 'unmeasured' && openState !== 'closed',
   );
-  return (
-    sortByKeys(fittingToilets, ({distanceM}) => [distanceM])[0] ??
-    toilets.find(({kind}) => kind === 'listed')
+  const [fittingToilet] = sortByKeys(
+    toilets.filter(({kind}) => kind !== 'listed'),
+    ({distanceM}) => [distanceM],
   );
+  if (!fittingToilet) {
+    return toilets.slice(0, 1);
+  }
+  const [firstToilet] = toilets;
+  return firstToilet?.kind === 'listed' && !isPublicToilet(fittingToilet.place)
+    ? [fittingToilet, firstToilet]
+    : [fittingToilet];
 }

@@ -6,7 +6,11 @@ import type {FitReason} from '@/domain/fit';
 import {isGarage, type RankedBay} from '@/domain/parkingRanking';
 import type {Profile} from '@/domain/profile';
 import type {RouteSummary} from '@/domain/route';
-import {getToiletAccess, isStandaloneToilet} from '@/domain/toiletRanking';
+import {
+  getToiletAccess,
+  isPublicToilet,
+  isStandaloneToilet,
+} from '@/domain/toiletRanking';
 
 import {formatFitReason} from './fitText';
 import {formatDistance, formatDuration} from './format';
@@ -48,13 +52,22 @@ export function formatBayFeatures(place: PlaceSummary, i18n: I18n): string[] {
     : features;
 }
 
+export function formatToiletName(place: PlaceSummary, i18n: I18n): string {
+  return !place.name && isPublicToilet(place)
+    ? i18n.t('visit:toilets.publicName')
+    : formatPlaceName(place, i18n);
+}
+
 export function formatToiletFeatures(
   place: PlaceSummary,
+  {mobilityType}: Profile,
   i18n: I18n,
 ): string[] {
-  const entries = Object.entries(place.details).filter(
-    ([tag]) => isStandaloneToilet(place) || TOILET_TAG_PATTERN.test(tag),
-  );
+  const entries = Object.entries(place.details)
+    .filter(
+      ([tag]) => isStandaloneToilet(place) || TOILET_TAG_PATTERN.test(tag),
+    )
+    .filter(([tag]) => tag !== 'changing_table' || mobilityType === 'pram');
   const features = formatPlaceFeatures(Object.fromEntries(entries), i18n);
   return getToiletAccess(place)
     ? features

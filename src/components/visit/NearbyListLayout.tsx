@@ -26,7 +26,7 @@ type Props<Item> = {
   list: RankedList<Item>;
   countText: string;
   orderText: string;
-  notice?: ReactElement;
+  intro?: ReactElement;
   emptyState: ReactElement;
   renderRow: (item: Item) => ReactElement;
 };
@@ -38,7 +38,7 @@ export function NearbyListLayout<Item extends {place: PlaceSummary}>({
   list: {items, isLoading, error, retry},
   countText,
   orderText,
-  notice,
+  intro,
   emptyState,
   renderRow,
 }: Props<Item>) {
@@ -86,7 +86,7 @@ export function NearbyListLayout<Item extends {place: PlaceSummary}>({
                 }
               />
             )}
-            {notice}
+            {intro}
           </View>
         }
       />

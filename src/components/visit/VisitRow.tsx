@@ -1,4 +1,5 @@
 import {clsx} from 'clsx';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -22,6 +23,8 @@ type Props = {
   onPress?: () => void;
   /** Offered only while status is `unknown`. */
   onMeasure?: () => void;
+  /** A control below the texts. */
+  footer?: ReactNode;
   isLast?: boolean;
 };
 
@@ -32,6 +35,7 @@ export function VisitRow({
   lines = [],
   onPress,
   onMeasure,
+  footer,
   isLast = false,
 }: Props) {
   const {t} = useTranslation(['visit', 'fit', 'measure']);
@@ -61,39 +65,37 @@ export function VisitRow({
         <IconTile icon={icon} size="small" />
         {!isLast && <View className="-mb-0.5 w-0.5 flex-1 bg-divider" />}
       </View>
-      <View
-        className={clsx(
-          'flex-1',
-          !isLast && 'pb-3',
-          !isLargeText && 'flex-row items-start gap-2',
-        )}>
-        {onPress ? (
-          <AppPressable
-            role="button"
-            label={label}
-            onPress={onPress}
-            className={textsClassName}>
-            {texts}
-          </AppPressable>
-        ) : (
-          <View
-            accessible
-            role="group"
-            aria-label={label}
-            aria-busy={isLoading}
-            className={clsx('min-h-11', textsClassName)}>
-            {texts}
-          </View>
-        )}
-        {status === 'unknown' && onMeasure && (
-          <Button
-            variant="text"
-            label={t('measure:action.measure')}
-            accessibilityLabel={t('measureLabel', {name: title})}
-            onPress={onMeasure}
-            className="self-start"
-          />
-        )}
+      <View className={clsx('flex-1', !isLast && !footer && 'pb-3')}>
+        <View className={clsx(!isLargeText && 'flex-row items-start gap-2')}>
+          {onPress ? (
+            <AppPressable
+              role="button"
+              label={label}
+              onPress={onPress}
+              className={textsClassName}>
+              {texts}
+            </AppPressable>
+          ) : (
+            <View
+              accessible
+              role="group"
+              aria-label={label}
+              aria-busy={isLoading}
+              className={clsx('min-h-11', textsClassName)}>
+              {texts}
+            </View>
+          )}
+          {status === 'unknown' && onMeasure && (
+            <Button
+              variant="text"
+              label={t('measure:action.measure')}
+              accessibilityLabel={t('measureLabel', {name: title})}
+              onPress={onMeasure}
+              className="self-start"
+            />
+          )}
+        </View>
+        {footer ? <View className="items-start">{footer}</View> : null}
       </View>
       <View className="pt-[11px]">
         {isLoading ? (

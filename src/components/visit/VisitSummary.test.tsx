@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import type {PlaceDetail} from '@/api/generated';
 import {setRouteFactory} from '@test/fakeApi/routeHandlers';
@@ -163,11 +163,28 @@ it('starts at the nearest stop without a parking profile', async () => {
   await expectButton(/^From the stop, Fits, 700 m to the door/);
 });
 
+it('routes from the stop that the user selects', async () => {
+  await openVisit(
+    [
+      createPlaceAt('Bus', 'transit_stop', 100),
+      createPlaceAt('Tram', 'transit_stop', 400),
+    ],
+    createOnboardedServices(),
+  );
+
+  await pressButtons('Choose another stop');
+  await fireEvent.press(screen.getByRole('radio', {name: /^Tram/}));
+
+  await expectButton(/^From the stop, Fits, 400 m to the door/);
+});
+
 describe('toilet', () => {
   it('names the nearest one that fits', async () => {
     await openVisit([createPlaceAt('Café', 'bar', 120, FITTING_TOILET)]);
 
-    await expectButton(/^Nearest toilet that fits, Fits, Café · 120 m away/);
+    await expectButton(
+      /^Nearest toilet that fits, Fits, Café · .+ · 120 m away/,
+    );
   });
 
   it('opens Measure at the toilet question', async () => {

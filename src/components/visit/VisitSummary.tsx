@@ -17,11 +17,12 @@ import {
   calculateToiletFit,
   hasParkingProfile,
 } from '@/domain/fit';
+import {STOP_CATEGORY_IDS} from '@/domain/stops';
 
-import {NearbyToiletRow} from './NearbyToiletRow';
+import {NearbyToiletRows} from './NearbyToiletRows';
 import {OnSiteRow} from './OnSiteRow';
 import {ParkingRows} from './ParkingRows';
-import {STOP_CATEGORY_IDS, TransitRows} from './TransitRows';
+import {TransitRows} from './TransitRows';
 
 function VisitRows({place}: {place: PlaceSummary}) {
   const {t} = useTranslation(['visit', 'place']);
@@ -60,7 +61,7 @@ function VisitRows({place}: {place: PlaceSummary}) {
           isLast={hasFittingToilet}
         />
       )}
-      {!hasFittingToilet && <NearbyToiletRow place={place} />}
+      {!hasFittingToilet && <NearbyToiletRows place={place} />}
     </View>
   );
 }

@@ -12,6 +12,9 @@ export const visit = {
   },
   stop: {
     title: 'Nearest stop',
+    selectedTitle: 'Your stop',
+    change: 'Choose another stop',
+    question: 'Where do you get off?',
     none: 'No stop on the map within {{distance}}',
   },
   route: {
@@ -69,6 +72,7 @@ export const visit = {
     nearestFitting: 'Nearest toilet that fits',
     nearby: 'Toilet nearby',
     noneOpen: 'No accessible toilet is known to be open nearby',
+    publicName: 'Public toilet',
     hoursUnknown: 'Hours unknown',
     accessUnknown: 'May be for customers only',
     emptyTitle: 'No toilets found',

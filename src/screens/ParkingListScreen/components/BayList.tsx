@@ -4,6 +4,7 @@ import type {PlaceSummary} from '@/api/generated';
 import {EmptyState} from '@/components/EmptyState';
 import {CATEGORY_ICONS} from '@/components/place/categoryIcons';
 import {ProfilePrompt} from '@/components/place/ProfilePrompt';
+import {StaticPlaceMap} from '@/components/place/StaticPlaceMap';
 import {NearbyListLayout} from '@/components/visit/NearbyListLayout';
 import {useAddPlaceAt} from '@/components/visit/useAddPlaceAt';
 import {PARKING_RADIUS_M} from '@/domain/parkingRanking';
@@ -12,6 +13,8 @@ import {formatDistance} from '@/i18n/format';
 import {formatPlaceName} from '@/i18n/placeText';
 
 import {BayRow} from './BayRow';
+
+const MAPPED_BAY_COUNT = 3;
 
 export function BayList({destination}: {destination: PlaceSummary}) {
   const {t, i18n} = useTranslation('visit');
@@ -25,7 +28,19 @@ export function BayList({destination}: {destination: PlaceSummary}) {
       list={list}
       countText={t('parking.count', {count: list.items.length, name})}
       orderText={t('parking.order')}
-      notice={firstBay && <ProfilePrompt place={firstBay.place} />}
+      intro={
+        firstBay && (
+          <>
+            <StaticPlaceMap
+              place={destination}
+              otherPlaces={list.items
+                .slice(0, MAPPED_BAY_COUNT)
+                .map(({place}) => place)}
+            />
+            <ProfilePrompt place={firstBay.place} />
+          </>
+        )
+      }
       renderRow={bay => <BayRow bay={bay} destination={destination} />}
       emptyState={
         <EmptyState

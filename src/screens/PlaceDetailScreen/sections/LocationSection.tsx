@@ -4,13 +4,12 @@ import {View} from 'react-native';
 
 import type {PlaceDetail, PlaceSummary} from '@/api/generated';
 import {AppText} from '@/components/AppText';
+import {StaticPlaceMap} from '@/components/place/StaticPlaceMap';
 import {SectionHeading} from '@/components/SectionHeading';
 import {calculateDistanceM} from '@/domain/geometry';
 import {useUserLocation} from '@/hooks/useUserLocation';
 import {formatDistance} from '@/i18n/format';
 import {formatFullAddress} from '@/i18n/placeText';
-
-import {LocationMap} from '../components/LocationMap';
 
 type Props = {place: PlaceSummary; detail: PlaceDetail | undefined};
 
@@ -37,7 +36,7 @@ export function LocationSection({place, detail}: Props) {
         title={t('location.title')}
         action={{label: t('action.showOnMap'), onPress: showOnMap}}
       />
-      <LocationMap place={place} />
+      <StaticPlaceMap place={place} />
       <View className="mt-2">
         {address ? (
           <AppText selectable weight="medium">

@@ -19,8 +19,8 @@ import {usePlaceActions} from '@/hooks/usePlaceActions';
 import {formatFitReason} from '@/i18n/fitText';
 import {formatDistance} from '@/i18n/format';
 import {joinLabels} from '@/i18n/joinLabels';
-import {formatPlaceName, formatPlaceSubtitle} from '@/i18n/placeText';
-import {formatToiletFeatures} from '@/i18n/visitText';
+import {formatPlaceSubtitle} from '@/i18n/placeText';
+import {formatToiletFeatures, formatToiletName} from '@/i18n/visitText';
 
 export function ToiletRow({
   toilet: {place, distanceM, kind},
@@ -33,7 +33,7 @@ export function ToiletRow({
   const {openDirections} = usePlaceActions();
   const openingStatus = useOpeningStatus(place.openingHours);
 
-  const name = formatPlaceName(place, i18n);
+  const name = formatToiletName(place, i18n);
   const fitTitle = t(`toilets.kind.${kind}`);
   const {reason} = calculateToiletFit(place.currentMeasurement, profile);
   const fitReason = formatFitReason(reason, place, profile, i18n);
@@ -44,7 +44,7 @@ export function ToiletRow({
   ];
   const tags = [
     ...listPlaceWarnings(place).map(warning => t(`place:${warning}.title`)),
-    ...formatToiletFeatures(place, i18n),
+    ...formatToiletFeatures(place, profile, i18n),
   ];
 
   return (
