@@ -87,7 +87,7 @@ test.describe('from the centre', () => {
     await goOffline(page);
     await page.reload();
     await openRoutePlanner(page);
-    await expect(page.getByText('This route was saved')).toBeVisible();
+    await expect(page.getByText('You’re offline. Saved')).toBeVisible();
     await captureState(page, 'route-planner-offline');
   });
 });

@@ -131,7 +131,7 @@ export const route = {
     firstImmediate: 'The first straight away',
     first: 'The first after {{distance}}',
   },
-  blocking: 'May stop you',
+  blocking: 'Barrier',
   showOnMapHint: 'Shows it on the map',
   limits: 'For a width of {{chairWidthCm}} cm and steps up to {{maxStepCm}} cm',
   turns: {
@@ -201,7 +201,7 @@ export const route = {
   },
   lastRoute: {
     title: 'Last route: {{destination}}',
-    offline: 'You’re offline. This route was saved {{time}}.',
+    offline: 'You’re offline. Saved {{time}}.',
     updating: 'Updating the route saved {{time}}.',
     updateFailed: 'This route was saved {{time}} and couldn’t be updated.',
     profileChanged:

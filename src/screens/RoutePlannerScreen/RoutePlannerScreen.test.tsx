@@ -178,7 +178,7 @@ describe('result', () => {
     ).toEqual([
       'Head north on Linden Street, For 400 m',
       'Turn right onto Press Lane, For 280 m',
-      'Kerb 12 cm, May stop you · After 50 m',
+      'Kerb 12 cm, Barrier · After 50 m',
       'End of the route, Print Museum',
     ]);
   });

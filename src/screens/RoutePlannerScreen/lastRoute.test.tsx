@@ -26,7 +26,7 @@ it('shows the last route and its turns offline after a restart', async () => {
 
   await pressButton('Show each turn');
 
-  expect(screen.getByText(/This route was saved today/)).toBeOnTheScreen();
+  expect(screen.getByText(/You’re offline. Saved today/)).toBeOnTheScreen();
   expect(screen.getByLabelText('From Your earlier location')).toBeOnTheScreen();
   expect(screen.getByText('Turn right onto Press Lane')).toBeOnTheScreen();
 });

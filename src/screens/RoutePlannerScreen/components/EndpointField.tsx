@@ -11,6 +11,7 @@ import {Icon} from '@/components/Icon';
 import {useNearestAddress} from '@/hooks/useNearestAddress';
 import {formatSearchResultName} from '@/i18n/searchText';
 import {tones} from '@/theme/tones';
+import {useIsLargeText} from '@/theme/useIsLargeText';
 
 import {
   type EndpointRole,
@@ -28,6 +29,7 @@ type Props = {
 
 function FieldButton({endpointRole, value, onPress}: Props) {
   const {t} = useTranslation('route');
+  const isLargeText = useIsLargeText();
   const isCurrentLocation =
     value === 'locating' || value?.source === 'currentLocation';
   const name =
@@ -43,11 +45,13 @@ function FieldButton({endpointRole, value, onPress}: Props) {
         'flex-row items-center gap-2.5 rounded-tile px-2.5 py-1',
         tones.neutral.className,
       )}>
-      <Icon
-        icon={isCurrentLocation ? LocateFixed : ROLE_ICONS[endpointRole]}
-        size={18}
-        color={isCurrentLocation ? 'primary' : 'text'}
-      />
+      {!isLargeText && (
+        <Icon
+          icon={isCurrentLocation ? LocateFixed : ROLE_ICONS[endpointRole]}
+          size={18}
+          color={isCurrentLocation ? 'primary' : 'text'}
+        />
+      )}
       <AppText
         weight={name ? 'medium' : 'regular'}
         color={name ? 'text' : 'textSecondary'}

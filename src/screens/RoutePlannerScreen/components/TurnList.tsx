@@ -22,6 +22,7 @@ import type {MapMarker} from '@/services/mapView';
 
 import {createPointMarker} from '../routeMarkers';
 import {formatInstruction} from '../stepText';
+import {NestedRows} from './NestedRows';
 import {RouteRow} from './RouteRow';
 import {WarningList} from './WarningList';
 
@@ -83,13 +84,13 @@ export function TurnList({
             onPress={() => selectStep(step, instruction)}
           />
           {warnings.length > 0 && (
-            <View className="ml-[17px] border-l-2 border-divider pl-[29px]">
+            <NestedRows>
               <WarningList
                 warnings={warnings}
                 startM={step.distanceFromStartM}
                 onSelectMarker={onSelectMarker}
               />
-            </View>
+            </NestedRows>
           )}
         </Fragment>
       ))}

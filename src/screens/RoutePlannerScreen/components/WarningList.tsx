@@ -30,6 +30,7 @@ import {
 import type {MapMarker} from '@/services/mapView';
 
 import {createWarningMarker} from '../routeMarkers';
+import {NestedRows} from './NestedRows';
 import {RouteRow} from './RouteRow';
 
 const KIND_ICONS: Record<WarningKind, IconComponent> = {
@@ -94,7 +95,7 @@ function WarningGroupRows({
         }
       />
       {isExpandable && isExpanded && (
-        <View className="ml-[17px] border-l-2 border-divider pl-[29px]">
+        <NestedRows>
           {warnings.map((warning, index) => (
             <RouteRow
               key={index}
@@ -103,7 +104,7 @@ function WarningGroupRows({
               onPress={() => selectWarning(warning)}
             />
           ))}
-        </View>
+        </NestedRows>
       )}
     </>
   );

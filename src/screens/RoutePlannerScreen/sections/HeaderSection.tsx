@@ -30,7 +30,7 @@ export function HeaderSection({plan, onPlanChange, onEdit}: Props) {
 
   return (
     <View
-      className="max-h-[40%] border-b border-divider"
+      className="max-h-[35%] border-b border-divider"
       style={{
         paddingTop: insets.top,
         paddingRight: insets.right,

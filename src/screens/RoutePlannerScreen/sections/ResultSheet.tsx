@@ -7,6 +7,7 @@ import {Button} from '@/components/Button';
 import {DraggableSheet} from '@/components/DraggableSheet';
 import {useHardwareBack} from '@/hooks/useHardwareBack';
 import type {MapMarker} from '@/services/mapView';
+import {useIsLargeText} from '@/theme/useIsLargeText';
 
 import {RouteFootnotes} from '../components/RouteFootnotes';
 import {RouteHeadline} from '../components/RouteHeadline';
@@ -25,10 +26,12 @@ type Props = {
 
 export function ResultSheet({result, onSelectMarker, onHeightChange}: Props) {
   const {t} = useTranslation('route');
+  const isLargeText = useIsLargeText();
   const [view, setView] = useState<'summary' | 'turns'>('summary');
   const isSummary = view === 'summary';
   const toggleView = () => setView(isSummary ? 'turns' : 'summary');
   useHardwareBack(isSummary ? undefined : toggleView);
+  const headline = <RouteHeadline result={result} />;
 
   return (
     <DraggableSheet
@@ -38,7 +41,8 @@ export function ResultSheet({result, onSelectMarker, onHeightChange}: Props) {
       maxHeightRatio={MAX_HEIGHT_RATIOS[view]}
       onHeightChange={onHeightChange}
       onDragUp={() => setView('turns')}
-      header={<RouteHeadline result={result} />}
+      // With large text the headline collapses too, or it would cover the map.
+      header={!isLargeText && headline}
       actions={
         <Button
           variant="tint"
@@ -48,6 +52,7 @@ export function ResultSheet({result, onSelectMarker, onHeightChange}: Props) {
           onPress={toggleView}
         />
       }>
+      {isLargeText && headline}
       <RouteNotices result={result} />
       {isSummary ? (
         <WarningList
