@@ -93,6 +93,21 @@ export function createModerationHandlers(database: FakeDatabase): Handler[] {
       });
   }
 
+  function recordAction(
+    action: Pick<
+      api.ModerationActionRead,
+      'kind' | 'targetId' | 'place' | 'canUndo'
+    >,
+  ) {
+    actions.unshift({
+      ...action,
+      id: createUuid(),
+      actorId: null,
+      previousValues: {},
+      createdAt: new Date().toISOString(),
+    });
+  }
+
   const requireModerator: Handler = ({url, accessToken}) => {
     if (
       url.pathname.startsWith('/moderation/') &&
@@ -144,15 +159,11 @@ export function createModerationHandlers(database: FakeDatabase): Handler[] {
         const place = getRow(database.places, row.placeId ?? row.id);
         row.status = status;
         REFRESH_BY_TABLE[tableName]?.(database, place);
-        actions.unshift({
-          id: createUuid(),
+        recordAction({
           kind,
-          actorId: null,
           targetId: row.id,
           place,
-          previousValues: {},
           canUndo: status === 'hidden',
-          createdAt: new Date().toISOString(),
         });
       }),
     ),
@@ -161,6 +172,12 @@ export function createModerationHandlers(database: FakeDatabase): Handler[] {
       '/moderation/users/{id}/suspend',
       ({path}) => {
         suspendedIds.add(path.id);
+        recordAction({
+          kind: 'suspend_user',
+          targetId: path.id,
+          place: null,
+          canUndo: true,
+        });
       },
     ),
     defineHandler<api.ReinstateUserData, void>(

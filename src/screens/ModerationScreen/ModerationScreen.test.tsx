@@ -1,6 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {createMeasurement, createPhoto, createReport} from '@/api/generated';
+import {
+  createMeasurement,
+  createPhoto,
+  createReport,
+  suspendUser,
+} from '@/api/generated';
 import {createAppStore} from '@/atoms/services';
 import {authenticatedClientAtom} from '@/atoms/session';
 import {FakeApiError} from '@test/fakeApi/handler';
@@ -12,6 +17,7 @@ import {
   createReportInput,
 } from '@test/fixtures/actions';
 import {fixturePlaces} from '@test/fixtures/places';
+import {pressButton} from '@test/pressButton';
 import {createOnboardedServices, renderApp} from '@test/renderApp';
 import {storeSession} from '@test/storeSession';
 
@@ -41,10 +47,6 @@ async function createReportedServices() {
     },
   });
   return services;
-}
-
-async function pressButton(name: RegExp) {
-  await fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function openQueue(services: FakeServices) {
@@ -120,6 +122,21 @@ it.each([
     ).toBeOnTheScreen();
   },
 );
+
+it('reinstates a suspended account from the history', async () => {
+  const services = await storeSession(
+    createOnboardedServices(),
+    fixtureAccounts.moderator,
+  );
+  const client = createAppStore(services).get(authenticatedClientAtom);
+  await suspendUser({client, path: {id: fixtureAccounts.contributor.id}});
+  await openQueue(services);
+  await fireEvent.press(await screen.findByRole('radio', {name: 'History'}));
+
+  await pressButton(/^Reinstate, Contributor/);
+
+  expect(await screen.findByText('Account reinstated')).toBeOnTheScreen();
+});
 
 it('shows a toast when an action fails', async () => {
   const fakeApi = await openReportedPlace();

@@ -5,10 +5,9 @@ import {Image, View} from 'react-native';
 
 import type {PhotoEvidence} from '@/api/generated';
 import {Button} from '@/components/Button';
+import {ModerationButton} from '@/components/moderation/ModerationButton';
 import {useModerationPhotoQuery} from '@/hooks/useModerationQueries';
-
-import {formatAuthor} from '../formatAuthor';
-import {ModerationButton} from './ModerationButton';
+import {formatAuthor} from '@/i18n/formatAuthor';
 
 export function PhotoEvidenceView({photo}: {photo: PhotoEvidence}) {
   const {t, i18n} = useTranslation('moderation');

@@ -3,11 +3,10 @@ import {View} from 'react-native';
 
 import type {Author, PlaceEvidence} from '@/api/generated';
 import {ListRow} from '@/components/ListRow';
+import {ModerationButton} from '@/components/moderation/ModerationButton';
 import {SectionHeading} from '@/components/SectionHeading';
+import {formatAuthor} from '@/i18n/formatAuthor';
 import {joinParts} from '@/i18n/placeText';
-
-import {ModerationButton} from '../components/ModerationButton';
-import {formatAuthor} from '../formatAuthor';
 
 function listAuthors({
   creator,
@@ -49,7 +48,6 @@ export function AuthorsSection({evidence}: {evidence: PlaceEvidence}) {
                 variant="text"
                 targetId={author.id}
                 targetLabel={formatAuthor(author, i18n)}
-                placeId={evidence.place.id}
               />
             )
           }

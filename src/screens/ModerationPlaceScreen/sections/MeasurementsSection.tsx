@@ -3,14 +3,14 @@ import {View} from 'react-native';
 
 import type {PlaceEvidence} from '@/api/generated';
 import {Card} from '@/components/Card';
+import {ModerationButton} from '@/components/moderation/ModerationButton';
 import {SectionHeading} from '@/components/SectionHeading';
+import {formatAuthor} from '@/i18n/formatAuthor';
 import {formatMeasuredValues} from '@/i18n/measurementText';
 import {joinParts} from '@/i18n/placeText';
 import {EMPTY_MEASUREMENT} from '@/offline/queue/applyMeasurement';
 
 import {EvidenceHeader} from '../components/EvidenceHeader';
-import {ModerationButton} from '../components/ModerationButton';
-import {formatAuthor} from '../formatAuthor';
 
 export function MeasurementsSection({
   evidence: {place, measurements},

@@ -4,10 +4,10 @@ import {View} from 'react-native';
 import type {PhotoEvidence} from '@/api/generated';
 import {Card} from '@/components/Card';
 import {SectionHeading} from '@/components/SectionHeading';
+import {formatAuthor} from '@/i18n/formatAuthor';
 
 import {EvidenceHeader} from '../components/EvidenceHeader';
 import {PhotoEvidenceView} from '../components/PhotoEvidenceView';
-import {formatAuthor} from '../formatAuthor';
 
 export function PhotosSection({photos}: {photos: PhotoEvidence[]}) {
   const {t, i18n} = useTranslation(['moderation', 'photos']);

@@ -6,6 +6,7 @@ import type {PlaceRecord} from '@/api/generated';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
+import {ModerationButton} from '@/components/moderation/ModerationButton';
 import {Tag} from '@/components/place/Tag';
 import {
   formatCategory,
@@ -13,8 +14,6 @@ import {
   formatStreetAddress,
   joinParts,
 } from '@/i18n/placeText';
-
-import {ModerationButton} from '../components/ModerationButton';
 
 export function PlaceSection({place}: {place: PlaceRecord}) {
   const {t, i18n} = useTranslation('moderation');

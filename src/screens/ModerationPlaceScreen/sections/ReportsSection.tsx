@@ -6,13 +6,13 @@ import {View} from 'react-native';
 import type {PlaceEvidence} from '@/api/generated';
 import {ButtonRow} from '@/components/ButtonRow';
 import {Card} from '@/components/Card';
+import {ModerationButton} from '@/components/moderation/ModerationButton';
 import {SectionHeading} from '@/components/SectionHeading';
+import {formatAuthor} from '@/i18n/formatAuthor';
 import {joinLabels} from '@/i18n/joinLabels';
 
 import {EvidenceHeader} from '../components/EvidenceHeader';
-import {ModerationButton} from '../components/ModerationButton';
 import {PhotoEvidenceView} from '../components/PhotoEvidenceView';
-import {formatAuthor} from '../formatAuthor';
 
 export function ReportsSection({
   evidence: {reports, photos},

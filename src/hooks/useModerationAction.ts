@@ -28,7 +28,8 @@ const REQUESTS = {
 export type ModerationAction = {
   kind: keyof typeof REQUESTS;
   targetId: string;
-  placeId: string;
+  /** The place that the action changes, if any. */
+  placeId?: string;
 };
 
 /** Sends at once, not through the queue: a decision must apply to the evidence on screen. */
@@ -45,7 +46,9 @@ export function useModerationAction() {
     },
     onSuccess: (_result, {kind, placeId}) => {
       showToast({kind: 'success', title: t(`result.${kind}`)});
-      refreshPlaces(placeContext, [placeId]);
+      if (placeId) {
+        refreshPlaces(placeContext, [placeId]);
+      }
     },
     onError: error =>
       showToast({

@@ -3,12 +3,11 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
 import {ConfirmationSheet} from '@/components/ConfirmationSheet';
-import {joinLabels} from '@/i18n/joinLabels';
-
 import {
   type ModerationAction,
   useModerationAction,
-} from '../useModerationAction';
+} from '@/hooks/useModerationAction';
+import {joinLabels} from '@/i18n/joinLabels';
 
 type Props = ModerationAction &
   Pick<ComponentProps<typeof Button>, 'icon' | 'variant'> & {
