@@ -4,10 +4,7 @@ import {FIXTURE_PASSWORD} from './fakeApi/accountHandlers';
 import type {FakeApiError} from './fakeApi/handler';
 import type {FakeServices} from './fakeServices';
 import {fixtureAccounts} from './fixtures/accounts';
-
-export async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', {name}));
-}
+import {pressButton} from './pressButton';
 
 export async function fillField(label: string, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);

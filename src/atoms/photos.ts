@@ -1,13 +1,10 @@
 import {atom} from 'jotai';
 
-import type {DraftPhoto} from '@/domain/photos';
+import {draftPhotoSchema} from '@/domain/photos';
 import {ThumbnailCache} from '@/offline/photos/ThumbnailCache';
-import {
-  type ActionInput,
-  getPhotoFileName,
-} from '@/offline/queue/pendingAction';
 
-import {enqueueActionAtom, queuedActionsAtom} from './actionQueue';
+import {queuedActionsAtom} from './actionQueue';
+import {createPersistedAtom} from './createPersistedAtom';
 import {servicesAtom} from './services';
 
 export const thumbnailCacheAtom = atom(
@@ -21,21 +18,7 @@ export const queuedPhotoIdsAtom = atom(get =>
     .map(({payload}) => payload.id),
 );
 
-/** Rejects when a photo was not stored. It is then safe to call again with the same photos. */
-export const enqueuePhotosAtom = atom(
-  null,
-  async (
-    get,
-    set,
-    place: ActionInput['place'],
-    photos: readonly DraftPhoto[],
-  ) => {
-    const {files} = get(servicesAtom);
-    for (const {uri, ...payload} of photos) {
-      if (!get(queuedPhotoIdsAtom).includes(payload.id)) {
-        await files.copyFile(uri, getPhotoFileName(payload.id));
-        set(enqueueActionAtom, {type: 'photo.create', payload, place});
-      }
-    }
-  },
+export const draftPhotosAtom = createPersistedAtom(
+  {key: 'draftPhotos', version: 1, schema: draftPhotoSchema.array()},
+  [],
 );

@@ -1,13 +1,22 @@
 // Converts between the editor's values and the weekly subset of OSM's opening_hours syntax.
 
-/** weekdays are 0 (Monday) to 6. opens and closes are typed text. */
-export type HoursPeriod = {weekdays: number[]; opens: string; closes: string};
+import {z} from 'zod';
 
-export type WeeklyHours = {
+/** weekdays are 0 (Monday) to 6. opens and closes are typed text. */
+const hoursPeriodSchema = z.object({
+  weekdays: z.array(z.int()),
+  opens: z.string(),
+  closes: z.string(),
+});
+
+export const weeklyHoursSchema = z.object({
   /** `unsupported`: the stored text has rules that periods cannot hold. */
-  mode: 'unknown' | 'always' | 'weekly' | 'unsupported';
-  periods: HoursPeriod[];
-};
+  mode: z.enum(['unknown', 'always', 'weekly', 'unsupported']),
+  periods: z.array(hoursPeriodSchema),
+});
+
+export type HoursPeriod = z.infer<typeof hoursPeriodSchema>;
+export type WeeklyHours = z.infer<typeof weeklyHoursSchema>;
 
 const WEEKDAY_CODES = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 export const WEEKDAYS = WEEKDAY_CODES.map((_code, index) => index);

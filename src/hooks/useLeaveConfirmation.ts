@@ -7,7 +7,10 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 /** Asks before the screen is removed. Render `<ConfirmationSheet {...sheetProps} />`. */
-export function useLeaveConfirmation(hasUnsavedInput: boolean) {
+export function useLeaveConfirmation(
+  hasUnsavedInput: boolean,
+  onDiscard?: () => void,
+) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isLeavingAllowedRef = useRef(false);
@@ -38,6 +41,7 @@ export function useLeaveConfirmation(hasUnsavedInput: boolean) {
       onConfirm() {
         setBlockedAction(null);
         if (blockedAction) {
+          onDiscard?.();
           navigation.dispatch(blockedAction);
         }
       },

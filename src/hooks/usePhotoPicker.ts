@@ -1,25 +1,29 @@
 import {useState} from 'react';
-import {v4 as createUuid} from 'uuid';
 
-import type {DraftPhoto} from '@/domain/photos';
 import {compressPhoto} from '@/offline/photos/compressPhoto';
+import type {ResizedImage} from '@/services/media';
 
 import {useServices} from './useServices';
 
 export type PhotoSource = 'camera' | 'library';
 export type PickerFailure =
-  'cameraDenied' | 'cameraBlocked' | 'pickerFailed' | 'unreadable';
-type PickedPhoto = Omit<DraftPhoto, 'tag'>;
+  | 'cameraDenied'
+  | 'cameraBlocked'
+  | 'pickerFailed'
+  | 'unreadable'
+  | 'notStored';
 
 type PhotoPickerState = {
-  pickPhotos: (source: PhotoSource, maxCount: number) => Promise<PickedPhoto[]>;
+  pickPhotos: (source: PhotoSource, maxCount: number) => Promise<void>;
   /** The source whose photos are being picked or compressed. */
   activeSource: PhotoSource | null;
   failure: PickerFailure | null;
 };
 
-/** pickPhotos never rejects: it resolves with the readable photos, compressed, and sets failure. */
-export function usePhotoPicker(): PhotoPickerState {
+/** pickPhotos never rejects: it passes each readable photo, compressed, to storePhoto and sets failure. */
+export function usePhotoPicker(
+  storePhoto: (image: ResizedImage) => Promise<void>,
+): PhotoPickerState {
   const {photoPicker, imageResizer, permissions} = useServices();
   const [activeSource, setActiveSource] = useState<PhotoSource | null>(null);
   const [failure, setFailure] = useState<PickerFailure | null>(null);
@@ -34,21 +38,13 @@ export function usePhotoPicker(): PhotoPickerState {
     return uri ? [uri] : [];
   }
 
-  async function compressPhotos(sourceUris: string[]): Promise<PickedPhoto[]> {
-    const photos: PickedPhoto[] = [];
-    // One at a time: a decoded 48-megapixel photo takes 190 MB.
-    for (const sourceUri of sourceUris) {
-      try {
-        const {uri, width, height} = await compressPhoto(
-          imageResizer,
-          sourceUri,
-        );
-        photos.push({id: createUuid(), uri, width, height});
-      } catch {
-        setFailure('unreadable');
-      }
+  async function importPhoto(uri: string) {
+    const image = await compressPhoto(imageResizer, uri).catch(() => null);
+    if (image) {
+      await storePhoto(image).catch(() => setFailure('notStored'));
+    } else {
+      setFailure('unreadable');
     }
-    return photos;
   }
 
   async function pickPhotos(source: PhotoSource, maxCount: number) {
@@ -58,10 +54,12 @@ export function usePhotoPicker(): PhotoPickerState {
       const uris = await (source === 'camera'
         ? takePhoto()
         : photoPicker.pickPhotos(maxCount));
-      return await compressPhotos(uris);
+      // One at a time: a decoded 48-megapixel photo takes 190 MB.
+      for (const uri of uris) {
+        await importPhoto(uri);
+      }
     } catch {
       setFailure('pickerFailed');
-      return [];
     } finally {
       setActiveSource(null);
     }

@@ -10,6 +10,7 @@ import {Chip} from '@/components/Chip';
 import {Icon} from '@/components/Icon';
 import type {DraftPhoto} from '@/domain/photos';
 import {useServices} from '@/hooks/useServices';
+import {getPhotoFileName} from '@/offline/queue/pendingAction';
 import {useIsLargeText} from '@/theme/useIsLargeText';
 
 type Props = {
@@ -22,7 +23,7 @@ type Props = {
 
 export function DraftPhotoRow({photo, position, onTagChange, onRemove}: Props) {
   const {t} = useTranslation('photos');
-  const {CachedImage} = useServices();
+  const {files, CachedImage} = useServices();
   const isLargeText = useIsLargeText();
   return (
     <View
@@ -35,7 +36,10 @@ export function DraftPhotoRow({photo, position, onTagChange, onRemove}: Props) {
           'items-end overflow-hidden rounded-tile bg-surface',
           isLargeText ? 'h-44' : 'min-h-24 w-[30%]',
         )}>
-        <CachedImage uri={photo.uri} resizeMode="cover" />
+        <CachedImage
+          uri={files.getFileUri(getPhotoFileName(photo.id))}
+          resizeMode="cover"
+        />
         <AppPressable
           role="button"
           label={t('field.remove', {position})}

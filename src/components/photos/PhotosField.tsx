@@ -1,6 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import type {Dispatch, SetStateAction} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -9,9 +8,10 @@ import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
 import {Notice} from '@/components/Notice';
-import {type DraftPhoto, MAX_PHOTO_COUNT} from '@/domain/photos';
+import {MAX_PHOTO_COUNT} from '@/domain/photos';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
-import {type PhotoSource, usePhotoPicker} from '@/hooks/usePhotoPicker';
+import type {PhotoDraft} from '@/hooks/usePhotoDraft';
+import {usePhotoPicker} from '@/hooks/usePhotoPicker';
 import {useServices} from '@/hooks/useServices';
 
 import {DraftPhotoRow} from './DraftPhotoRow';
@@ -22,41 +22,24 @@ const SOURCES = [
 ] as const;
 
 type Props = {
-  photos: DraftPhoto[];
-  /** A state setter: the user can change tags while new photos are being compressed. */
-  onChange: Dispatch<SetStateAction<DraftPhoto[]>>;
+  draft: PhotoDraft;
   defaultTag?: PhotoTag;
 };
 
-/** Picks, compresses and tags up to MAX_PHOTO_COUNT photos for enqueuePhotosAtom. */
-export function PhotosField({
-  photos,
-  onChange,
-  defaultTag = 'entrance',
-}: Props) {
+/** Picks, compresses and tags up to MAX_PHOTO_COUNT photos. */
+export function PhotosField({draft, defaultTag = 'entrance'}: Props) {
   const {t} = useTranslation('photos');
   const {permissions} = useServices();
-  const {pickPhotos, activeSource, failure} = usePhotoPicker();
+  const {photos} = draft;
+  const {pickPhotos, activeSource, failure} = usePhotoPicker(image =>
+    draft.addPhoto(image, defaultTag),
+  );
   const remainingCount = MAX_PHOTO_COUNT - photos.length;
   const countText = t(
     remainingCount > 0 ? 'field.count' : 'field.limitReached',
     {selectedCount: photos.length, maxCount: MAX_PHOTO_COUNT},
   );
   useAnnouncement(photos.length > 0 ? countText : null);
-
-  async function addPhotos(source: PhotoSource) {
-    const pickedPhotos = await pickPhotos(source, remainingCount);
-    onChange(current => [
-      ...current,
-      ...pickedPhotos.map(photo => ({...photo, tag: defaultTag})),
-    ]);
-  }
-
-  function changeTag(photoId: string, tag: PhotoTag) {
-    onChange(current =>
-      current.map(photo => (photo.id === photoId ? {...photo, tag} : photo)),
-    );
-  }
 
   return (
     <View className="gap-3">
@@ -65,10 +48,8 @@ export function PhotosField({
           key={photo.id}
           photo={photo}
           position={index + 1}
-          onTagChange={tag => changeTag(photo.id, tag)}
-          onRemove={() =>
-            onChange(current => current.filter(({id}) => id !== photo.id))
-          }
+          onTagChange={tag => draft.changeTag(photo.id, tag)}
+          onRemove={() => draft.discardPhoto(photo.id)}
         />
       ))}
       {failure && (
@@ -97,7 +78,7 @@ export function PhotosField({
               label={t(`field.${source}`)}
               isLoading={activeSource === source}
               isDisabled={activeSource !== null && activeSource !== source}
-              onPress={() => addPhotos(source)}
+              onPress={() => pickPhotos(source, remainingCount)}
             />
           ))}
         </ButtonRow>

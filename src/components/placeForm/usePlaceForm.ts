@@ -11,9 +11,12 @@ import {
 
 export type PlaceForm = UseFormReturn<PlaceFormValues, unknown, PlaceFields>;
 
-export function usePlaceForm(editedPlace?: PlaceDetail): PlaceForm {
+export function usePlaceForm(
+  editedPlace?: PlaceDetail,
+  defaultValues = createPlaceFormValues(editedPlace),
+): PlaceForm {
   return useForm({
-    defaultValues: createPlaceFormValues(editedPlace),
+    defaultValues,
     resolver: zodResolver(createPlaceFormSchema(editedPlace)),
   });
 }

@@ -40,6 +40,10 @@ export const photos = {
       title: 'Not every photo could be added',
       message: 'A file was damaged or wasn’t a picture. Try another one.',
     },
+    notStored: {
+      title: 'Not every photo could be added',
+      message: 'Free up some space on this phone and try again.',
+    },
   },
   add: {
     title: 'Add photos',

@@ -1,11 +1,12 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {DEFAULT_PROFILE} from '@/domain/profile';
-import {failRoute, listRequestBodies, pressButton} from '@test/accountSteps';
+import {failRoute, listRequestBodies} from '@test/accountSteps';
 import {readStoredQueue} from '@test/contribute';
 import {FakeApiError} from '@test/fakeApi/handler';
 import {fixtureAccounts} from '@test/fixtures/accounts';
 import {createPlaceInput} from '@test/fixtures/actions';
+import {pressButton} from '@test/pressButton';
 import {createOnboardedServices, renderApp} from '@test/renderApp';
 import {storeSession} from '@test/storeSession';
 

@@ -233,16 +233,23 @@ it('creates the place when the duplicate is declined', async () => {
   });
 });
 
-it('creates one place when a photo is stored only at the second submit', async () => {
+it('creates one place when a photo is queued only at the second submit', async () => {
   const services = await openPicker();
-  jest
-    .spyOn(services.files, 'copyFile')
-    .mockRejectedValueOnce(new Error('ENOSPC'));
   await fillForm();
   await pressControl('button', 'Choose photos');
   await screen.findByText('1 of 10 photos');
+  const setItem = services.storage.setItem.bind(services.storage);
+  const setItemSpy = jest
+    .spyOn(services.storage, 'setItem')
+    .mockImplementation((key, text) => {
+      if (text.includes('photo.create')) {
+        throw new Error('ENOSPC');
+      }
+      setItem(key, text);
+    });
   await submitForm();
   await screen.findByText(/couldn’t be saved on your phone/);
+  setItemSpy.mockRestore();
 
   await submitForm();
 

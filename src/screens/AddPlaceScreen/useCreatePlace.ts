@@ -1,6 +1,5 @@
 import {useSetAtom} from 'jotai';
-import {useRef, useState} from 'react';
-import {v4 as createUuid} from 'uuid';
+import {useRef} from 'react';
 
 import {enqueueActionAtom} from '@/atoms/actionQueue';
 import {
@@ -10,9 +9,8 @@ import {
 } from '@/domain/placeForm';
 import type {ActionInput} from '@/offline/queue/pendingAction';
 
-export function useCreatePlace() {
+export function useCreatePlace(id: string) {
   const enqueueAction = useSetAtom(enqueueActionAtom);
-  const [id] = useState(() => createUuid());
   const isQueuedRef = useRef(false);
 
   /** Throws when nothing was stored. A second call, after the photos failed, updates the place. */
@@ -43,5 +41,5 @@ export function useCreatePlace() {
     return place;
   }
 
-  return {placeId: id, enqueuePlace};
+  return enqueuePlace;
 }

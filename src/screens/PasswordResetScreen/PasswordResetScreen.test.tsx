@@ -1,13 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
-import {
-  fillField,
-  listRequestBodies,
-  openSignIn,
-  pressButton,
-} from '@test/accountSteps';
+import {fillField, listRequestBodies, openSignIn} from '@test/accountSteps';
 import {FIXTURE_RESET_CODE} from '@test/fakeApi/accountHandlers';
 import {fixtureAccounts} from '@test/fixtures/accounts';
+import {pressButton} from '@test/pressButton';
 import {renderApp} from '@test/renderApp';
 
 const {email} = fixtureAccounts.contributor;

@@ -4,11 +4,11 @@ import {
   failRoute,
   listRequestBodies,
   openSignIn,
-  pressButton,
   submitSignInForm,
 } from '@test/accountSteps';
 import {FakeApiError} from '@test/fakeApi/handler';
 import {fixtureAccounts} from '@test/fixtures/accounts';
+import {pressButton} from '@test/pressButton';
 import {createOnboardedServices, renderApp} from '@test/renderApp';
 import {storeSession} from '@test/storeSession';
 

@@ -1,13 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {DEFAULT_PROFILE} from '@/domain/profile';
-import {
-  fillField,
-  listRequestBodies,
-  openSignIn,
-  pressButton,
-} from '@test/accountSteps';
+import {fillField, listRequestBodies, openSignIn} from '@test/accountSteps';
 import {fixtureAccounts} from '@test/fixtures/accounts';
+import {pressButton} from '@test/pressButton';
 import {createOnboardedServices, renderApp} from '@test/renderApp';
 
 const CREDENTIALS = {email: 'new@example.org', password: 'three long words'};

@@ -3,6 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import ImageIcon from 'lucide-react-native/icons/image';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -11,8 +12,8 @@ import {isOfflineAtom} from '@/atoms/connectivity';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {Icon, type IconComponent} from '@/components/Icon';
+import {PhotoImage} from '@/components/photos/PhotoImage';
 import type {DraftPhoto} from '@/domain/photos';
-import {useServices} from '@/hooks/useServices';
 import {describeRequestFailure} from '@/i18n/describeRequestError';
 import type {PendingAction} from '@/offline/queue/pendingAction';
 import type {ColorName} from '@/theme/tokens';
@@ -36,7 +37,6 @@ type Props = {
 
 export function UploadRow({photo, position, action}: Props) {
   const {t} = useTranslation(['photos', 'common']);
-  const {CachedImage} = useServices();
   const queue = useAtomValue(actionQueueAtom);
   const progress = useAtomValue(uploadProgressAtom);
   const isOffline = useAtomValue(isOfflineAtom);
@@ -77,7 +77,7 @@ export function UploadRow({photo, position, action}: Props) {
         <View
           aria-hidden
           className="h-16 w-16 overflow-hidden rounded-tile bg-surface">
-          <CachedImage uri={photo.uri} resizeMode="cover" />
+          <PhotoImage photoId={photo.id} fallbackIcon={ImageIcon} />
         </View>
         <View accessible className="flex-1 gap-0.5">
           <AppText weight="semibold">{t(`tag.${photo.tag}`)}</AppText>

@@ -1,10 +1,7 @@
-import {useMutation} from '@tanstack/react-query';
-import {useSetAtom} from 'jotai';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {PlaceSummary} from '@/api/generated';
-import {enqueuePhotosAtom} from '@/atoms/photos';
 import {Button} from '@/components/Button';
 import {ConfirmationSheet} from '@/components/ConfirmationSheet';
 import {FormHeading} from '@/components/FormHeading';
@@ -14,6 +11,7 @@ import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {type DraftPhoto, getDefaultPhotoTag} from '@/domain/photos';
 import {useLeaveConfirmation} from '@/hooks/useLeaveConfirmation';
+import {usePhotoDraft} from '@/hooks/usePhotoDraft';
 import {formatPlaceName} from '@/i18n/placeText';
 
 import {PhotoGuide} from '../components/PhotoGuide';
@@ -22,24 +20,28 @@ type Props = {place: PlaceSummary; onQueued: (photos: DraftPhoto[]) => void};
 
 export function SelectionStep({place, onQueued}: Props) {
   const {t, i18n} = useTranslation('photos');
-  const enqueuePhotos = useSetAtom(enqueuePhotosAtom);
-  const [photos, setPhotos] = useState<DraftPhoto[]>([]);
-  const submission = useMutation({
-    mutationFn: (selection: DraftPhoto[]) => enqueuePhotos(place, selection),
-    onSuccess: (_result, selection) => onQueued(selection),
-  });
+  const draft = usePhotoDraft(place.id);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const {photos} = draft;
   const hasPhotos = photos.length > 0;
-  const {sheetProps} = useLeaveConfirmation(hasPhotos);
+  const {sheetProps} = useLeaveConfirmation(hasPhotos, draft.discardPhotos);
+
+  function submitPhotos() {
+    try {
+      draft.enqueuePhotos(place);
+    } catch {
+      setHasSaveFailed(true);
+      return;
+    }
+    onQueued(photos);
+  }
 
   const actions = hasPhotos && (
     <>
-      {submission.isError && (
-        <Notice tone="danger" message={t('add.saveFailed')} />
-      )}
+      {hasSaveFailed && <Notice tone="danger" message={t('add.saveFailed')} />}
       <Button
         label={t('add.submit', {count: photos.length})}
-        isLoading={submission.isPending}
-        onPress={() => submission.mutate(photos)}
+        onPress={submitPhotos}
       />
     </>
   );
@@ -55,8 +57,7 @@ export function SelectionStep({place, onQueued}: Props) {
       />
       {!hasPhotos && <PhotoGuide />}
       <PhotosField
-        photos={photos}
-        onChange={setPhotos}
+        draft={draft}
         defaultTag={getDefaultPhotoTag(place.categoryId)}
       />
       <ConfirmationSheet {...sheetProps} />

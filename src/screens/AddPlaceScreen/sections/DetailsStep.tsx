@@ -1,6 +1,5 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
-import {useSetAtom} from 'jotai';
 import Ruler from 'lucide-react-native/icons/ruler';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
@@ -8,15 +7,13 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 
 import type {PlaceSummary} from '@/api/generated';
-import {enqueuePhotosAtom} from '@/atoms/photos';
 import {Button} from '@/components/Button';
 import {ConfirmationSheet} from '@/components/ConfirmationSheet';
 import {FieldError} from '@/components/FieldError';
 import {PhotosField} from '@/components/photos/PhotosField';
 import {PlaceEditor} from '@/components/placeForm/PlaceEditor';
-import {usePlaceForm} from '@/components/placeForm/usePlaceForm';
 import {SectionHeading} from '@/components/SectionHeading';
-import {type DraftPhoto, getDefaultPhotoTag} from '@/domain/photos';
+import {getDefaultPhotoTag} from '@/domain/photos';
 import {
   DUPLICATE_RADIUS_M,
   type PickedPosition,
@@ -28,31 +25,40 @@ import {getPlaceSummaryOptions} from '@/hooks/usePlaceQuery';
 import {useShowSavedToast} from '@/hooks/useShowSavedToast';
 
 import {DuplicateSheet} from '../components/DuplicateSheet';
+import type {PlaceDraft} from '../placeDraft';
 import {useAddressPrefill} from '../useAddressPrefill';
 import {useCreatePlace} from '../useCreatePlace';
+import {usePlaceDraft} from '../usePlaceDraft';
 
 type Props = {
+  restoredDraft: PlaceDraft | undefined;
   position: PickedPosition;
   onPositionChange: (position: PickedPosition) => void;
 };
 
 type Submission = {fields: PlaceFields} | {existingPlace: PlaceSummary};
 
-export function DetailsStep({position, onPositionChange}: Props) {
+export function DetailsStep({
+  restoredDraft,
+  position,
+  onPositionChange,
+}: Props) {
   const {t} = useTranslation(['placeForm', 'photos', 'errors']);
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const enqueuePhotos = useSetAtom(enqueuePhotosAtom);
   const showSavedToast = useShowSavedToast();
-  const {placeId, enqueuePlace} = useCreatePlace();
-  const form = usePlaceForm();
+  const {placeId, form, photoDraft, hasInput, discardDraft} = usePlaceDraft(
+    position,
+    restoredDraft,
+  );
+  const enqueuePlace = useCreatePlace(placeId);
   const categoryId = useWatch({control: form.control, name: 'categoryId'});
-  const [photos, setPhotos] = useState<DraftPhoto[]>([]);
   const [unconfirmedFields, setUnconfirmedFields] =
     useState<PlaceFields | null>(null);
-  const {sheetProps, allowLeaving} = useLeaveConfirmation(
-    form.formState.isDirty || photos.length > 0,
-  );
+  const {sheetProps, allowLeaving} = useLeaveConfirmation(hasInput, () => {
+    photoDraft.discardPhotos();
+    discardDraft();
+  });
   const {nearbyPlaces, isLoading} = useNearbyPlaces(
     position,
     DUPLICATE_RADIUS_M,
@@ -73,7 +79,8 @@ export function DetailsStep({position, onPositionChange}: Props) {
         'fields' in submission
           ? enqueuePlace(submission.fields, position)
           : submission.existingPlace;
-      await enqueuePhotos(place, photos);
+      photoDraft.enqueuePhotos(place);
+      discardDraft();
       return place;
     },
     onSuccess({id}, submission) {
@@ -120,8 +127,7 @@ export function DetailsStep({position, onPositionChange}: Props) {
         <View>
           <SectionHeading title={t('photos:gallery.title')} />
           <PhotosField
-            photos={photos}
-            onChange={setPhotos}
+            draft={photoDraft}
             defaultTag={categoryId ? getDefaultPhotoTag(categoryId) : undefined}
           />
         </View>
