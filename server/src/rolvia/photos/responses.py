@@ -11,7 +11,9 @@ from rolvia.services import ObjectStorage
 # Also the longest time for which an HTTP cache still serves a photo after it was hidden.
 PUBLIC_MAX_AGE_S = 300
 
-IMAGE_RESPONSES: dict[int | str, dict[str, Any]] = {200: {"content": {MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}}}
+IMAGE_RESPONSES: dict[int | str, dict[str, Any]] = {
+    200: {"content": {MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}}
+}
 
 
 def _create_image_response(storage: ObjectStorage, key: str, headers: dict[str, str]) -> Response:
