@@ -1,12 +1,16 @@
 import type {Page} from '@playwright/test';
+import {randomUUID} from 'node:crypto';
+
+import {getCategoryId} from '@/domain/categories';
 
 import {captureState, expect, test} from '../support';
-import {createAccount, openAppAs} from '../support/accounts';
+import {createAccount, openAppAs, requestAs} from '../support/accounts';
 import {
   enterAnswer,
   fillMeasureForm,
   openAppWithPlace,
   openMeasure,
+  POSITION_OUTSIDE_SEED_DATA,
 } from '../support/measure';
 import {openPlaceDetail} from '../support/places';
 
@@ -31,6 +35,17 @@ async function captureStep(page: Page, state: string, heading: string) {
 
 test('measure: from the door to the edit', async ({page}) => {
   test.slow();
+  // The success screen offers this place next.
+  const {lat, lng} = POSITION_OUTSIDE_SEED_DATA;
+  await requestAs(page, await createAccount(page), 'POST', '/places', {
+    data: {
+      id: randomUUID(),
+      name: 'Alder Pharmacy',
+      categoryId: getCategoryId('pharmacy'),
+      lat: lat + 0.0004,
+      lng,
+    },
+  });
   await openAppWithPlace(page, 'Bistro Marelle', 'restaurant');
   await openPlaceDetail(page, 'Bistro Marelle');
   await openMeasure(page);

@@ -5,7 +5,7 @@ import {type CategoryKey, getCategoryId} from '@/domain/categories';
 
 import {createAccount, openAppAs, requestAs} from './accounts';
 
-const POSITION_OUTSIDE_SEED_DATA = {lat: 50.87, lng: 4.39};
+export const POSITION_OUTSIDE_SEED_DATA = {lat: 50.87, lng: 4.39};
 
 /** By the label of the field. A number or a string is typed; a choice is the label of its option. */
 export type MeasureAnswers = {

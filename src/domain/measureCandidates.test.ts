@@ -45,6 +45,13 @@ it.each([
 });
 
 it.each([
+  createPlaceAt(
+    'a urinal',
+    'toilet',
+    0,
+    {},
+    {details: {'toilets:position': 'urinal'}},
+  ),
   createPlaceAt('a measured place', 'shop', 0, FITTING_ENTRANCE),
   createPlaceAt('a place that was partly measured today', 'shop', 0, {
     doorWidthCm: 80,

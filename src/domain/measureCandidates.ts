@@ -3,6 +3,7 @@ import type {PlaceSummary} from '@/api/generated';
 import {type CategoryKey, getCategory} from './categories';
 import {MEASUREMENT_GROUPS} from './measurementGroups';
 import {sortByKeys} from './sortByKeys';
+import {isUrinal} from './toiletRanking';
 
 export const MEASURE_RADIUS_M = 300;
 
@@ -64,7 +65,7 @@ function findMeasureReason(
       nowMs - Date.parse(provenance.measuredAt) < DAY_MS
     );
   });
-  if (isRecentlyMeasured) {
+  if (isRecentlyMeasured || isUrinal(place)) {
     return null;
   }
   if (place.isDisputed || place.isMeasurementQuestioned) {

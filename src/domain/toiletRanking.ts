@@ -40,6 +40,10 @@ export function createOpenStateLookup(now: Date): OpenStateLookup {
   };
 }
 
+export function isUrinal({details}: PlaceSummary): boolean {
+  return details['toilets:position'] === 'urinal';
+}
+
 export function isStandaloneToilet({categoryId}: PlaceSummary): boolean {
   return categoryId === getCategoryId('toilet');
 }
@@ -69,7 +73,7 @@ function classifyToilet(
   const isTagDisproved = entranceStatus === 'accessible' && toiletAccessible;
   if (
     place.isDisputed ||
-    place.details['toilets:position'] === 'urinal' ||
+    isUrinal(place) ||
     FORBIDDEN_ACCESS_VALUES.includes(getToiletAccess(place) ?? '') ||
     entranceStatus === 'notAccessible' ||
     toiletStatus === 'notAccessible' ||

@@ -44,8 +44,8 @@ export function VisitRow({
   const visibleLines = isLoading ? [t('checking')] : lines.filter(Boolean);
   const label = joinLabels(
     title,
-    isLoading ? null : t(`fit:status.${status}`),
     ...visibleLines,
+    isLoading ? null : t(`fit:status.${status}`),
   );
 
   const texts = (

@@ -67,8 +67,8 @@ export function BayRow({bay, destination}: Props) {
       <AppPressable
         role="button"
         label={joinLabels(
-          name,
           fitTitle,
+          name,
           fitReason,
           ...tags,
           lengthText,

@@ -52,8 +52,8 @@ export function ToiletRow({
       <AppPressable
         role="button"
         label={joinLabels(
-          name,
           fitTitle,
+          name,
           fitReason,
           ...facts,
           openingStatus?.text,
