@@ -39,7 +39,6 @@ export async function createWebFiles(): Promise<FileStore> {
       uriByFileName.delete(fileName);
       await cache.delete(`/${fileName}`);
     },
-    listFileNames: async () => [...uriByFileName.keys()],
     getFileUri: fileName => uriByFileName.get(fileName) ?? MISSING_FILE_URI,
     async getFormDataPart(fileName, contentType) {
       const blob = await readFile(fileName);

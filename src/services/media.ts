@@ -38,7 +38,6 @@ export interface FileStore {
   downloadFile(url: string, fileName: string): Promise<void>;
   /** Does nothing when fileName does not exist. */
   deleteFile(fileName: string): Promise<void>;
-  listFileNames(): Promise<string[]>;
   /** For CachedImage, which calls onError when fileName does not exist. */
   getFileUri(fileName: string): string;
   /** Returns a value for FormData.append only, or null when fileName does not exist. */

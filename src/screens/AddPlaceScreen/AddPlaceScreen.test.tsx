@@ -146,7 +146,7 @@ it('shows every error of an empty form at once', async () => {
   expect(screen.getAllByText(/Enter a time such as/)).toHaveLength(2);
 });
 
-it('queues an unnamed doorless place offline', async () => {
+it('queues an unnamed place with hasEntrance false offline', async () => {
   const services = await openPicker();
   await act(async () => services.network.setConnectivity('offline'));
   await moveMap({center: {lat: 50.9, lng: 4.4}});

@@ -11,10 +11,6 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   mkdir: async () => {},
   downloadFile: jest.fn(),
   exists: async (path: string) => mockContentByPath.has(path),
-  readdir: async (directory: string) =>
-    [...mockContentByPath.keys()]
-      .filter(path => path.startsWith(directory))
-      .map(path => path.slice(directory.length + 1)),
   copyFile: async (source: string, destination: string) =>
     mockContentByPath.set(destination, source),
   async moveFile(source: string, destination: string) {
@@ -51,11 +47,13 @@ it('replaces an existing file', async () => {
   ]);
 });
 
-it('lists a downloaded file', async () => {
+it('stores a downloaded file', async () => {
   mockDownload(async () => ({statusCode: 200}));
   await nativeFiles.downloadFile(THUMBNAIL_URL, 'thumbnail.jpg');
 
-  expect(await nativeFiles.listFileNames()).toEqual(['thumbnail.jpg']);
+  expect([...mockContentByPath]).toEqual([
+    ['/documents/files/thumbnail.jpg', THUMBNAIL_URL],
+  ]);
 });
 
 it.each([
@@ -75,7 +73,7 @@ it('deletes a file idempotently', async () => {
   await nativeFiles.deleteFile('photo.jpg');
   await nativeFiles.deleteFile('photo.jpg');
 
-  expect(await nativeFiles.listFileNames()).toEqual([]);
+  expect(mockContentByPath.size).toBe(0);
 });
 
 it("returns a part in the shape of React Native's FormData", async () => {

@@ -56,11 +56,6 @@ export const nativeFiles: FileStore = {
 
   deleteFile: fileName => deletePath(getFilePath(fileName)),
 
-  async listFileNames() {
-    await createDirectory();
-    return FileSystem.readdir(DIRECTORY_PATH);
-  },
-
   getFileUri,
 
   async getFormDataPart(fileName, contentType) {
