@@ -5,6 +5,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 
 import {connectivityAtom} from '@/atoms/connectivity';
 import {hasSeenOnboardingAtom} from '@/atoms/preferences';
+import {OsmLinkTasks} from '@/components/osm/OsmLinkTasks';
 import {AboutScreen} from '@/screens/AboutScreen';
 import {AccountScreen} from '@/screens/AccountScreen';
 import {AddPhotosScreen} from '@/screens/AddPhotosScreen';
@@ -87,6 +88,7 @@ export function RootNavigator() {
         <Stack.Screen name="MeasureNearby" component={MeasureNearbyScreen} />
         <Stack.Screen name="OsmLink" component={OsmLinkScreen} />
       </Stack.Navigator>
+      <OsmLinkTasks />
     </NavigationContainer>
   );
 }

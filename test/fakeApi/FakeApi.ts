@@ -36,6 +36,7 @@ export class FakeApi {
     photos: [],
     reports: [],
     authorIds: new Map(),
+    osmLinkStates: new Map(),
     accountsByAccessToken: new Map(),
     accountsByRefreshToken: new Map(),
   };

@@ -1,6 +1,7 @@
 import type {
   Account,
   MeasurementRead,
+  OsmLinkState,
   PhotoRead,
   PlaceDetail,
   ReportRead,
@@ -27,6 +28,8 @@ export type FakeDatabase = {
   reports: ReportRead[];
   /** The account id of each record's author, by record id. */
   authorIds: Map<string, string>;
+  /** By account id. An account without an entry is not linked. */
+  osmLinkStates: Map<string, OsmLinkState>;
   accountsByAccessToken: Map<string, Account>;
   accountsByRefreshToken: Map<string, Account>;
 };

@@ -2,6 +2,7 @@ import type * as api from '@/api/generated';
 import {EMPTY_MEASUREMENT} from '@/offline/queue/applyMeasurement';
 
 import {defineHandler, type FakeDatabase, type Handler} from './handler';
+import {getInitialSyncState} from './osmHandlers';
 import {
   RecordTable,
   refreshMeasurements,
@@ -74,7 +75,7 @@ function createMeasurementHandlers(database: FakeDatabase): Handler[] {
     defineHandler<api.CreateMeasurementData, api.MeasurementRead>(
       'POST',
       '/measurements',
-      ({body, accessToken}) =>
+      ({body: {pushToOsm, ...body}, accessToken}) =>
         table.insertRow(
           {
             ...EMPTY_MEASUREMENT,
@@ -83,7 +84,7 @@ function createMeasurementHandlers(database: FakeDatabase): Handler[] {
             source: 'contributor',
             status: 'active',
             syncedToOsm: false,
-            osmSyncState: 'not_requested',
+            osmSyncState: getInitialSyncState(database, accessToken, pushToOsm),
             osmSyncReason: null,
             createdAt: getCurrentTime(),
           },

@@ -57,6 +57,7 @@ export const contributions = {
   },
   status: {
     active: 'Published',
+    synced: 'Published, also on OpenStreetMap',
     hidden: 'Hidden from the map',
     closed: 'Marked as closed',
     removed: 'Removed by a moderator',
@@ -75,6 +76,7 @@ export const contributions = {
     view: 'View place',
     edit: 'Edit',
     retag: 'Change what it shows',
+    pushToOsm: 'Send to OpenStreetMap',
     delete: 'Delete',
     discard: 'Discard',
     retryLabel: 'Retry: {{name}}',

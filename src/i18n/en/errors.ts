@@ -27,6 +27,15 @@ export const errors = {
     invalid_image: 'This file isn’t a photo that we can read.',
     measurement_removed: 'A moderator has removed this measurement.',
     not_owner: 'Only the person who added this, or a moderator, can change it.',
+    osm_account_restricted:
+      'This OpenStreetMap account can’t edit. Sign in on their website to see why.',
+    osm_authorization_invalid: 'That attempt has expired. Please start again.',
+    osm_not_configured:
+      'Linking to OpenStreetMap is unavailable at the moment.',
+    osm_not_linked: 'Link your OpenStreetMap account first.',
+    osm_scope_missing:
+      'Rolvia needs to read your name and edit the map. Start again and leave every box ticked.',
+    osm_unavailable: 'We can’t reach OpenStreetMap right now. Try again later.',
     photo_file_missing: 'This photo is no longer on your phone. Add it again.',
     photo_not_found: 'This photo has been removed.',
     place_hidden: 'This place is hidden from the map.',

@@ -2,14 +2,25 @@ import type {
   ContributionKind,
   ContributionList,
   ContributionStatus,
+  MeasurementCreate,
+  MeasurementRead,
   MeasurementUpdate,
+  OsmLinkState,
   PhotoUpdate,
   PlaceUpdate,
   ReportCreate,
 } from '@/api/generated';
+import {isPushRequested, type OsmSync} from '@/domain/osmLink';
 import {isOperation, type PendingAction} from '@/offline/queue/pendingAction';
 
 type ServerContribution = ContributionList['items'][number];
+
+/** pushToOsm comes from the queue, and the OSM state from the server. */
+type MeasurementRecord = MeasurementUpdate &
+  Pick<MeasurementCreate, 'pushToOsm'> &
+  Partial<Pick<MeasurementRead, 'osmSyncState' | 'osmSyncReason'>> & {
+    measuredAt: string;
+  };
 
 /** record is partial when only an update or delete of it is known, as happens offline. */
 export type ContributionItem = {
@@ -22,7 +33,7 @@ export type ContributionItem = {
   queuedActions: PendingAction[];
 } & (
   | {kind: 'place'; record: PlaceUpdate}
-  | {kind: 'measurement'; record: MeasurementUpdate & {measuredAt: string}}
+  | {kind: 'measurement'; record: MeasurementRecord}
   | {kind: 'photo'; record: Partial<PhotoUpdate>}
   | {kind: 'report'; record: Partial<ReportCreate>}
 );
@@ -131,7 +142,25 @@ export function isUnsentRecord({queuedActions}: ContributionItem): boolean {
   return queuedActions.some(action => isOperation(action, 'create'));
 }
 
-export type MenuAction = 'view' | 'edit' | 'retag' | 'discard' | 'delete';
+/** Returns null unless item is a published measurement that OSM does not have. */
+export function findOsmSync(
+  item: ContributionItem,
+  linkState: OsmLinkState = 'unavailable',
+): OsmSync | null {
+  if (
+    item.kind !== 'measurement' ||
+    item.serverStatus !== 'active' ||
+    item.queuedActions.length > 0
+  ) {
+    return null;
+  }
+  const {osmSyncState: state, osmSyncReason: reason = null} = item.record;
+  const isIrrelevant = state === 'not_requested' && linkState === 'unavailable';
+  return !state || state === 'synced' || isIrrelevant ? null : {state, reason};
+}
+
+export type MenuAction =
+  'view' | 'edit' | 'retag' | 'pushToOsm' | 'discard' | 'delete';
 
 /** The server refuses changes to a record with one of these statuses. */
 const READ_ONLY_STATUSES: (ContributionStatus | null)[] = [
@@ -141,7 +170,10 @@ const READ_ONLY_STATUSES: (ContributionStatus | null)[] = [
   'rejected',
 ];
 
-export function listMenuActions(item: ContributionItem): MenuAction[] {
+export function listMenuActions(
+  item: ContributionItem,
+  linkState: OsmLinkState | undefined,
+): MenuAction[] {
   const {kind, queuedActions, serverStatus} = item;
   if (queuedActions.some(action => isOperation(action, 'delete'))) {
     return ['discard'];
@@ -151,6 +183,7 @@ export function listMenuActions(item: ContributionItem): MenuAction[] {
   const isIncomplete = item.kind === 'report' && !item.record.reason;
   const isEditable =
     !isBlocked && !isIncomplete && !READ_ONLY_STATUSES.includes(serverStatus);
+  const osmSync = findOsmSync(item, linkState);
   const availability: Record<MenuAction, boolean> = {
     view:
       !isBlocked &&
@@ -158,6 +191,10 @@ export function listMenuActions(item: ContributionItem): MenuAction[] {
       failedAction?.type !== 'place.create',
     edit: isEditable && kind !== 'photo',
     retag: isEditable && kind === 'photo',
+    pushToOsm:
+      linkState === 'linked' &&
+      osmSync !== null &&
+      !isPushRequested(osmSync.state),
     discard: queuedActions.length > 0,
     delete: !isUnsentRecord(item),
   };

@@ -25,6 +25,7 @@ const INACTIVE: Appearance = {icon: CircleMinus, color: 'textSecondary'};
 
 const APPEARANCES: Record<StatusKey, Appearance> = {
   active: ACCEPTED,
+  synced: ACCEPTED,
   resolved: ACCEPTED,
   open: {icon: Eye, color: 'textSecondary'},
   hidden: {icon: EyeOff, color: 'textSecondary'},
@@ -46,6 +47,13 @@ function getStatusKey(
 ): StatusKey {
   const {queuedActions} = item;
   if (queuedActions.length === 0) {
+    if (
+      item.kind === 'measurement' &&
+      item.serverStatus === 'active' &&
+      item.record.osmSyncState === 'synced'
+    ) {
+      return 'synced';
+    }
     return item.serverStatus ?? (item.kind === 'report' ? 'open' : 'active');
   }
   if (findFailedAction(item)) {

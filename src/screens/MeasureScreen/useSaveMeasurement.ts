@@ -6,7 +6,9 @@ import {enqueueActionAtom} from '@/atoms/actionQueue';
 import {useRequireSignIn} from '@/hooks/useRequireSignIn';
 import type {ActionOfType} from '@/offline/queue/pendingAction';
 
-export type SavedMeasurement = ActionOfType<'measurement.update'>['payload'];
+export type SavedMeasurement = ActionOfType<'measurement.update'>['payload'] & {
+  pushToOsm: boolean;
+};
 
 type Options = {
   type: 'measurement.create' | 'measurement.update';

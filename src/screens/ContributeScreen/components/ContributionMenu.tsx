@@ -1,4 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
+import {useAtomValue} from 'jotai';
+import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Tag from 'lucide-react-native/icons/tag';
@@ -6,7 +8,9 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import {useTranslation} from 'react-i18next';
 
+import {osmLinkAtom} from '@/atoms/osmLink';
 import {OptionSheet} from '@/components/OptionSheet';
+import {isPushRequested} from '@/domain/osmLink';
 import {formatPlaceName} from '@/i18n/placeText';
 
 import {
@@ -19,19 +23,21 @@ const ICONS = {
   view: MapPin,
   edit: Pencil,
   retag: Tag,
+  pushToOsm: Globe,
   discard: Undo,
   delete: Trash,
 };
 
 type Props = {
   item: ContributionItem;
-  onOpenSheet: (sheetName: 'retag' | 'discard' | 'delete') => void;
+  onOpenSheet: (sheetName: Exclude<MenuAction, 'view' | 'edit'>) => void;
   onClose: () => void;
 };
 
 export function ContributionMenu({item, onOpenSheet, onClose}: Props) {
   const {t, i18n} = useTranslation('contributions');
   const navigation = useNavigation();
+  const osmLink = useAtomValue(osmLinkAtom);
   const {id} = item;
   const placeId = item.place.id;
 
@@ -39,9 +45,13 @@ export function ContributionMenu({item, onOpenSheet, onClose}: Props) {
     if (item.kind === 'place') {
       navigation.navigate('EditPlace', {placeId});
     } else if (item.kind === 'measurement') {
+      const {record} = item;
+      const pushToOsm = record.osmSyncState
+        ? isPushRequested(record.osmSyncState)
+        : record.pushToOsm;
       navigation.navigate('Measure', {
         placeId,
-        measurement: {...item.record, id, placeId},
+        measurement: {...record, id, placeId, pushToOsm},
       });
     } else if (item.kind === 'report' && item.record.reason) {
       navigation.navigate('ReportIssue', {
@@ -65,7 +75,7 @@ export function ContributionMenu({item, onOpenSheet, onClose}: Props) {
     <OptionSheet
       isVisible
       title={formatPlaceName(item.place, i18n)}
-      options={listMenuActions(item).map(value => ({
+      options={listMenuActions(item, osmLink?.state).map(value => ({
         value,
         label: t(`actions.${value}`),
         icon: ICONS[value],

@@ -10,12 +10,13 @@ import {
   type DeletionInput,
 } from '@/components/DeleteContributionSheet';
 import {OptionSheet} from '@/components/OptionSheet';
+import {OsmMeasurementSheet} from '@/components/osm/OsmMeasurementSheet';
 import {useSaveAction} from '@/hooks/useSaveAction';
 
 import {type ContributionItem, isUnsentRecord} from '../contributionItems';
 import {ContributionMenu} from './ContributionMenu';
 
-export type SheetName = 'menu' | 'retag' | 'discard' | 'delete';
+export type SheetName = 'menu' | 'retag' | 'pushToOsm' | 'discard' | 'delete';
 
 type Props = {
   item: ContributionItem;
@@ -80,6 +81,9 @@ export function ContributionSheets({item, sheetName, onOpen, onClose}: Props) {
           onSelect={saveTag}
           onClose={onClose}
         />
+      )}
+      {sheetName === 'pushToOsm' && (
+        <OsmMeasurementSheet measurementId={item.id} onClose={onClose} />
       )}
       <ConfirmationSheet
         // The actions can be sent while the question is open.

@@ -5,6 +5,7 @@ import {v4 as createUuid} from 'uuid';
 
 import type {PlaceSummary} from '@/api/generated';
 import {Notice} from '@/components/Notice';
+import {OsmPushField} from '@/components/osm/OsmPushField';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {getCategory} from '@/domain/categories';
 import {
@@ -19,6 +20,7 @@ import {
   createFormDefinition,
   validateForm,
 } from '@/domain/measurementForm';
+import {usePushToOsm} from '@/hooks/usePushToOsm';
 import type {StackParamList} from '@/navigation/routeParams';
 
 import {FormActions} from '../components/FormActions';
@@ -47,6 +49,8 @@ export function FormSection({
   const {t} = useTranslation(['measure', 'errors']);
   const [newId] = useState(() => createUuid());
   const isEdit = editedMeasurement !== undefined;
+  const category = getCategory(place.categoryId);
+  const pushToOsm = usePushToOsm(category, editedMeasurement);
   const definition = createFormDefinition(place, editedMeasurement);
   const [firstQuestion = 'review'] = definition.questions;
   const form = useDraftForm(
@@ -87,11 +91,12 @@ export function FormSection({
       id: editedMeasurement?.id ?? newId,
       // With answeredAt, an old draft does not override a later measurement.
       measuredAt: editedMeasurement?.measuredAt ?? form.answeredAt,
+      pushToOsm,
     });
   }
 
   const stepProps = {
-    category: getCategory(place.categoryId),
+    category,
     definition,
     answers,
     onAnswer: form.setAnswer,
@@ -129,12 +134,19 @@ export function FormSection({
         contentContainerClassName="gap-4 px-5 pb-5 pt-3"
         keyboardShouldPersistTaps="handled">
         {step === 'review' ? (
-          <ReviewStep
-            {...stepProps}
-            isEdit={isEdit}
-            onInputLayout={onInputLayout}
-            onOpenQuestion={correctQuestion}
-          />
+          <>
+            <ReviewStep
+              {...stepProps}
+              isEdit={isEdit}
+              onInputLayout={onInputLayout}
+              onOpenQuestion={correctQuestion}
+            />
+            <OsmPushField
+              category={category}
+              pushToOsm={pushToOsm}
+              isEdit={isEdit}
+            />
+          </>
         ) : (
           <QuestionStep
             {...stepProps}

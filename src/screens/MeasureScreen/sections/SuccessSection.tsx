@@ -6,6 +6,7 @@ import type {PlaceSummary} from '@/api/generated';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
+import {OsmLinkPrompt} from '@/components/osm/OsmLinkPrompt';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {formatPlaceName} from '@/i18n/placeText';
@@ -57,6 +58,7 @@ export function SuccessSection({place, measurement, isEdit, onEdit}: Props) {
       </View>
       <NewFitSection place={place} measurement={measurement} />
       <DeliveryStatus measurementId={measurement.id} />
+      {!isEdit && <OsmLinkPrompt />}
       {!isEdit && <NextPlaceSection measuredPlace={place} />}
     </ScreenLayout>
   );

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {isHighContrastAtom} from '@/atoms/preferences';
 import {Card} from '@/components/Card';
+import {OsmLinkRow} from '@/components/osm/OsmLinkRow';
 import {SwitchRow} from '@/components/SwitchRow';
 
 import {TextSizeRow} from '../components/TextSizeRow';
@@ -15,11 +16,13 @@ export function PreferencesSection() {
     <Card padding="rows">
       <TextSizeRow />
       <SwitchRow
+        hasDivider
         icon={Contrast}
         title={t('highContrast')}
         isChecked={isHighContrast}
         onChange={setIsHighContrast}
       />
+      <OsmLinkRow />
     </Card>
   );
 }
