@@ -99,7 +99,7 @@ it('keeps pushToOsm when a queued measurement is edited', async () => {
   await openReview(services);
   await act(() => services.network.setConnectivity('offline'));
 
-  await pressButtons('Save measurement', 'Edit', 'Save changes');
+  await pressButtons('Save measurement', 'Change answers', 'Save changes');
   await act(() => services.network.setConnectivity('online'));
 
   await screen.findByText('Published for everyone');

@@ -16,7 +16,7 @@ export const osm = {
   },
   start: {
     not_linked: {
-      title: 'Measure once, help on every map',
+      title: 'Measure once, help in other apps too',
       message:
         'OpenStreetMap is the free world map that many accessibility apps use.',
       action: 'Link my account',
@@ -40,7 +40,8 @@ export const osm = {
     },
     permanent: {
       title: 'There for good',
-      message: 'Edits stay, even if you unlink or delete them here.',
+      message:
+        'Your edits stay there, even if you unlink or delete a measurement in Rolvia.',
     },
     optional: {
       title: 'You choose what goes',
@@ -82,7 +83,7 @@ export const osm = {
   prompt: {
     not_linked: {
       title: 'Link OpenStreetMap',
-      message: 'Let your measurements help in other apps too',
+      message: 'Help people who use other apps too',
     },
     revoked: {
       title: 'Link OpenStreetMap again',
@@ -112,7 +113,7 @@ export const osm = {
       measurement_removed: 'A moderator has removed this measurement.',
       rate_limited: 'OpenStreetMap asked us to wait a while.',
       osm_unavailable: 'We couldn’t reach OpenStreetMap.',
-      link_revoked: 'Your link to OpenStreetMap stopped working.',
+      link_revoked: 'Your link stopped working.',
       account_restricted:
         'Your OpenStreetMap account can’t edit. Sign in on their website to see why.',
       place_changed: 'This place has moved or changed on OpenStreetMap.',

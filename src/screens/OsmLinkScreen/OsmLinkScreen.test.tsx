@@ -144,16 +144,17 @@ it('sends earlier measurements only after a confirmation', async () => {
   expect(measurement.osmSyncState).toBe('pending');
 });
 
-it('unlinks after a confirmation', async () => {
-  const {fakeApi} = await openLinkScreen(
-    await createServicesWithLink('linked'),
-  );
+it.each(['linked', 'revoked'] as const)(
+  'unlinks from state %s',
+  async state => {
+    const {fakeApi} = await openLinkScreen(await createServicesWithLink(state));
 
-  await pressButtons('Unlink account', 'Unlink');
+    await pressButtons('Unlink account', 'Unlink');
 
-  await screen.findByRole('button', {name: 'Link my account'});
-  expect(fakeApi.database.osmLinkStates.size).toBe(0);
-});
+    await screen.findByRole('button', {name: 'Link my account'});
+    expect(fakeApi.database.osmLinkStates.size).toBe(0);
+  },
+);
 
 it('shows a failed unlink in the sheet', async () => {
   const services = await openLinkScreen(await createServicesWithLink('linked'));

@@ -76,7 +76,7 @@ export function OsmLinkScreen() {
     return <LinkedSection link={link} />;
   }
   if (link?.state === 'not_linked' || link?.state === 'revoked') {
-    return <StartLinkSection state={link.state} name={link.displayName} />;
+    return <StartLinkSection link={link} />;
   }
   return <LinkLayout>{renderStatus()}</LinkLayout>;
 }

@@ -5,7 +5,6 @@ import {v4 as createUuid} from 'uuid';
 
 import type {PlaceSummary} from '@/api/generated';
 import {Notice} from '@/components/Notice';
-import {OsmPushField} from '@/components/osm/OsmPushField';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {getCategory} from '@/domain/categories';
 import {
@@ -134,19 +133,13 @@ export function FormSection({
         contentContainerClassName="gap-4 px-5 pb-5 pt-3"
         keyboardShouldPersistTaps="handled">
         {step === 'review' ? (
-          <>
-            <ReviewStep
-              {...stepProps}
-              isEdit={isEdit}
-              onInputLayout={onInputLayout}
-              onOpenQuestion={correctQuestion}
-            />
-            <OsmPushField
-              category={category}
-              pushToOsm={pushToOsm}
-              isEdit={isEdit}
-            />
-          </>
+          <ReviewStep
+            {...stepProps}
+            isEdit={isEdit}
+            pushToOsm={pushToOsm}
+            onInputLayout={onInputLayout}
+            onOpenQuestion={correctQuestion}
+          />
         ) : (
           <QuestionStep
             {...stepProps}

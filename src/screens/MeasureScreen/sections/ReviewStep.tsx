@@ -4,6 +4,7 @@ import {View, type ViewProps} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {Card} from '@/components/Card';
 import {Notice} from '@/components/Notice';
+import {OsmPushField} from '@/components/osm/OsmPushField';
 import {TextField} from '@/components/TextField';
 import {
   isAnswered,
@@ -19,12 +20,14 @@ import type {StepProps} from '../stepProps';
 
 type Props = StepProps & {
   isEdit: boolean;
+  pushToOsm: boolean;
   onInputLayout: ViewProps['onLayout'];
   onOpenQuestion: (question: Question) => void;
 };
 
 export function ReviewStep({
   isEdit,
+  pushToOsm,
   onInputLayout,
   onOpenQuestion,
   ...stepProps
@@ -67,6 +70,7 @@ export function ReviewStep({
           />
         ))}
       </Card>
+      <OsmPushField category={category} pushToOsm={pushToOsm} isEdit={isEdit} />
       {!category.isParking && (
         <View onLayout={onInputLayout}>
           <TextField

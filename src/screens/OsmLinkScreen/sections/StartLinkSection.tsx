@@ -4,7 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import {useTranslation} from 'react-i18next';
 
-import {startOsmLink} from '@/api/generated';
+import {type OsmLinkRead, startOsmLink} from '@/api/generated';
 import {isOfflineAtom} from '@/atoms/connectivity';
 import {osmLinkAttemptAtom} from '@/atoms/osmRedirect';
 import {AppText} from '@/components/AppText';
@@ -23,10 +23,9 @@ import {useIsLargeText} from '@/theme/useIsLargeText';
 import {LinkIllustration} from '../components/LinkIllustration';
 import {LinkLayout} from '../components/LinkLayout';
 import {TermsList} from '../components/TermsList';
+import {UnlinkButton} from '../components/UnlinkButton';
 
-type Props = {state: 'not_linked' | 'revoked'; name: string | null};
-
-export function StartLinkSection({state, name}: Props) {
+export function StartLinkSection({link}: {link: OsmLinkRead}) {
   const {t} = useTranslation('osm');
   const client = useAuthenticatedClient();
   const openUrl = useOpenUrl();
@@ -46,6 +45,7 @@ export function StartLinkSection({state, name}: Props) {
       }),
   });
 
+  const state = link.state === 'revoked' ? 'revoked' : 'not_linked';
   const actions = (
     <>
       <Button
@@ -84,10 +84,11 @@ export function StartLinkSection({state, name}: Props) {
       {attempt.status === 'idle' && <LinkIllustration state={state} />}
       <FormHeading
         title={t(`start.${state}.title`)}
-        subtitle={t(`start.${state}.message`, {name: name ?? ''})}
+        subtitle={t(`start.${state}.message`, {name: link.displayName ?? ''})}
       />
       <TermsList />
       {isLargeText && actions}
+      {state === 'revoked' && <UnlinkButton link={link} />}
     </LinkLayout>
   );
 }

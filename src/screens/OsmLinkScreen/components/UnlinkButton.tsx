@@ -1,26 +1,29 @@
 import {useMutation} from '@tanstack/react-query';
-import {useSetAtom} from 'jotai';
+import {useAtomValue, useSetAtom} from 'jotai';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {deleteOsmLink, type OsmLinkRead} from '@/api/generated';
+import {isOfflineAtom} from '@/atoms/connectivity';
 import {osmLinkAtom, refetchOsmLinkAtom} from '@/atoms/osmLink';
 import {osmLinkAttemptAtom} from '@/atoms/osmRedirect';
+import {Button} from '@/components/Button';
 import {ConfirmationSheet} from '@/components/ConfirmationSheet';
 import {Notice} from '@/components/Notice';
 import {useAuthenticatedClient} from '@/hooks/useAuthenticatedClient';
 import {useShowToast} from '@/hooks/useShowToast';
 import {describeRequestError} from '@/i18n/describeRequestError';
 
-type Props = {link: OsmLinkRead; onClose: () => void};
-
-export function UnlinkSheet({link, onClose}: Props) {
+export function UnlinkButton({link}: {link: OsmLinkRead}) {
   const {t} = useTranslation('osm');
   const client = useAuthenticatedClient();
   const showToast = useShowToast();
   const setLink = useSetAtom(osmLinkAtom);
   const setAttempt = useSetAtom(osmLinkAttemptAtom);
   const refetchLink = useSetAtom(refetchOsmLinkAtom);
-  const {mutate, isPending, error} = useMutation({
+  const isOffline = useAtomValue(isOfflineAtom);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const {mutate, reset, isPending, error} = useMutation({
     mutationFn: () => deleteOsmLink({client}),
     onSuccess() {
       setAttempt({status: 'idle'});
@@ -31,19 +34,33 @@ export function UnlinkSheet({link, onClose}: Props) {
       refetchLink();
     },
   });
+
+  function openSheet() {
+    reset();
+    setIsConfirming(true);
+  }
+
   return (
-    <ConfirmationSheet
-      isVisible
-      isDestructive
-      isLoading={isPending}
-      title={t('unlink.title')}
-      message={t('unlink.message')}
-      confirmLabel={t('unlink.confirm')}
-      onConfirm={() => mutate()}
-      onClose={onClose}>
-      {error && (
-        <Notice tone="danger" message={describeRequestError(error, t)} />
-      )}
-    </ConfirmationSheet>
+    <>
+      <Button
+        variant="neutral"
+        label={t('unlink.action')}
+        isDisabled={isOffline}
+        onPress={openSheet}
+      />
+      <ConfirmationSheet
+        isVisible={isConfirming}
+        isDestructive
+        isLoading={isPending}
+        title={t('unlink.title')}
+        message={t('unlink.message')}
+        confirmLabel={t('unlink.confirm')}
+        onConfirm={() => mutate()}
+        onClose={() => setIsConfirming(false)}>
+        {error && (
+          <Notice tone="danger" message={describeRequestError(error, t)} />
+        )}
+      </ConfirmationSheet>
+    </>
   );
 }
