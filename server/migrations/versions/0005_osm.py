@@ -55,6 +55,10 @@ def upgrade() -> None:
         sa.Column("next_attempt_at", TIMESTAMP, nullable=False),
     )
     op.add_column(
+        "places",
+        sa.Column("is_awaiting_import", sa.Boolean(), server_default=sa.false(), nullable=False),
+    )
+    op.add_column(
         "measurements",
         sa.Column("osm_sync_state", sa.String(32), server_default="not_requested", nullable=False),
     )

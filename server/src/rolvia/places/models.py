@@ -100,6 +100,9 @@ class Place(PointMixin, Base):
     is_position_surveyed: Mapped[bool] = mapped_column(default=False, server_default=false())
 
     osm_id: Mapped[str | None] = mapped_column(unique=True)
+    # True from the push that created the node until an extract has it. The extract may be older
+    # than the node or not cover its position, so its absence does not close the place.
+    is_awaiting_import: Mapped[bool] = mapped_column(default=False, server_default=false())
     osm_wheelchair_tag: Mapped[OsmWheelchairTag | None]
     # The element's version and its non-null MeasuredValues (snake_case keys), as last imported
     # or pushed.

@@ -22,10 +22,9 @@ def run_worker(settings, services):
 def test_worker_killed_during_upload_results_in_one_edit(committing_client, osm, is_applied):
     context = committing_client.app.state.context
     with context.session_factory() as session:
-        committing_client.headers.update(
-            create_auth_headers(session, context.settings, create_user(session))
-        )
-        place = create_place(session, is_position_surveyed=True)
+        user = create_user(session)
+        committing_client.headers.update(create_auth_headers(session, context.settings, user))
+        place = create_place(session, created_by=user.id, is_position_surveyed=True)
     link_account(committing_client)
     body = {"id": str(uuid4()), "placeId": str(place.id), "doorWidthCm": 78}
     committing_client.post("/measurements", json=body)

@@ -17,8 +17,14 @@ def get_content(element):
 
 
 @pytest.fixture
-def new_place(session):
-    return create_place(session, is_position_surveyed=True, address="Rue 1", opening_hours="late")
+def new_place(session, user):
+    return create_place(
+        session,
+        created_by=user.id,
+        is_position_surveyed=True,
+        address="Rue 1",
+        opening_hours="late",
+    )
 
 
 @pytest.mark.parametrize(
@@ -99,13 +105,39 @@ def test_push_accepts_node_that_moved_within_30_m(push_measurement, place, osm):
     assert push_measurement(place).synced_to_osm
 
 
-def test_push_keeps_value_edited_after_survey(push_measurement, place, osm):
-    osm.edit_element("node/1", tags=RESTAURANT | {"entrance:width": "0.9"})
+@pytest.mark.parametrize(
+    "edited_tags",
+    [
+        {"entrance:width": "0.7"},
+        {"door:width": "0.7"},
+        {"entrance:step_count": "3"},
+        {"toilets:wheelchair": "limited"},
+    ],
+)
+def test_push_keeps_tag_edited_after_survey(push_measurement, place, osm, edited_tags):
+    place.osm_values = {"door_width_cm": 90}
+    osm.edit_element("node/1", tags=RESTAURANT | {"entrance:width": "0.9"} | edited_tags)
 
-    measurement = push_measurement(place, measuredAt="2021-01-01T00:00:00Z")
+    measurement = push_measurement(
+        place, stepHeightCm=0, toiletAccessible=True, measuredAt="2021-01-01T00:00:00Z"
+    )
 
     assert get_sync_outcome(measurement) == ("failed", "newer_value_in_osm")
     assert count_edits(osm) == 0
+
+
+def test_push_replaces_unparsable_tag_of_imported_version(push_measurement, place, osm):
+    osm.edit_element("node/1", tags=RESTAURANT | {"entrance:width": "narrow"})
+    place.osm_version = 2
+
+    assert push_measurement(place, measuredAt="2021-01-01T00:00:00Z").synced_to_osm
+
+
+def test_push_ignores_other_tag_edited_after_survey(push_measurement, place, osm):
+    place.osm_values = {"door_width_cm": 90}
+    osm.edit_element("node/1", tags=RESTAURANT | {"entrance:width": "0.9", "cuisine": "thai"})
+
+    assert push_measurement(place, measuredAt="2021-01-01T00:00:00Z").synced_to_osm
 
 
 def test_push_replaces_value_edited_before_survey(push_measurement, place, osm):
@@ -122,6 +154,12 @@ def test_push_creates_node_without_address_or_hours(push_measurement, new_place,
     node = osm.elements[new_place.osm_id]
     assert (node["lat"], node["lon"]) == CENTER
     assert node["tags"] == RESTAURANT | {"entrance:width": "0.78"}
+
+
+def test_push_creates_no_node_for_place_of_other_user(push_measurement, new_place, other_user):
+    new_place.created_by = other_user.id
+
+    assert get_sync_outcome(push_measurement(new_place)) == ("excluded", "position_not_surveyed")
 
 
 def test_later_push_modifies_created_node(push_measurement, new_place, osm):
@@ -161,11 +199,11 @@ def test_push_treats_surrounding_area_as_duplicate(push_measurement, new_place, 
     assert get_sync_outcome(push_measurement(new_place)) == ("failed", "possible_duplicate")
 
 
-def test_push_creates_unnamed_bay_beside_another(push_measurement, session, osm):
+def test_push_creates_unnamed_bay_beside_another(push_measurement, new_place, osm):
     bay_tags = {"amenity": "parking_space", "parking_space": "disabled"}
     add_element(osm, "node/5", bay_tags, lat=offset_latitude(30))
-    bay = create_place(session, name="", category_id=CategoryId.PARKING, is_position_surveyed=True)
+    new_place.name, new_place.category_id = "", CategoryId.PARKING
 
-    push_measurement(bay, bayWidthCm=360)
+    push_measurement(new_place, bayWidthCm=360)
 
-    assert osm.elements[bay.osm_id]["tags"] == bay_tags | {"parking_space:width": "3.6"}
+    assert osm.elements[new_place.osm_id]["tags"] == bay_tags | {"parking_space:width": "3.6"}

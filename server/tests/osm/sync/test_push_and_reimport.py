@@ -5,9 +5,9 @@ from sqlalchemy import select
 
 from dev.fake_osm.seeding import load_place_elements
 from rolvia.measurements.models import Measurement
-from rolvia.places.models import Place
-from tests.factories import CENTER
-from tests.osm.extracts import CAFE, create_extract, create_square
+from rolvia.places.models import Place, PlaceStatus
+from tests.factories import CENTER, create_place
+from tests.osm.extracts import BENCH, CAFE, create_extract, create_square
 
 pytestmark = pytest.mark.usefixtures("linked_client")
 
@@ -20,6 +20,13 @@ def import_place(run_import, extract_path, session, osm):
         return session.scalars(select(Place)).one()
 
     return import_place
+
+
+@pytest.fixture
+def pushed_place(session, user, push_measurement):
+    place = create_place(session, created_by=user.id, is_position_surveyed=True)
+    push_measurement(place)
+    return place
 
 
 def create_extract_of_fake(osm):
@@ -70,3 +77,29 @@ def test_created_place_returns_without_duplicate_or_loss(
 
     assert summary.new_measurement_count == 0
     assert session.execute(select(Place.id, Place.opening_hours)).all() == [(place_id, "24/7")]
+
+
+def test_import_keeps_created_place_outside_of_extract(pushed_place, run_import, osm):
+    run_import(create_extract(BENCH, id=next(osm.new_ids)))
+
+    assert pushed_place.status == PlaceStatus.ACTIVE
+
+
+def test_import_closes_created_place_that_left_extract(pushed_place, run_import, osm):
+    run_import(create_extract_of_fake(osm))
+
+    run_import(create_extract(BENCH))
+
+    assert pushed_place.status == PlaceStatus.CLOSED
+
+
+def test_deletion_of_pushed_measurement_does_not_restore_value_that_it_replaced_in_osm(
+    linked_client, import_place, push_measurement, run_import, osm
+):
+    place = import_place(create_extract(CAFE | {"entrance:width": "0.9"}))
+    measurement = push_measurement(place, doorWidthCm=60)
+
+    linked_client.delete(f"/measurements/{measurement.id}")
+    run_import(create_extract_of_fake(osm))
+
+    assert place.current_measurement is None

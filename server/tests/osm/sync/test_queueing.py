@@ -83,6 +83,27 @@ def test_batch_after_new_link_pushes_measurement_of_revoked_link(
     assert measurement.synced_to_osm
 
 
+def test_measurement_with_revoked_link_asks_for_new_link(
+    linked_client, push_measurement, place, osm
+):
+    osm.users_by_token.clear()
+    push_measurement(place)
+
+    measurement = push_measurement(place, pushToOsm=True)
+
+    assert linked_client.get("/osm/link").json()["state"] == "revoked"
+    assert get_sync_outcome(measurement) == ("failed", "link_revoked")
+
+
+def test_edit_with_revoked_link_asks_for_new_link(linked_client, push_measurement, place, osm):
+    osm.users_by_token.clear()
+    measurement = push_measurement(place)
+
+    response = linked_client.patch(f"/measurements/{measurement.id}", json={"doorWidthCm": 80})
+
+    assert response.json()["osmSyncReason"] == "link_revoked"
+
+
 def test_failed_push_is_repeated_only_by_user(
     linked_client, push_measurement, place, osm, run_jobs
 ):

@@ -4,8 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterable
 from uuid import uuid4
 
-from sqlalchemy import Table, Uuid, any_, delete, insert, literal, or_, select, update
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Table, insert, select, update
 from sqlalchemy.orm import Session
 
 from rolvia.columns import get_current_time
@@ -13,6 +12,7 @@ from rolvia.measurements.current import refresh_current_measurements
 from rolvia.measurements.models import Measurement, MeasurementSource
 from rolvia.measurements.schemas import FIELDS_BY_GROUP, MeasuredValues
 from rolvia.osm.extract.contents import ExtractedPlace
+from rolvia.osm.imported_measurements import delete_imported_measurements
 from rolvia.osm.tags.measurements import select_group_values
 from rolvia.places.models import Place
 
@@ -59,15 +59,7 @@ def merge_measurements(session: Session, staged: Table, places: Iterable[Extract
                     measurement_rows.append(row | {"place_id": stored_place.id})
 
     for group, place_ids in changed_place_ids_by_group.items():
-        session.execute(
-            delete(Measurement).where(
-                Measurement.source == MeasurementSource.OSM,
-                Measurement.place_id == any_(literal(place_ids, ARRAY(Uuid))),
-                or_(
-                    *(getattr(Measurement, field).is_not(None) for field in FIELDS_BY_GROUP[group])
-                ),
-            )
-        )
+        delete_imported_measurements(session, place_ids, group)
     if measurement_rows:
         session.execute(insert(Measurement).execution_options(render_nulls=True), measurement_rows)
     session.execute(update(Place), place_rows)

@@ -5,7 +5,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    BigInteger,
     ColumnElement,
     Insert,
     Table,
@@ -14,6 +13,7 @@ from sqlalchemy import (
     any_,
     case,
     exists,
+    false,
     func,
     insert,
     literal,
@@ -25,7 +25,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from rolvia.osm.import_errors import MassClosureError
-from rolvia.osm.merge.staging import DESCRIPTIVE_COLUMNS, create_place_id
+from rolvia.osm.merge.staging import DESCRIPTIVE_COLUMNS
 from rolvia.places.models import Place, PlaceStatus
 
 # An import that exceeds both limits needs the operator's confirmation.
@@ -51,10 +51,6 @@ def _is_edited(column: str) -> ColumnElement[bool]:
     return Place.edited_columns.bool_op("&&")(list(group))
 
 
-def _parse_element_id(osm_id_column: Any) -> ColumnElement[int]:
-    return func.split_part(osm_id_column, "/", 2).cast(BigInteger)
-
-
 def insert_new_places(session: Session, staged: Table) -> Sequence[UUID]:
     # Without osm_values, so that merge_measurements sees the values as changed.
     columns = ("id", "osm_id", "osm_version", *DESCRIPTIVE_COLUMNS)
@@ -70,6 +66,7 @@ def update_changed_places(session: Session, staged: Table) -> Sequence[UUID]:
         for name in DESCRIPTIVE_COLUMNS
     }
     values[place_columns.osm_version] = func.greatest(Place.osm_version, staged.c.osm_version)
+    values[place_columns.is_awaiting_import] = false()
     has_changed = tuple_(*values).is_distinct_from(tuple_(*values.values()))
     statement = update(Place).where(Place.osm_id == staged.c.osm_id, has_changed).values(values)
     return _execute_returning_ids(session, statement.values(updated_at=func.now()))
@@ -88,24 +85,10 @@ def close_missing_places(
     session: Session, staged: Table, *, allow_mass_closure: bool
 ) -> Sequence[UUID]:
     is_active_osm_place = Place.osm_id.is_not(None) & (Place.status == PlaceStatus.ACTIVE)
-    is_closable = is_active_osm_place & ~_is_edited("status")
-    missing_places = session.execute(
-        select(Place.id, Place.osm_id, _parse_element_id(Place.osm_id).label("element_id")).where(
-            is_closable, ~exists().where(staged.c.osm_id == Place.osm_id)
-        )
-    )
-    highest_node_id = session.scalar(
-        select(func.max(_parse_element_id(staged.c.osm_id))).where(
-            staged.c.osm_id.startswith("node/")
-        )
-    )
-    # A user's place has a random id, and a node that our push created. OSM assigns node ids in
-    # ascending order, so only an extract with a higher one is known to be newer than that push.
-    place_ids = [
-        place.id
-        for place in missing_places
-        if place.id == create_place_id(place.osm_id) or place.element_id < (highest_node_id or 0)
-    ]
+    is_closable = is_active_osm_place & ~_is_edited("status") & ~Place.is_awaiting_import
+    place_ids = session.scalars(
+        select(Place.id).where(is_closable, ~exists().where(staged.c.osm_id == Place.osm_id))
+    ).all()
     if len(place_ids) > MAX_CLOSED_COUNT and not allow_mass_closure:
         active_count = session.scalars(select(func.count()).where(is_active_osm_place)).one()
         if 100 * len(place_ids) > MAX_CLOSED_PERCENT * active_count:

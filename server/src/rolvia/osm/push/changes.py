@@ -13,7 +13,7 @@ from rolvia.osm.models import OsmLink
 from rolvia.osm.push.duplicates import has_possible_duplicate
 from rolvia.osm.tags.categories import find_skip_reason, match_category
 from rolvia.osm.tags.measurements import OsmValues, parse_place_values
-from rolvia.osm.tags.writing import create_place_tags, merge_values
+from rolvia.osm.tags.writing import create_place_tags, find_keys_stating_values, merge_values
 from rolvia.places.categories import CategoryId
 from rolvia.places.models import Place
 
@@ -53,12 +53,20 @@ def _is_same_place(element: OsmElement, place: Place) -> bool:
 
 def _has_newer_value(element: OsmElement, push: Push) -> bool:
     """Return whether the push would replace a value that may have been edited after the survey."""
-    element_values = parse_place_values(element.tags, CategoryId(push.place.category_id))
-    has_foreign_value = any(
+    if element.timestamp and element.timestamp <= push.measured_at:
+        return False
+    category_id = CategoryId(push.place.category_id)
+    element_values = parse_place_values(element.tags, category_id)
+    if any(
         element_values.get(field) not in (value, push.place.osm_values.get(field))
         for field, value in push.values.items()
-    )
-    return has_foreign_value and (element.timestamp is None or element.timestamp > push.measured_at)
+    ):
+        return True
+    # Parsed values miss an edit of a secondary key, of the step count, or to a text like `limited`.
+    merged_tags = merge_values(element.tags, category_id, push.values)
+    replaced_keys = {key for key, text in element.tags.items() if merged_tags.get(key) != text}
+    known_keys = find_keys_stating_values(element.tags, category_id, push.place.osm_values)
+    return element.version != push.place.osm_version and not replaced_keys <= known_keys
 
 
 def _prepare_new_node(client: OsmClient, place: Place) -> OsmElement:

@@ -8,11 +8,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from rolvia.columns import get_current_time
+from rolvia.measurements.current import refresh_current_measurements
 from rolvia.measurements.models import Measurement, OsmSyncReason, OsmSyncState
 from rolvia.measurements.schemas import FIELDS_BY_GROUP
 from rolvia.osm.api import errors
 from rolvia.osm.api.elements import OsmElement
 from rolvia.osm.backoff import calculate_next_attempt_time
+from rolvia.osm.imported_measurements import delete_imported_measurements
 from rolvia.osm.models import OsmLink, OsmUpload
 from rolvia.osm.push.changes import Push, PushStoppedError
 from rolvia.osm.push.rules import select_pushable_values
@@ -36,8 +38,8 @@ _REASONS_BY_ERROR_CLASS: dict[type[Exception], OsmSyncReason] = {
 }
 
 
-def delete_upload(session: Session, place_id: UUID) -> None:
-    session.execute(delete(OsmUpload).filter_by(place_id=place_id))
+def delete_upload(session: Session, changeset_id: int) -> None:
+    session.execute(delete(OsmUpload).filter_by(changeset_id=changeset_id))
 
 
 def _store_element(
@@ -47,7 +49,7 @@ def _store_element(
         # An import that ran while the upload's outcome was unknown has added the node as a place.
         duplicate = update(Place).filter_by(osm_id=element.osm_id)
         session.execute(duplicate.values(osm_id=None, status=PlaceStatus.HIDDEN))
-    place.osm_id = element.osm_id
+        place.osm_id, place.is_awaiting_import = element.osm_id, True
     if element.version < (place.osm_version or 0):
         return
     element_values = parse_place_values(element.tags, CategoryId(place.category_id))
@@ -55,8 +57,13 @@ def _store_element(
     for group in FIELDS_BY_GROUP:
         # Another group keeps its stored values, so that the next import sees a mapper's change.
         is_pushed = bool(select_group_values(pushed_values, group))
-        osm_values |= select_group_values(element_values if is_pushed else place.osm_values, group)
+        values = select_group_values(element_values if is_pushed else place.osm_values, group)
+        if values != select_group_values(place.osm_values, group):
+            # They would become current again if the pushed measurement is deleted.
+            delete_imported_measurements(session, [place.id], group)
+        osm_values |= values
     place.osm_version, place.osm_values = element.version, osm_values
+    refresh_current_measurements(session, [place.id])
 
 
 def record_success(
@@ -69,7 +76,6 @@ def record_success(
     place = find_place(session, place_id, for_update=True)
     if place is None:
         return
-    delete_upload(session, place_id)
     _store_element(session, place, element, pushed_values)
     measurement = session.get(Measurement, measurement_id)
     # A measurement that was edited during the push stays pending.

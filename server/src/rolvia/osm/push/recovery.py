@@ -52,7 +52,7 @@ def _postpone_recovery(context: AppContext, upload: OsmUpload, error: OsmApiErro
     else:
         next_attempt_at = calculate_next_attempt_time(attempt_count)
     with context.session_factory.begin() as session:
-        statement = update(OsmUpload).filter_by(place_id=upload.place_id)
+        statement = update(OsmUpload).filter_by(changeset_id=upload.changeset_id)
         session.execute(
             statement.values(attempt_count=attempt_count, next_attempt_at=next_attempt_at)
         )
@@ -73,8 +73,7 @@ def recover_upload(context: AppContext, config: OsmConfig, place_id: UUID) -> bo
         _postpone_recovery(context, upload, error)
         return False
     with context.session_factory.begin() as session:
-        if element is None:
-            delete_upload(session, place_id)
-        else:
+        if element:
             record_success(session, place_id, upload.measurement_id, upload.pushed_values, element)
+        delete_upload(session, upload.changeset_id)
     return True

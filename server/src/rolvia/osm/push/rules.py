@@ -43,7 +43,9 @@ def find_exclusion_reason(measurement: Measurement, place: Place) -> OsmSyncReas
         return OsmSyncReason.CATEGORY_UNSUPPORTED
     if place.osm_id is None and category_id not in CREATABLE_CATEGORIES:
         return OsmSyncReason.CATEGORY_UNSUPPORTED
-    if place.osm_id is None and not place.is_position_surveyed:
+    # A new node publishes the place's name and position, which must be its author's own survey.
+    is_own_survey = place.is_position_surveyed and place.created_by == measurement.user_id
+    if place.osm_id is None and not is_own_survey:
         return OsmSyncReason.POSITION_NOT_SURVEYED
     if not select_pushable_values(measurement, place):
         return OsmSyncReason.SUPERSEDED

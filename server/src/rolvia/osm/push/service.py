@@ -8,9 +8,11 @@ from sqlalchemy.orm import Session
 from rolvia.contributions.ownership import get_own_contribution_for_update
 from rolvia.errors import ConflictError
 from rolvia.measurements.models import Measurement, OsmSyncReason, OsmSyncState
-from rolvia.osm.links.tokens import is_user_linked
+from rolvia.osm.links.tokens import get_link_state, is_user_linked
+from rolvia.osm.models import OsmLink
 from rolvia.osm.push.job import PUSH_PLACE_JOB
 from rolvia.osm.push.rules import find_exclusion_reason
+from rolvia.osm.schemas import OsmLinkState
 from rolvia.places.models import Place
 from rolvia.places.service import get_place
 from rolvia.services import AppContext, JobQueue, enqueue_after_commit
@@ -30,6 +32,20 @@ def _queue_push(session: Session, job_queue: JobQueue, measurement: Measurement)
         enqueue_after_commit(session, job_queue, PUSH_PLACE_JOB, measurement.place_id)
 
 
+def _request_push(
+    session: Session, context: AppContext, measurement: Measurement, user_id: UUID
+) -> None:
+    link_state = get_link_state(context.settings, session.get(OsmLink, user_id))
+    if link_state is OsmLinkState.LINKED:
+        _queue_push(session, context.services.job_queue, measurement)
+    elif link_state is not OsmLinkState.REVOKED:
+        measurement.set_osm_sync_state(OsmSyncState.NOT_REQUESTED)
+    elif reason := find_exclusion_reason(measurement, get_place(session, measurement.place_id)):
+        measurement.set_osm_sync_state(OsmSyncState.EXCLUDED, reason)
+    else:
+        measurement.set_osm_sync_state(OsmSyncState.FAILED, OsmSyncReason.LINK_REVOKED)
+
+
 def queue_new_measurement(
     session: Session,
     context: AppContext,
@@ -38,11 +54,9 @@ def queue_new_measurement(
     user_id: UUID,
     push_to_osm: bool,
 ) -> None:
-    if not is_user_linked(session, context.settings, user_id):
-        return
     if push_to_osm:
-        _queue_push(session, context.services.job_queue, measurement)
-    else:
+        _request_push(session, context, measurement, user_id)
+    elif is_user_linked(session, context.settings, user_id):
         measurement.set_osm_sync_state(OsmSyncState.DECLINED)
 
 
@@ -50,12 +64,8 @@ def queue_edited_measurement(
     session: Session, context: AppContext, measurement: Measurement, *, user_id: UUID
 ) -> None:
     """Push the new values, if the user had asked to push the previous ones."""
-    if measurement.osm_sync_state in (OsmSyncState.NOT_REQUESTED, OsmSyncState.DECLINED):
-        return
-    if is_user_linked(session, context.settings, user_id):
-        _queue_push(session, context.services.job_queue, measurement)
-    else:
-        measurement.set_osm_sync_state(OsmSyncState.NOT_REQUESTED)
+    if measurement.osm_sync_state not in (OsmSyncState.NOT_REQUESTED, OsmSyncState.DECLINED):
+        _request_push(session, context, measurement, user_id)
 
 
 def queue_own_measurement(

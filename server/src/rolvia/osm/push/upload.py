@@ -5,7 +5,7 @@ from contextlib import suppress
 
 from sqlalchemy.orm import Session, sessionmaker
 
-from rolvia.measurements.models import OsmSyncReason
+from rolvia.measurements.models import Measurement, OsmSyncState
 from rolvia.osm.api.client import OsmClient
 from rolvia.osm.api.elements import GENERATOR, OsmElement
 from rolvia.osm.api.errors import (
@@ -18,6 +18,7 @@ from rolvia.osm.api.errors import (
 from rolvia.osm.models import OsmUpload
 from rolvia.osm.push.changes import Push, PushStoppedError, prepare_change
 from rolvia.osm.push.outcomes import delete_upload, record_failure, record_success
+from rolvia.osm.push.rules import find_exclusion_reason, select_pushable_values
 from rolvia.osm.tags.measurements import select_group_values
 from rolvia.osm.tags.writing import format_tag_text
 from rolvia.places.service import find_place
@@ -43,6 +44,25 @@ def _create_changeset_tags(push: Push, element: OsmElement) -> dict[str, str]:
     return {"created_by": GENERATOR, "comment": format_tag_text(comment), "source": "survey"}
 
 
+def _is_push_current(session: Session, push: Push) -> bool:
+    """Lock the place, and return whether the snapshot in push still describes the database.
+
+    The user can have withdrawn the measurement. Another worker can have taken the place over,
+    because a lost database connection releases the job's advisory lock.
+    """
+    place = find_place(session, push.place.id, for_update=True)
+    measurement = session.get(Measurement, push.measurement_id)
+    other_upload = session.get(OsmUpload, push.place.id)
+    if place is None or measurement is None or other_upload is not None:
+        return False
+    return (
+        place.osm_id == push.place.osm_id
+        and measurement.osm_sync_state is OsmSyncState.PENDING
+        and find_exclusion_reason(measurement, place) is None
+        and select_pushable_values(measurement, place) == push.values
+    )
+
+
 class MeasurementUploader:
     def __init__(
         self, session_factory: sessionmaker[Session], client: OsmClient, push: Push
@@ -65,17 +85,21 @@ class MeasurementUploader:
         except (OsmApiError, PushStoppedError) as error:
             with self._session_factory.begin() as session:
                 record_failure(session, push, error)
-                delete_upload(session, push.place.id)
+                self._delete_upload_row(session)
         else:
             with self._session_factory.begin() as session:
-                record_success(session, push.place.id, push.measurement_id, push.values, element)
+                if element:
+                    record_success(
+                        session, push.place.id, push.measurement_id, push.values, element
+                    )
+                self._delete_upload_row(session)
         if self._changeset_id is not None:
             # An open changeset closes itself after an hour.
             with suppress(OsmApiError):
                 self._client.close_changeset(self._changeset_id)
 
-    def _merge_and_upload(self) -> OsmElement:
-        """Return the element as it is in OSM afterwards."""
+    def _merge_and_upload(self) -> OsmElement | None:
+        """Return the element as it is in OSM afterwards, or None if the push became stale."""
         error_counts = Counter[type[OsmApiError]]()
         while True:
             element, needs_upload = prepare_change(self._client, self._push)
@@ -85,7 +109,8 @@ class MeasurementUploader:
                 self._changeset_id = self._client.create_changeset(
                     _create_changeset_tags(self._push, element)
                 )
-                self._commit_upload_row(self._changeset_id)
+                if not self._try_commit_upload_row(self._changeset_id):
+                    return None
             try:
                 return self._client.upload_element(self._changeset_id, element)
             except OsmApiError as error:
@@ -93,14 +118,15 @@ class MeasurementUploader:
                 if error_counts[type(error)] > _MAX_REPEAT_COUNTS.get(type(error), 0):
                     raise
                 if isinstance(error, ChangesetClosedError):
+                    with self._session_factory.begin() as session:
+                        self._delete_upload_row(session)
                     self._changeset_id = None
 
-    def _commit_upload_row(self, changeset_id: int) -> None:
+    def _try_commit_upload_row(self, changeset_id: int) -> bool:
         push = self._push
         with self._session_factory.begin() as session:
-            if find_place(session, push.place.id, for_update=True) is None:
-                raise PushStoppedError(OsmSyncReason.PLACE_INACTIVE)
-            delete_upload(session, push.place.id)
+            if not _is_push_current(session, push):
+                return False
             session.add(
                 OsmUpload(
                     place_id=push.place.id,
@@ -110,3 +136,8 @@ class MeasurementUploader:
                     pushed_values=push.values,
                 )
             )
+        return True
+
+    def _delete_upload_row(self, session: Session) -> None:
+        if self._changeset_id is not None:
+            delete_upload(session, self._changeset_id)

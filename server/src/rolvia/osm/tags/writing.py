@@ -7,6 +7,7 @@ from rolvia.osm.tags.measurements import (
     PLACE_KEYS,
     STEP_COUNT_KEY,
     TOILET_KEYS,
+    KeysByField,
     OsmValues,
     parse_field_value,
     parse_highest_count,
@@ -55,12 +56,15 @@ def _format_value(value: int | bool) -> str:
     return f"{value / 100:g}"
 
 
+def _get_keys_by_field(category_id: CategoryId) -> KeysByField:
+    return TOILET_KEYS if category_id is CategoryId.TOILET else PLACE_KEYS
+
+
 def merge_values(tags: Tags, category_id: CategoryId, values: OsmValues) -> dict[str, str]:
     """Return tags with values written into them. A tag that already means its value stays."""
-    keys_by_field = TOILET_KEYS if category_id is CategoryId.TOILET else PLACE_KEYS
     merged_tags = dict(tags)
     for field, value in values.items():
-        primary_key, *other_keys = keys_by_field[field]
+        primary_key, *other_keys = _get_keys_by_field(category_id)[field]
         for key in [primary_key, *(key for key in other_keys if key in tags)]:
             if parse_field_value(field, tags.get(key, "")) != value:
                 merged_tags[key] = _format_value(value)
@@ -74,6 +78,16 @@ def merge_values(tags: Tags, category_id: CategoryId, values: OsmValues) -> dict
         else:
             del merged_tags[STEP_COUNT_KEY]
     return merged_tags
+
+
+def find_keys_stating_values(tags: Tags, category_id: CategoryId, values: OsmValues) -> set[str]:
+    """Return the keys of tags whose text means the value that their field has in values."""
+    return {
+        key
+        for field, value in values.items()
+        for key in _get_keys_by_field(category_id)[field]
+        if parse_field_value(field, tags.get(key, "")) == value
+    }
 
 
 def create_place_tags(category_id: CategoryId, function_type: str | None, name: str) -> Tags:
