@@ -40,7 +40,7 @@ test('visit: blocked at the entrance', async ({page}) => {
   await openPlaceDetail(page, 'De Kelder');
   await captureVisit(page, 'place-detail-visit-blocked');
 
-  await pressButton(page, /^Entrance, Does not fit/);
+  await pressButton(page, /^Entrance, .*Does not fit$/);
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureState(page, 'place-detail-visit-entrance');
 });
