@@ -102,6 +102,10 @@ def test_parse_way_returns_worst_surface(tags, expected):
         ("highway=steps|ramp:wheelchair=yes|conveying=forward", ["steps"]),
         ("conveying=reversible", ["steps"]),
         ("conveying=no", []),
+        ("step_count=6", ["steps"]),
+        ("step_count=0", []),
+        ("footway=crossing|kerb=raised", ["kerb"]),
+        ("footway=sidewalk|kerb=raised", []),
         ("width=2|maxwidth:physical=0,7", ["narrow"]),
         ("width=0.7|wheelchair=yes", ["narrow"]),
         ("width=60", []),
@@ -161,7 +165,14 @@ class KeyRecordingTags(UserDict):
 
 
 @pytest.mark.parametrize(
-    "text", ["", "highway=residential", "highway=elevator", "highway=steps|step_count=1"]
+    "text",
+    [
+        "",
+        "highway=residential",
+        "highway=elevator",
+        "highway=steps|step_count=1",
+        "highway=footway|footway=crossing|barrier=kerb",
+    ],
 )
 def test_way_keys_holds_every_key_that_parse_way_reads(text):
     tags = KeyRecordingTags(text)

@@ -1,4 +1,4 @@
-"""Reads the routing attributes of a node: kerbs, barriers, crossings and lifts."""
+"""Reads the routing attributes of a node: kerbs, barriers, steps, crossings and lifts."""
 
 from typing import NamedTuple
 
@@ -13,6 +13,7 @@ from rolvia.routing.attributes import (
     KerbAccuracy,
 )
 from rolvia.routing.building.access_tags import parse_access
+from rolvia.routing.building.step_tags import parse_steps
 from rolvia.routing.building.tag_values import select_limiting_width, split_values
 from rolvia.routing.schemas import WarningCause
 
@@ -74,7 +75,7 @@ def _parse_kerb_type(text: str) -> Kerb:
 
 def parse_kerb(tags: Tags) -> Kerb | None:
     """Return the kerb of a node or of a barrier=kerb way, or None when it is not one."""
-    is_kerb_barrier = tags.get("barrier") == "kerb"
+    is_kerb_barrier = "kerb" in split_values(tags.get("barrier", ""))
     if not (is_kerb_barrier or "kerb" in tags or "kerb:height" in tags):
         return None
     if any(tags.get(key) in values for key, values in STOP_TAGS.items()):
@@ -90,7 +91,8 @@ def parse_node(tags: Tags) -> NodeProperties:
     is_crossing = tags.get("highway") == "crossing"
     is_elevator = tags.get("highway") == "elevator"
     is_barrier = "barrier" in tags
-    if not (kerb or is_crossing or is_elevator or is_barrier):
+    steps = parse_steps(tags) if is_barrier or tags.get("highway") == "steps" else None
+    if not (kerb or steps or is_crossing or is_elevator or is_barrier):
         return NodeProperties()
 
     access, restricted_modes = parse_access(tags if is_barrier or is_elevator else {}, Access.ALL)
@@ -103,6 +105,7 @@ def parse_node(tags: Tags) -> NodeProperties:
     attributes = Attributes(
         restricted_modes=restricted_modes,
         width_cm=select_limiting_width(gaps_cm),
+        steps=steps,
         kerb=kerb,
         blocking_barrier=None if tags.get("wheelchair") == "yes" else blocking_barrier,
         is_listed_not_accessible=tags.get("wheelchair") == "no",

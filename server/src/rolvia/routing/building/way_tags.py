@@ -3,14 +3,13 @@
 import math
 from typing import NamedTuple
 
-from rolvia.osm.lengths import parse_height_cm, parse_incline_percent, parse_width_cm
+from rolvia.osm.lengths import parse_incline_percent, parse_width_cm
 from rolvia.osm.tags.values import Tags
 from rolvia.routing.attributes import (
     ROAD_CLASSES,
     Access,
     Attributes,
     Sidewalk,
-    Steps,
     Surface,
     WayClass,
 )
@@ -20,11 +19,12 @@ from rolvia.routing.building.access_tags import (
     parse_directions,
     parse_sidepath_modes,
 )
+from rolvia.routing.building.node_tags import parse_kerb
+from rolvia.routing.building.step_tags import parse_steps
 from rolvia.routing.building.tag_values import select_limiting_width, split_values
 from rolvia.routing.schemas import WayType
 
 MAX_GENTLE_INCLINE_PERCENT = 6
-MAX_STEP_COUNT_DIGITS = 4
 
 # The class and default access of each `highway` value, as in Belgium. Others are never routable.
 HIGHWAYS = {
@@ -77,6 +77,7 @@ WAY_KEYS = frozenset(
         *("highway", "railway", "motorroad", "is_sidepath", "wheelchair", "incline"),
         *("surface", "tracktype", "smoothness", "maxwidth:physical", "width", "door:width"),
         *("conveying", "ramp:wheelchair", "step_count", "step:height"),
+        *("barrier", "kerb", "kerb:height", "height", "public_transport"),
         *("tunnel", "location", "layer", "level"),
         *("foot", "bicycle", "vehicle", "access", "locked"),
         *("oneway", "oneway:foot", "oneway:bicycle", "junction"),
@@ -113,17 +114,6 @@ def _parse_sidewalk(tags: Tags) -> Sidewalk:
     return next((kind for kind, names in SIDEWALK_VALUES if names & values), Sidewalk.UNKNOWN)
 
 
-def _parse_steps(tags: Tags) -> Steps | None:
-    if tags.get("conveying", "no") != "no":
-        return Steps(is_escalator=True)
-    if tags.get("highway") != "steps" or tags.get("ramp:wheelchair") == "yes":
-        return None
-    text = tags.get("step_count", "")
-    step_count = int(text) if text.isdecimal() and len(text) <= MAX_STEP_COUNT_DIGITS else 0
-    height_cm = parse_height_cm(tags.get("step:height")) if step_count == 1 else None
-    return Steps(step_count or None, height_cm)
-
-
 def _parse_width_cm(tags: Tags) -> int | None:
     widths_cm = [
         parse_width_cm(tags.get(key), is_way=True) for key in ("maxwidth:physical", "width")
@@ -152,7 +142,7 @@ def _parse_attributes(tags: Tags, way_class: WayClass) -> Attributes:
         width_cm=_parse_width_cm(tags),
         is_steep=exceeds_incline or tags.get("incline") == "steep",
         incline_percent=math.ceil(incline_percent) if exceeds_incline else None,
-        steps=_parse_steps(tags),
+        steps=parse_steps(tags),
         is_listed_not_accessible=tags.get("wheelchair") == "no",
         is_listed_limited=tags.get("wheelchair") == "limited",
         is_elevator=tags.get("highway") == "elevator",
@@ -173,10 +163,16 @@ def parse_way(tags: Tags) -> WayProperties | None:
     is_road = way_class in ROAD_CLASSES
     roles = set() if is_road else {tags.get(key) for key in PATH_ROLE_KEYS}
     default_type = WayType.STREET if is_road or "sidewalk" in roles else WayType.PATH
+    is_crossing = "crossing" in roles
+    attributes = _parse_attributes(tags, way_class)._replace(
+        restricted_modes=restricted_modes,
+        # On another way, `kerb` describes its side.
+        kerb=parse_kerb(tags) if is_crossing else None,
+    )
     return WayProperties(
         access=access & parse_directions(tags),
-        attributes=_parse_attributes(tags, way_class)._replace(restricted_modes=restricted_modes),
+        attributes=attributes,
         way_type=WAY_TYPES_BY_HIGHWAY.get(highway, default_type),
-        is_crossing="crossing" in roles,
+        is_crossing=is_crossing,
         is_sidepath=bool(roles & SIDEPATH_ROLES) or tags.get("is_sidepath") == "yes",
     )
