@@ -107,3 +107,12 @@ def test_obstacle_on_a_sidewalk_does_not_block_the_way_beside_it(client, session
     create_obstacle(session, offset=(80, 5))
 
     assert get_route(client, mode="bike")["distanceM"] == DIRECT_M
+
+
+@pytest.mark.parametrize("direction", [1, -1])
+def test_obstacle_blocks_two_ways_over_the_same_nodes(client, session, network, direction):
+    network.add_way([(50, 0), (100, 0), (150, 0)][::direction], "highway=pedestrian")
+    network.import_graph()
+    create_obstacle(session)
+
+    assert get_route(client)["distanceM"] == DETOUR_M

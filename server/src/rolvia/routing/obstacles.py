@@ -1,6 +1,7 @@
 """Contributors' obstacles. They are read for each request, so a change needs no invalidation."""
 
-from collections.abc import Iterable
+import math
+from collections.abc import Iterable, Iterator
 from typing import NamedTuple
 from uuid import UUID
 
@@ -46,14 +47,31 @@ def list_obstacles(session: Session, bbox: BoundingBox) -> list[Obstacle]:
     ]
 
 
+def _find_coincident_positions(graph: Graph, position: EdgePosition) -> Iterator[EdgePosition]:
+    """Yield position on each edge with its nodes and length, as two adjacent squares have."""
+    arrays = graph.arrays
+    edge = arrays.edges[position.edge_index]
+    start_node, end_node, length_m = edge["start_node"], edge["end_node"], edge["length_m"]
+    arcs = arrays.arcs[arrays.arc_offsets[start_node] : arrays.arc_offsets[start_node + 1]]
+    for index in {arc // 2 for arc in arcs.tolist()}:
+        other = arrays.edges[index]
+        has_same_nodes = {other["start_node"], other["end_node"]} == {start_node, end_node}
+        if has_same_nodes and math.isclose(other["length_m"], length_m, abs_tol=1e-3):
+            fraction = position.offset_m / length_m
+            is_reversed = other["start_node"] != start_node
+            offset_m = other["length_m"] * (1 - fraction if is_reversed else fraction)
+            yield position._replace(edge_index=index, offset_m=float(offset_m))
+
+
 def locate_obstacles(
     graph: Graph, obstacles: Iterable[Obstacle], profile: RouteProfile
 ) -> dict[int, list[EdgeObstacle]]:
     """Return the obstacles by edge index, without those that are far from every edge."""
     obstacles_by_edge: dict[int, list[EdgeObstacle]] = {}
     for place_id, point, passage, is_imported in obstacles:
-        if position := snap_obstacle(graph, point, profile):
+        if nearest := snap_obstacle(graph, point, profile):
             finding = evaluate_obstacle(place_id, passage, profile, is_imported=is_imported)
-            edge_obstacles = obstacles_by_edge.setdefault(position.edge_index, [])
-            edge_obstacles.append(EdgeObstacle(position, finding))
+            for position in _find_coincident_positions(graph, nearest):
+                edge_obstacles = obstacles_by_edge.setdefault(position.edge_index, [])
+                edge_obstacles.append(EdgeObstacle(position, finding))
     return obstacles_by_edge
