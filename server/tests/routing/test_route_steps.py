@@ -68,6 +68,25 @@ def test_turn_between_unnamed_paths_is_a_step_only_at_a_junction(network):
     ]
 
 
+def test_two_close_turns_onto_a_parallel_way_are_two_steps(network):
+    network.add_way([ORIGIN, MIDDLE], "highway=residential|name=Main")
+    network.add_way([MIDDLE, (100, -12)])
+    network.add_way([(100, -12), (0, -12)], "highway=path|name=Park")
+
+    route = network.calculate_route(destination=(0, -12))
+
+    assert [step.maneuver for step in route.steps] == ["depart", "right", "right", "arrive"]
+
+
+@pytest.mark.parametrize(("tags", "expected"), [("area=yes", "Market"), ("", None)])
+def test_unnamed_path_across_a_square_takes_its_name(network, tags, expected):
+    outline = [ORIGIN, (0, 80), (200, 80), DESTINATION, (200, -80), (0, -80), ORIGIN]
+    network.add_way(outline, f"highway=pedestrian|name=Market|{tags}")
+    network.add_way([ORIGIN, DESTINATION], "highway=pedestrian")
+
+    assert network.calculate_route().steps[0].street_name == expected
+
+
 def test_step_has_its_position_and_bearing(junction):
     steps = junction.calculate_route((0, 6), (94, 100)).steps
 

@@ -108,13 +108,28 @@ def _split_into_legs(graph: Graph, line: RouteLine) -> list[_Leg]:
     return [_Leg(*row) for row in zip(*columns, strict=True)]
 
 
+def _is_u_turn_onto_another_way(previous: _Leg, current: _Leg) -> bool:
+    is_u_turn = classify_turn(_calculate_turn_angle(previous, current)) is Maneuver.U_TURN
+    return is_u_turn and previous.name_index != current.name_index
+
+
+def _find_longest_leg(legs: list[_Leg]) -> _Leg:
+    return max(legs, key=lambda leg: leg.length_m)
+
+
 def _remove_short_legs(legs: list[_Leg]) -> list[_Leg]:
-    long_legs = [
-        leg
-        for leg in legs
-        if leg.length_m > (0 if leg.way_type in ALWAYS_ANNOUNCED_TYPES else MIN_LEG_LENGTH_M)
-    ]
-    return long_legs or [max(legs, key=lambda leg: leg.length_m)]
+    """A short leg stays where two turns onto another way would otherwise read as a U-turn."""
+    kept_legs: list[_Leg] = []
+    short_legs: list[_Leg] = []
+    for leg in legs:
+        if leg.length_m <= (0 if leg.way_type in ALWAYS_ANNOUNCED_TYPES else MIN_LEG_LENGTH_M):
+            short_legs.append(leg)
+            continue
+        if kept_legs and short_legs and _is_u_turn_onto_another_way(kept_legs[-1], leg):
+            kept_legs.append(_find_longest_leg(short_legs))
+        kept_legs.append(leg)
+        short_legs = []
+    return kept_legs or [_find_longest_leg(legs)]
 
 
 def _is_continuation(previous: _Leg, current: _Leg) -> bool:

@@ -88,7 +88,7 @@ def _read_area_tags(extract_path: Path) -> dict[int, dict[str, str]]:
     """Return the tags of each routable multipolygon, by the ids of its member ways."""
     processor = FileProcessor(extract_path, RELATION).with_filter(TagFilter(*AREA_TAGS))
     return {
-        member.ref: dict(relation.tags)
+        member.ref: dict(relation.tags, area="yes")
         for relation in processor.with_filter(TagFilter(("type", "multipolygon")))
         if isinstance(relation, Relation)
         for member in relation.members

@@ -74,7 +74,7 @@ WAY_TYPES_BY_HIGHWAY = {
 # Every key that parse_way reads.
 WAY_KEYS = frozenset(
     (
-        *("highway", "railway", "motorroad", "is_sidepath", "wheelchair", "incline"),
+        *("highway", "railway", "motorroad", "is_sidepath", "wheelchair", "incline", "area"),
         *("surface", "tracktype", "smoothness", "maxwidth:physical", "width", "door:width"),
         *("conveying", "ramp:wheelchair", "step_count", "step:height"),
         *("barrier", "kerb", "kerb:height", "height", "public_transport"),
@@ -93,6 +93,7 @@ class WayProperties(NamedTuple):
     is_crossing: bool
     # It runs beside a street, whose name it takes.
     is_sidepath: bool
+    is_area: bool
 
 
 def _parse_worst_surface(text: str, surfaces: dict[str, Surface]) -> Surface:
@@ -175,4 +176,5 @@ def parse_way(tags: Tags) -> WayProperties | None:
         way_type=WAY_TYPES_BY_HIGHWAY.get(highway, default_type),
         is_crossing=is_crossing,
         is_sidepath=bool(roles & SIDEPATH_ROLES) or tags.get("is_sidepath") == "yes",
+        is_area=tags.get("area") == "yes",
     )
