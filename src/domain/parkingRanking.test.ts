@@ -77,6 +77,28 @@ it.each([900, null])(
   },
 );
 
+it('ranks a disputed bay last', () => {
+  expect(listNames(rankBays([disputedBay, narrowBay], profile))).toEqual([
+    'narrow',
+    'disputed',
+  ]);
+});
+
+it('adds the unchecked distance of a bay to the length of its route', () => {
+  const offNetworkBay = createBay(
+    createPlaceAt('off network', 'parking', 250),
+    {
+      distanceM: 20,
+      originOffsetM: 240,
+    },
+  );
+
+  expect(listNames(rankBays([offNetworkBay, unmeasuredBay], profile))).toEqual([
+    'unmeasured',
+    'off network',
+  ]);
+});
+
 it.each([
   ['a street bay before a garage', [garage, unmeasuredBay], 'unmeasured'],
   [

@@ -2,7 +2,7 @@ import type {PlaceSummary} from '@/api/generated';
 
 import {calculatePlaceFit, type Fit, type FitStatus} from './fit';
 import type {Profile} from './profile';
-import type {RouteSummary} from './route';
+import {calculateUncheckedDistanceM, type RouteSummary} from './route';
 import {sortByKeys} from './sortByKeys';
 
 /** The radius of GET /places/{id}/parking. */
@@ -31,7 +31,13 @@ function isRouteBlocked({route}: NearbyBay): boolean {
   return route?.isCompliant === false;
 }
 
-/** Sorts by fit, then by route length. A bay whose route breaks a limit is below all others. */
+function calculateRouteLengthM({route}: NearbyBay): number {
+  return route === null || route.distanceM === null
+    ? Infinity
+    : route.distanceM + calculateUncheckedDistanceM(route);
+}
+
+/** Sorts by fit, then by route length. Bays whose route breaks a limit follow, then disputed ones. */
 export function rankBays(
   bays: readonly NearbyBay[],
   profile: Profile,
@@ -39,9 +45,10 @@ export function rankBays(
   return sortByKeys(
     bays.map(bay => ({...bay, fit: calculatePlaceFit(bay.place, profile)})),
     bay => [
+      bay.place.isDisputed,
       isRouteBlocked(bay),
       FIT_ORDER.indexOf(bay.fit.status),
-      bay.route?.distanceM ?? Infinity,
+      calculateRouteLengthM(bay),
       bay.straightDistanceM,
     ],
   );

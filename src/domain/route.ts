@@ -25,9 +25,7 @@ export type RouteRequest = {
 };
 
 /** What decides a route's status. A ParkingOption is one; its fields are null without a route. */
-export type RouteSummary = Omit<ParkingOption, 'place'> & {
-  originOffsetM?: number;
-};
+export type RouteSummary = Omit<ParkingOption, 'place'>;
 
 /** Warnings of one kind, in order of distance from the start. */
 export type WarningGroup = [RouteWarning, ...RouteWarning[]];
@@ -64,6 +62,7 @@ export function calculateRouteStatus(summary: RouteSummary): FitStatus {
   }
   return summary.isCompliant &&
     summary.warningKinds.length === 0 &&
+    summary.offsetWarningKinds.length === 0 &&
     calculateUncheckedDistanceM(summary) === 0
     ? 'accessible'
     : 'unknown';

@@ -37,6 +37,8 @@ export function useNearbyBays(
     queryKey: [...PLACES_QUERY_KEY, 'parking', path, query],
     queryFn: async ({signal}) =>
       (await listParkingOptions({client, path, query, signal})).data,
+    // A live update of a bay or an obstacle does not reach this query.
+    staleTime: 0,
   });
   const cached = useNearbyPlaces(
     error && !data ? destination : null,

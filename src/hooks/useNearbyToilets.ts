@@ -14,9 +14,11 @@ import {type RankedList, useRankedPlaces} from './useRankedPlaces';
 
 const TOILET_RADIUS_M = 500;
 
+/** The search widens when selectToilets returns none. */
 export function useNearbyToilets(
   center: LatLng,
   excludedPlaceId?: string,
+  selectToilets = (toilets: RankedToilet[]) => toilets,
 ): RankedList<RankedToilet> {
   const profile = useAtomValue(profileAtom);
   const now = useAtomValue(belgianTimeAtom);
@@ -24,10 +26,12 @@ export function useNearbyToilets(
   return useRankedPlaces(center, {
     radiusM: TOILET_RADIUS_M,
     rankPlaces: nearbyPlaces =>
-      rankToilets(
-        nearbyPlaces.filter(({place}) => place.id !== excludedPlaceId),
-        profile,
-        getOpenState,
+      selectToilets(
+        rankToilets(
+          nearbyPlaces.filter(({place}) => place.id !== excludedPlaceId),
+          profile,
+          getOpenState,
+        ),
       ),
   });
 }

@@ -1,6 +1,6 @@
 import {match, P} from 'ts-pattern';
 
-import type {RouteWarning} from '@/api/generated';
+import type {RouteWarning, WarningKind} from '@/api/generated';
 import {
   calculateUncheckedDistanceM,
   type RouteSummary,
@@ -27,15 +27,20 @@ const stretchCausePattern = P.union(
   'separate_sidewalk',
 );
 
+export function formatWarningKinds(
+  kinds: readonly WarningKind[],
+  t: Translate,
+): string {
+  return joinParts(kinds.map(kind => t(`kinds.${kind}`, {ns})));
+}
+
 /** Returns the cause of the route's status, such as "Rough surface · 2 unknown kerbs". */
 export function formatRouteReason(summary: RouteSummary, t: Translate): string {
   if (summary.isCompliant === null) {
     return t('reason.noRoute', {ns});
   }
   if (!summary.isCompliant) {
-    return joinParts(
-      summary.blockingWarningKinds.map(kind => t(`kinds.${kind}`, {ns})),
-    );
+    return formatWarningKinds(summary.blockingWarningKinds, t);
   }
   const reasons: string[] = summary.warningKinds.map(kind =>
     kind === 'unknown_kerb'
@@ -46,6 +51,10 @@ export function formatRouteReason(summary: RouteSummary, t: Translate): string {
   if (uncheckedDistanceM > 0) {
     const distance = formatDistance(uncheckedDistanceM, t);
     reasons.push(t('reason.unchecked', {ns, distance}));
+  }
+  if (summary.offsetWarningKinds.length > 0) {
+    const barriers = formatWarningKinds(summary.offsetWarningKinds, t);
+    reasons.push(t('reason.offsetBarriers', {ns, barriers}));
   }
   return joinParts(reasons) || t('reason.clear', {ns});
 }

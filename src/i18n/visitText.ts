@@ -4,6 +4,7 @@ import {match, P} from 'ts-pattern';
 import type {PlaceSummary} from '@/api/generated';
 import type {FitReason} from '@/domain/fit';
 import {isGarage, type RankedBay} from '@/domain/parkingRanking';
+import {listPlaceWarnings} from '@/domain/placeWarning';
 import type {Profile} from '@/domain/profile';
 import type {RouteSummary} from '@/domain/route';
 import {
@@ -22,6 +23,10 @@ const TOILET_TAG_PATTERN = /^(toilets:|centralkey$|changing_table$)/;
 
 export function formatDistanceAway(distanceM: number, {t}: I18n): string {
   return t('visit:away', {distance: formatDistance(distanceM, t)});
+}
+
+export function formatPlaceWarnings(place: PlaceSummary, {t}: I18n): string[] {
+  return listPlaceWarnings(place).map(warning => t(`place:${warning}.title`));
 }
 
 /** Most bays have no name. */

@@ -8,6 +8,7 @@ import type {
 import {zParkingOption, zRouteMode} from '@/api/generated/zod.gen';
 import {getCategory} from '@/domain/categories';
 import {calculateDistanceM, type LatLng} from '@/domain/geometry';
+import {PARKING_RADIUS_M} from '@/domain/parkingRanking';
 import {
   type RouteRequest,
   type RouteSummary,
@@ -23,14 +24,14 @@ import {
 import {getVisiblePlace} from './placeHandlers';
 import {createRoute} from '../fixtures/routes';
 
-const PARKING_RADIUS_M = 600;
-
 const MISSING_ROUTE_SUMMARY: RouteSummary = {
   distanceM: null,
   durationS: null,
   isCompliant: null,
   unknownKerbCount: null,
+  originOffsetM: null,
   destinationOffsetM: null,
+  offsetWarningKinds: [],
   warningKinds: [],
   blockingWarningKinds: [],
 };

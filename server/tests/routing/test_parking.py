@@ -55,12 +55,12 @@ def test_option_lists_the_warning_kinds_of_a_compliant_route(client, session, pl
 
 
 def test_option_equals_the_route_from_the_bay(client, session, place):
-    create_bay(session, (4, 150))
-    route = client.get("/route", params=create_route_parameters((4, 150), ORIGIN)).json()
+    create_bay(session, (60, 150))
+    route = client.get("/route", params=create_route_parameters((60, 150), ORIGIN)).json()
 
     [option] = list_options(client, place)
 
-    keys = ("distanceM", "durationS", "isCompliant", "unknownKerbCount")
+    keys = ("distanceM", "durationS", "isCompliant", "unknownKerbCount", "originOffsetM")
     assert [option[key] for key in keys] == [route[key] for key in keys]
 
 

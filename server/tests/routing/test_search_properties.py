@@ -20,7 +20,7 @@ from rolvia.routing.route_steps import list_route_steps
 from rolvia.routing.rules import RouteProfile
 from rolvia.routing.schemas import RouteMode
 from rolvia.routing.service import summarize_route
-from rolvia.routing.snapping import snap_endpoint
+from rolvia.routing.snapping import Endpoint, snap_endpoint
 from tests.routing.networks import NetworkBuilder, create_point
 
 GRID_SIZE = 8
@@ -80,7 +80,7 @@ def queries(request, tmp_path_factory):
             for _ in range(generator.randint(0, 20))
         ]
         positions = [
-            snap_endpoint(graph, create_random_point(generator), profile) for _ in range(2)
+            snap_endpoint(graph, create_random_point(generator), profile).position for _ in range(2)
         ]
         queries.append((PathFinder(graph, profile, obstacles), *positions))
     return queries
@@ -138,7 +138,12 @@ def lines(queries):
 
 
 def test_route_is_compliant_exactly_when_its_cost_has_no_blocking_part(lines):
-    compliance = [summarize_route(finder, line).is_compliant for finder, _path, line in lines]
+    compliance = [
+        summarize_route(
+            finder, line, Endpoint(path.origin), Endpoint(path.destination)
+        ).is_compliant
+        for finder, path, line in lines
+    ]
 
     assert compliance == [path.cost < BLOCKING_COST / 2 for _finder, path, _line in lines]
 

@@ -36,6 +36,28 @@ def test_origin_skips_a_nearer_unusable_edge(network, tags):
     assert network.calculate_route(origin=(30, 60)).origin_offset_m == 60
 
 
+@pytest.mark.parametrize(
+    ("tags", "north_m", "expected_kinds"),
+    [
+        ("highway=steps", 35, ["steps"]),
+        ("highway=steps", -5, []),
+        ("highway=steps|level=-1", 35, []),
+        ("highway=path|width=0.5", 12, ["narrow"]),
+        ("highway=path|wheelchair=no|surface=sett", 12, ["impassable"]),
+    ],
+)
+@pytest.mark.parametrize("role", ["origin", "destination"])
+def test_route_names_the_barriers_between_the_line_and_an_endpoint(
+    network, role, tags, north_m, expected_kinds
+):
+    network.add_direct_path()
+    network.add_way([MIDDLE, (100, 40)], tags)
+
+    route = network.calculate_route(**{role: (100, north_m)})
+
+    assert (route.is_compliant, route.offset_warning_kinds) == (True, expected_kinds)
+
+
 def test_origin_skips_an_isolated_path(network):
     network.add_direct_path()
     network.add_way([(0, 200), (100, 200)])

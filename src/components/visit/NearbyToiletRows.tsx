@@ -12,6 +12,7 @@ import {useOpenMeasure} from '@/hooks/useOpenMeasure';
 import {formatPlaceSubtitle, joinParts} from '@/i18n/placeText';
 import {
   formatDistanceAway,
+  formatPlaceWarnings,
   formatToiletFeatures,
   formatToiletName,
 } from '@/i18n/visitText';
@@ -44,6 +45,7 @@ function NearbyToiletRow({toilet: {place, distanceM, kind}, isLast}: RowProps) {
           openingStatus?.text ?? t('toilets.hoursUnknown'),
           ...formatToiletFeatures(place, profile, i18n),
         ]),
+        ...formatPlaceWarnings(place, i18n),
       ]}
       onPress={() => pushPlaceDetail(place)}
       onMeasure={() => openMeasure(place)}
@@ -55,8 +57,11 @@ function NearbyToiletRow({toilet: {place, distanceM, kind}, isLast}: RowProps) {
 export function NearbyToiletRows({place}: {place: PlaceSummary}) {
   const {t} = useTranslation('visit');
   const navigation = useNavigation();
-  const {items, isLoading, error} = useNearbyToilets(place, place.id);
-  const toilets = selectVisitToilets(items);
+  const {
+    items: toilets,
+    isLoading,
+    error,
+  } = useNearbyToilets(place, place.id, selectVisitToilets);
 
   if (isLoading || toilets.length === 0) {
     return (

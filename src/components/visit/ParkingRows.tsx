@@ -15,6 +15,7 @@ import {
   formatBayName,
   formatBayReason,
   formatDistanceAway,
+  formatPlaceWarnings,
 } from '@/i18n/visitText';
 
 import {RouteRow} from './RouteRow';
@@ -44,11 +45,12 @@ export function ParkingRows({place}: {place: PlaceSummary}) {
   }
   if (!bay) {
     const distance = formatDistance(PARKING_RADIUS_M, t);
+    const reason = items.length > 0 ? 'onlyDisputed' : 'none';
     return (
       <VisitRow
         {...rowProps}
         status="unknown"
-        lines={[error ? t('unchecked') : t('parking.none', {distance})]}
+        lines={[error ? t('unchecked') : t(`parking.${reason}`, {distance})]}
         onPress={() => navigation.navigate('ParkingList', {placeId: place.id})}
       />
     );
@@ -68,6 +70,7 @@ export function ParkingRows({place}: {place: PlaceSummary}) {
           ]),
           formatBayReason(bay, profile, i18n),
           joinParts(formatBayFeatures(bay.place, i18n)),
+          ...formatPlaceWarnings(bay.place, i18n),
         ]}
         onPress={() => pushPlaceDetail(bay.place)}
         onMeasure={() => openMeasure(bay.place)}

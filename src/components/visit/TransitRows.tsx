@@ -17,7 +17,11 @@ import {
   formatPlaceSubtitle,
   joinParts,
 } from '@/i18n/placeText';
-import {formatDistanceAway, formatEntranceSummary} from '@/i18n/visitText';
+import {
+  formatDistanceAway,
+  formatEntranceSummary,
+  formatPlaceWarnings,
+} from '@/i18n/visitText';
 
 import {RouteRow} from './RouteRow';
 import {StopPicker} from './StopPicker';
@@ -98,6 +102,7 @@ export function TransitRows({place}: {place: PlaceSummary}) {
           reason.kind === 'entranceUnmeasured' && stop.osmWheelchairTag
             ? t(`fit:osmWheelchairTagOnly.${stop.osmWheelchairTag}`)
             : formatEntranceSummary(reason, profile, i18n),
+          ...formatPlaceWarnings(stop, i18n),
         ]}
         onPress={() => pushPlaceDetail(stop)}
         onMeasure={() => openMeasure(stop)}

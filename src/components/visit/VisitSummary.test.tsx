@@ -80,6 +80,23 @@ describe('parking', () => {
     expect(await screen.findByText('No bays nearby')).toBeOnTheScreen();
   });
 
+  it('says so when the only bay is disputed', async () => {
+    await openVisit([{...nearBay, isDisputed: true}]);
+
+    await expectButton(/^Parking, .*Only disputed bays within 600 m/);
+  });
+
+  it('requests the routes again when the list opens', async () => {
+    const services = await openVisit([nearBay]);
+    await expectButton(/^From the bay, .*No known steps/);
+    const warnings = [createWarning({kind: 'obstacle', isBlocking: true})];
+    setRouteFactory(services.fakeApi.database, () => createRoute({warnings}));
+
+    await pressButtons('Parking nearby');
+
+    await expectButton(/The route breaks your limits: Obstacle/);
+  });
+
   it('shows the height limit of a garage', async () => {
     await openVisit([
       createPlaceAt(
@@ -149,6 +166,15 @@ describe('parking', () => {
   });
 });
 
+it.each([
+  ['Parking', nearBay],
+  ['Nearest toilet', createPlaceAt('Café', 'bar', 120, FITTING_TOILET)],
+])('%s says that its measurement was questioned', async (title, place) => {
+  await openVisit([{...place, isMeasurementQuestioned: true}]);
+
+  await expectButton(new RegExp(`^${title}.*A measurement was questioned`));
+});
+
 it('starts at the nearest stop without a parking profile', async () => {
   await openVisit(
     [
@@ -185,6 +211,15 @@ describe('toilet', () => {
     await expectButton(
       /^Nearest toilet that fits, Café · .+ · 120 m away.*Fits$/,
     );
+  });
+
+  it('names a distant one that fits although an unmeasured one is near', async () => {
+    await openVisit([
+      createPlaceAt('Market', 'toilet', 50),
+      createPlaceAt('Café', 'bar', 600, FITTING_TOILET),
+    ]);
+
+    await expectButton(/^Nearest toilet that fits, .*Café/);
   });
 
   it('opens Measure at the toilet question', async () => {

@@ -44,6 +44,8 @@ export const route = {
     clear: 'No known steps or high kerbs',
     noRoute: 'No route found',
     unchecked: '{{distance}} not checked',
+    offsetBarriers:
+      'At the start or end, this may be in your way: {{barriers}}',
     unknownKerbs_one: '{{count, number}} unknown kerb',
     unknownKerbs_other: '{{count, number}} unknown kerbs',
   },

@@ -49,6 +49,7 @@ export const visit = {
     drive: 'Drive',
     route: 'Route to door',
     none: 'No disabled bay on the map within {{distance}}',
+    onlyDisputed: 'Only disputed bays within {{distance}}',
     emptyTitle: 'No bays nearby',
     emptyMessage:
       'The map has no disabled bay within {{distance}} of {{name}}.',

@@ -166,6 +166,27 @@ describe('result', () => {
     expect(screen.getByText('No known barriers')).toBeOnTheScreen();
   });
 
+  it('is not green when steps lie between the line and the destination', async () => {
+    await planRoute({...createRoute(), offsetWarningKinds: ['steps']});
+
+    expect(
+      await screen.findByText(/may be in your way: Steps$/),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('No warnings')).toBeNull();
+  });
+
+  it('draws a selected endpoint once', async () => {
+    await planRoute();
+    await screen.findByText('680 m');
+
+    await pressButton('Current location');
+
+    expect(getMapState().markers.map(({id}) => id)).toEqual([
+      'destination',
+      'origin',
+    ]);
+  });
+
   it('lists each warning after the turn that leads to it', async () => {
     await planRoute(createRoute({warnings: [kerb]}));
 

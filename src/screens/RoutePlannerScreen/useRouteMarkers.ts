@@ -45,14 +45,18 @@ export function useRouteMarkers(
   const destinationImageName = useDestinationImageName(destination);
   const warningMarkers = (route?.warnings ?? [])
     .filter(({isBlocking}) => isBlocking)
-    .map(warning => createWarningMarker(warning, t))
-    .filter(({id}) => id !== selectedMarker?.id);
-
-  return [
+    .map(warning => createWarningMarker(warning, t));
+  const markers = [
     origin && createPointMarker('origin', origin),
     destination &&
       createPointMarker('destination', destination, destinationImageName),
     ...warningMarkers,
-    selectedMarker && {...selectedMarker, zIndex: MARKER_Z_INDICES.selected},
   ].filter(marker => marker !== null);
+
+  return selectedMarker
+    ? [
+        ...markers.filter(({id}) => id !== selectedMarker.id),
+        {...selectedMarker, zIndex: MARKER_Z_INDICES.selected},
+      ]
+    : markers;
 }

@@ -13,8 +13,7 @@ from rolvia.routing.paths import ELLIPSE_MARGIN_M, PathFinder, create_search_bbo
 from rolvia.routing.rules import RouteProfile
 from rolvia.routing.schemas import ParkingOption
 from rolvia.routing.service import summarize_route
-from rolvia.routing.snapping import snap_endpoint
-from rolvia.routing.spatial_index import EdgePosition
+from rolvia.routing.snapping import Endpoint, snap_endpoint
 
 PARKING_RADIUS_M = 600
 
@@ -33,21 +32,19 @@ def _list_nearby_bays(session: Session, place: Place) -> list[Place]:
     return list(session.scalars(statement))
 
 
-def _build_option(
-    finder: PathFinder, bay: Place, destination: EdgePosition | None
-) -> ParkingOption:
+def _build_option(finder: PathFinder, bay: Place, destination: Endpoint | None) -> ParkingOption:
     origin = snap_endpoint(finder.graph, bay.point, finder.profile)
-    path = (
-        finder.find_path(origin, destination, ELLIPSE_MARGIN_M) if origin and destination else None
-    )
+    if origin is None or destination is None:
+        return ParkingOption(place=bay)
+    path = finder.find_path(origin.position, destination.position, ELLIPSE_MARGIN_M)
     if path is None:
         return ParkingOption(place=bay)
-    summary = summarize_route(finder, build_route_line(finder.graph.arrays, path))
+    line = build_route_line(finder.graph.arrays, path)
+    summary = summarize_route(finder, line, origin, destination)
     blocking_kinds = {warning.kind for warning in summary.warnings if warning.is_blocking}
     return ParkingOption(
         **summary.model_dump(exclude={"warnings"}),
         place=bay,
-        destination_offset_m=round(path.destination.query_distance_m),
         warning_kinds=sorted({warning.kind for warning in summary.warnings}),
         blocking_warning_kinds=sorted(blocking_kinds),
     )

@@ -141,6 +141,11 @@ class RouteSummary(ApiModel):
     is_compliant: bool = Field(description="No known limit is broken.")
     unknown_kerb_count: int = Field(description="Crossings and side streets with unknown kerbs.")
     warnings: list[RouteWarning] = Field(description="In order of distance from the start.")
+    origin_offset_m: int = Field(description="The unchecked distance from `from` to the line.")
+    destination_offset_m: int = Field(description="The unchecked distance from the line to `to`.")
+    offset_warning_kinds: list[WarningKind] = Field(
+        description="The barriers on a way that is nearer to `from` or `to` than the line is."
+    )
 
 
 class Route(RouteSummary):
@@ -149,8 +154,6 @@ class Route(RouteSummary):
         description="The parts of the line to mark. Each has at least two points."
     )
     steps: list[RouteStep]
-    origin_offset_m: int = Field(description="The unchecked distance from `from` to the line.")
-    destination_offset_m: int = Field(description="The unchecked distance from the line to `to`.")
 
 
 class ParkingOption(ApiModel):
@@ -161,7 +164,9 @@ class ParkingOption(ApiModel):
     duration_s: int | None = None
     is_compliant: bool | None = None
     unknown_kerb_count: int | None = None
+    origin_offset_m: int | None = None
     destination_offset_m: int | None = None
+    offset_warning_kinds: list[WarningKind] = []
     warning_kinds: list[WarningKind] = Field(default=[], description="The blocking ones included.")
     blocking_warning_kinds: list[WarningKind] = []
 

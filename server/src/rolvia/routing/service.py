@@ -20,7 +20,7 @@ from rolvia.routing.route_steps import list_route_steps
 from rolvia.routing.route_warnings import list_problem_segments, list_route_warnings
 from rolvia.routing.rules import RouteProfile
 from rolvia.routing.schemas import Route, RouteMode, RouteSummary, WarningKind
-from rolvia.routing.snapping import MAX_SNAP_DISTANCE_M, snap_endpoint, snap_obstacle
+from rolvia.routing.snapping import MAX_SNAP_DISTANCE_M, Endpoint, snap_endpoint, snap_obstacle
 from rolvia.routing.storage import load_active_graph
 
 MAX_DISTANCE_M = 60_000
@@ -41,10 +41,12 @@ def compile_search(graph: Graph) -> None:
     for lat, lng in graph.arrays.points[graph.arrays.edges["start_point"][:1]].tolist():
         position = snap_obstacle(graph, Point(lat, lng), DEFAULT_PROFILE)
         if position and (path := finder.find_path(position, position, ELLIPSE_MARGIN_M)):
-            _build_route(finder, path)
+            _build_route(finder, path, Endpoint(position), Endpoint(position))
 
 
-def summarize_route(finder: PathFinder, line: RouteLine) -> RouteSummary:
+def summarize_route(
+    finder: PathFinder, line: RouteLine, origin: Endpoint, destination: Endpoint
+) -> RouteSummary:
     warnings = list_route_warnings(finder, line)
     lengths_m = np.diff(line.distances_m[line.boundaries])
     travel_time_s = (
@@ -57,19 +59,22 @@ def summarize_route(finder: PathFinder, line: RouteLine) -> RouteSummary:
         is_compliant=not any(warning.is_blocking for warning in warnings),
         unknown_kerb_count=kinds.count(WarningKind.UNKNOWN_KERB),
         warnings=warnings,
+        origin_offset_m=round(origin.position.query_distance_m),
+        destination_offset_m=round(destination.position.query_distance_m),
+        offset_warning_kinds=sorted(origin.skipped_kinds | destination.skipped_kinds),
     )
 
 
-def _build_route(finder: PathFinder, path: GraphPath) -> Route:
+def _build_route(
+    finder: PathFinder, path: GraphPath, origin: Endpoint, destination: Endpoint
+) -> Route:
     line = build_route_line(finder.graph.arrays, path)
-    summary = summarize_route(finder, line)
+    summary = summarize_route(finder, line, origin, destination)
     return Route(
         **dict(summary),
         geometry=[{"lat": lat, "lng": lng} for lat, lng in line.points.tolist()],
         problem_segments=list_problem_segments(summary.warnings, len(line.points)),
         steps=list_route_steps(finder.graph, line),
-        origin_offset_m=round(path.origin.query_distance_m),
-        destination_offset_m=round(path.destination.query_distance_m),
     )
 
 
@@ -98,6 +103,6 @@ def calculate_route(
     for margin_m in (ELLIPSE_MARGIN_M, WIDE_ELLIPSE_MARGIN_M):
         obstacles = load_obstacles(create_search_bbox(center, distance_m, margin_m))
         finder = PathFinder(graph, profile, obstacles)
-        if path := finder.find_path(start, end, margin_m):
-            return _build_route(finder, path)
+        if path := finder.find_path(start.position, end.position, margin_m):
+            return _build_route(finder, path, start, end)
     raise NotFoundError("route_not_found", f"no path of mode {profile.mode} connects from and to")

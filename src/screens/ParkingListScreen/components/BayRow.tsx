@@ -16,7 +16,6 @@ import {FitIcon} from '@/components/place/FitIcon';
 import {TagList} from '@/components/visit/TagList';
 import {useOpenRoute} from '@/components/visit/useOpenRoute';
 import type {RankedBay} from '@/domain/parkingRanking';
-import {listPlaceWarnings} from '@/domain/placeWarning';
 import {calculateRouteStatus} from '@/domain/route';
 import {useOpenPlaceDetail} from '@/hooks/useOpenPlaceDetail';
 import {usePlaceActions} from '@/hooks/usePlaceActions';
@@ -28,13 +27,14 @@ import {
   formatBayFeatures,
   formatBayName,
   formatBayReason,
+  formatPlaceWarnings,
   formatRouteLength,
 } from '@/i18n/visitText';
 
 type Props = {bay: RankedBay; destination: PlaceSummary};
 
 export function BayRow({bay, destination}: Props) {
-  const {t, i18n} = useTranslation(['visit', 'place']);
+  const {t, i18n} = useTranslation('visit');
   const profile = useAtomValue(profileAtom);
   const openPlaceDetail = useOpenPlaceDetail();
   const openRoute = useOpenRoute();
@@ -45,7 +45,7 @@ export function BayRow({bay, destination}: Props) {
   const fitTitle = formatFitTitle(fit.reason, i18n);
   const fitReason = formatBayReason(bay, profile, i18n);
   const tags = [
-    ...listPlaceWarnings(place).map(warning => t(`place:${warning}.title`)),
+    ...formatPlaceWarnings(place, i18n),
     ...formatBayFeatures(place, i18n),
   ];
   const routeStatus = route ? calculateRouteStatus(route) : 'unknown';

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Notice} from '@/components/Notice';
 import {isFarOffset} from '@/domain/route';
 import {formatDateTime, formatDistance} from '@/i18n/format';
+import {formatWarningKinds} from '@/i18n/routeText';
 
 import type {RouteResult} from '../useRouteState';
 
@@ -41,6 +42,14 @@ export function RouteNotices({result}: {result: RouteResult}) {
       )}
       {!route.isCompliant && !hasProfileChanged && (
         <Notice tone="danger" message={t('nonCompliant')} />
+      )}
+      {route.offsetWarningKinds.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('reason.offsetBarriers', {
+            barriers: formatWarningKinds(route.offsetWarningKinds, t),
+          })}
+        />
       )}
       {offsets
         .filter(({offsetM}) => isFarOffset(offsetM))

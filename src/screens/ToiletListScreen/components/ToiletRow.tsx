@@ -11,7 +11,6 @@ import {FitBadge} from '@/components/place/FitBadge';
 import {PlaceFacts} from '@/components/place/PlaceFacts';
 import {TagList} from '@/components/visit/TagList';
 import {calculateToiletFit} from '@/domain/fit';
-import {listPlaceWarnings} from '@/domain/placeWarning';
 import type {RankedToilet} from '@/domain/toiletRanking';
 import {useOpeningStatus} from '@/hooks/useOpeningStatus';
 import {useOpenPlaceDetail} from '@/hooks/useOpenPlaceDetail';
@@ -20,7 +19,11 @@ import {formatFitReason} from '@/i18n/fitText';
 import {formatDistance} from '@/i18n/format';
 import {joinLabels} from '@/i18n/joinLabels';
 import {formatPlaceSubtitle} from '@/i18n/placeText';
-import {formatToiletFeatures, formatToiletName} from '@/i18n/visitText';
+import {
+  formatPlaceWarnings,
+  formatToiletFeatures,
+  formatToiletName,
+} from '@/i18n/visitText';
 
 export function ToiletRow({
   toilet: {place, distanceM, kind},
@@ -43,7 +46,7 @@ export function ToiletRow({
     openingStatus ? null : t('toilets.hoursUnknown'),
   ];
   const tags = [
-    ...listPlaceWarnings(place).map(warning => t(`place:${warning}.title`)),
+    ...formatPlaceWarnings(place, i18n),
     ...formatToiletFeatures(place, profile, i18n),
   ];
 
