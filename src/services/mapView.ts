@@ -48,6 +48,8 @@ export type MapViewProps = {
   userPosition?: LatLng | null;
   /** A static map is a picture: it takes no gestures, presses or focus. */
   isStatic?: boolean;
+  /** The height in pt that a sheet covers. The provider's logo stays above it; cameras ignore it. */
+  bottomInset?: number;
   /** Replaces the map in a build that has no key for the map provider. */
   fallback?: ReactNode;
   /** Called when the map is ready and after each move ends. */

@@ -40,6 +40,7 @@ export function MapScreen() {
   const [isListVisible, setIsListVisible] = useState(false);
   const [openCluster, setOpenCluster] = useState<Cluster | null>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState(0);
 
   const {
     mapRef,
@@ -129,12 +130,13 @@ export function MapScreen() {
           <SelectedPlaceSection
             place={selectedPlace}
             onClose={clearSelection}
-            onReveal={sheetHeight =>
+            onReveal={height => {
+              setSheetHeight(height);
               moveCamera(
                 {center: selectedPlace},
-                {top: headerHeight, bottom: sheetHeight},
-              )
-            }
+                {top: headerHeight, bottom: height},
+              );
+            }}
           />
         )}
       </View>
@@ -143,6 +145,7 @@ export function MapScreen() {
           ref={mapRef}
           initialCamera={INITIAL_CAMERA}
           markers={isListVisible ? [] : markers}
+          bottomInset={isSheetOpen ? sheetHeight : 0}
           onViewportChange={updateViewport}
           onMarkerPress={handleMarkerPress}
           // Centring on a tap is the alternative to dragging (WCAG 2.5.7).

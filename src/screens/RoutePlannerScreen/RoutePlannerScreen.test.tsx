@@ -195,7 +195,7 @@ describe('result', () => {
     expect(
       screen
         .getAllByHintText('Shows it on the map')
-        .map(({props}) => props.accessibilityLabel),
+        .map(({props}) => props.accessibilityLabel.replaceAll('\u00a0', ' ')),
     ).toEqual([
       'Head north on Linden Street, For 400 m',
       'Turn right onto Press Lane, For 280 m',

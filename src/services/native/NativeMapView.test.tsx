@@ -53,6 +53,8 @@ function emitMapEvent(name: string, payload?: unknown) {
   return fireEvent(screen.getByLabelText('Map'), name, payload);
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 afterEach(() => {
   mockAnimateToRegion.mockClear();
   jest.restoreAllMocks();
@@ -81,7 +83,13 @@ it('converts a region to a viewport', async () => {
   });
 
   expect(onViewportChange).toHaveBeenCalledWith(
-    expect.objectContaining({center: GHENT, zoom: 10}),
+    expect.objectContaining({
+      center: {
+        lat: expect.closeTo(GHENT.lat, 6),
+        lng: expect.closeTo(GHENT.lng, 6),
+      },
+      zoom: 10,
+    }),
   );
 });
 
@@ -90,10 +98,41 @@ it('defers a camera move until the map is ready', async () => {
   await renderMapView({ref});
 
   await act(() => ref.current?.moveCamera({center: GHENT, zoom: 14}));
+  jest.runOnlyPendingTimers();
   expect(mockAnimateToRegion).not.toHaveBeenCalled();
   await emitMapEvent('mapReady');
+  jest.runOnlyPendingTimers();
 
   expect(mockAnimateToRegion.mock.lastCall[0].latitude).toBeCloseTo(GHENT.lat);
+});
+
+it.each([
+  [200, 200],
+  [600, 432],
+])(
+  'converts a bottomInset of %d to a padding of %d',
+  async (bottomInset, expected) => {
+    await renderMapView({bottomInset});
+
+    expect(screen.getByLabelText('Map').props.mapPadding.bottom).toBe(expected);
+  },
+);
+
+it('converts between the camera and the region above bottomInset', async () => {
+  const onViewportChange = jest.fn();
+  await renderMapView({bottomInset: 200, onViewportChange});
+  await emitMapEvent('mapReady');
+  jest.runOnlyPendingTimers();
+  const [region] = mockAnimateToRegion.mock.lastCall;
+
+  await emitMapEvent('regionChangeComplete', region);
+
+  const [{center, bbox}] = onViewportChange.mock.lastCall;
+  expect(center.lat).toBeCloseTo(BRUSSELS_CENTER.lat, 6);
+  expect(region.latitude + region.latitudeDelta / 2).toBeCloseTo(
+    bbox.maxLat,
+    5,
+  );
 });
 
 it('reports a marker press with the marker id', async () => {

@@ -21,6 +21,7 @@ import {
   calculateZoom,
   type Camera,
   createViewport,
+  offsetCamera,
   type Size,
 } from '@/domain/camera';
 import type {LatLng} from '@/domain/geometry';
@@ -39,14 +40,27 @@ const GOOGLE_MAP_STYLE = [
   {elementType: 'geometry', stylers: [{saturation: -60}]},
 ];
 
+// Google Maps throws when its padding leaves no room for a region.
+const MIN_PADDED_HEIGHT_PT = 80;
+// Android runs a command before the prop changes of its frame, and a new mapPadding stops a move.
+const CAMERA_COMMAND_DELAY_MS = 50;
+
 function createCoordinate({lat, lng}: LatLng): Coordinate {
   return {latitude: lat, longitude: lng};
 }
 
-function createRegion(camera: Camera, size: Size): Region {
-  const {bbox} = createViewport(camera, size);
+/** A provider's region is the area inside its mapPadding. */
+function createRegion(
+  camera: Camera,
+  {width, height}: Size,
+  bottomPadding: number,
+): Region {
+  const {center, bbox} = createViewport(
+    offsetCamera(camera, {top: bottomPadding}),
+    {width, height: height - bottomPadding},
+  );
   return {
-    ...createCoordinate(camera.center),
+    ...createCoordinate(center),
     latitudeDelta: bbox.maxLat - bbox.minLat,
     longitudeDelta: bbox.maxLng - bbox.minLng,
   };
@@ -65,6 +79,7 @@ export function NativeMapView({
   polylines = [],
   userPosition,
   isStatic = false,
+  bottomInset = 0,
   fallback,
   onViewportChange,
   onMarkerPress,
@@ -82,6 +97,8 @@ export function NativeMapView({
   const hasProvider =
     Platform.OS === 'ios' || Boolean(Config.GOOGLE_MAPS_API_KEY);
   const canMoveCamera = size !== null && (isMapReady || !hasProvider);
+  const maxPadding = Math.max((size?.height ?? 0) - MIN_PADDED_HEIGHT_PT, 0);
+  const bottomPadding = Math.min(bottomInset, maxPadding);
 
   useImperativeHandle(
     ref,
@@ -93,9 +110,11 @@ export function NativeMapView({
   const applyCamera = useEffectEvent((resolveCamera: CameraResolver) => {
     if (size) {
       const camera = resolveCamera(size);
-      mapRef.current?.animateToRegion(
-        createRegion(camera, size),
-        isMotionReduced ? 0 : MOTION_DURATION_MS,
+      const region = createRegion(camera, size, bottomPadding);
+      const durationMs = isMotionReduced ? 0 : MOTION_DURATION_MS;
+      setTimeout(
+        () => mapRef.current?.animateToRegion(region, durationMs),
+        CAMERA_COMMAND_DELAY_MS,
       );
       // The provider sends no event for a move that leaves its region unchanged.
       onViewportChange?.(createViewport(camera, size));
@@ -112,7 +131,8 @@ export function NativeMapView({
     if (size && region.longitudeDelta > 0) {
       const center = {lat: region.latitude, lng: region.longitude};
       const zoom = calculateZoom(region.longitudeDelta, size.width);
-      onViewportChange?.(createViewport({center, zoom}, size));
+      const camera = offsetCamera({center, zoom}, {bottom: bottomPadding});
+      onViewportChange?.(createViewport(camera, size));
     }
   }
 
@@ -133,7 +153,8 @@ export function NativeMapView({
           ref={mapRef}
           style={StyleSheet.absoluteFill}
           accessibilityLabel={label}
-          initialRegion={createRegion(initialCamera, size)}
+          initialRegion={createRegion(initialCamera, size, bottomPadding)}
+          mapPadding={{top: 0, right: 0, bottom: bottomPadding, left: 0}}
           customMapStyle={GOOGLE_MAP_STYLE}
           mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
           liteMode={isStatic}

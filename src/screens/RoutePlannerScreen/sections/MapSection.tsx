@@ -93,6 +93,7 @@ export function MapSection({
           initialCamera={camera}
           markers={markers}
           polylines={polylines}
+          bottomInset={sheetHeight}
           onViewportChange={setCamera}
           onMarkerPress={markerId =>
             onSelectMarker(markers.find(({id}) => id === markerId) ?? null)
