@@ -1,7 +1,7 @@
 import './global.css';
 
 import {QueryClientProvider} from '@tanstack/react-query';
-import {Provider as StoreProvider} from 'jotai';
+import {Provider as StoreProvider, useAtomValue} from 'jotai';
 import {useEffect, useState} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -20,6 +20,7 @@ import {ThemeProvider} from '@/theme/ThemeProvider';
 export function App({services}: {services: Services}) {
   const [store] = useState(() => createAppStore(services));
   const queryClient = store.get(queryClientAtom);
+  const i18n = useAtomValue(i18nAtom, {store});
 
   // Android remounts App in the same JavaScript runtime when it recreates the activity.
   useEffect(() => () => queryClient.clear(), [queryClient]);
@@ -27,7 +28,7 @@ export function App({services}: {services: Services}) {
   return (
     <StoreProvider store={store}>
       <QueryClientProvider client={queryClient}>
-        <I18nextProvider i18n={store.get(i18nAtom)}>
+        <I18nextProvider i18n={i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={services.initialWindowMetrics}>
               <ThemeProvider>

@@ -20,7 +20,7 @@ test('keeps the values of the first launch after a restart', async ({page}) => {
 test('marks the default values after a skipped first launch, until one changes', async ({
   page,
 }) => {
-  const notice = page.getByText('These aren’t your numbers yet');
+  const notice = page.getByText('These aren’t your sizes yet');
   await openApp(page, {isOnboarded: false});
   await page.getByRole('button', {name: 'Skip'}).click();
   await page.getByRole('tab', {name: 'Profile'}).click();

@@ -4,5 +4,5 @@ import {AccessibilityInfo} from 'react-native';
 export function listAnnouncements(): string[] {
   return jest
     .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
-    .mock.calls.map(([message]) => message);
+    .mock.calls.map(([message]) => message.replaceAll('\u00a0', ' '));
 }

@@ -1,5 +1,7 @@
 import {z} from 'zod';
 
+import {LANGUAGES} from '@/i18n/languages';
+
 import {createPersistedAtom} from './createPersistedAtom';
 
 /** Multiplies the system's font scale. */
@@ -11,6 +13,12 @@ export const textScaleAtom = createPersistedAtom(
 export const isHighContrastAtom = createPersistedAtom(
   {key: 'isHighContrast', version: 1, schema: z.boolean()},
   false,
+);
+
+/** null follows the device's languages. */
+export const selectedLanguageAtom = createPersistedAtom(
+  {key: 'language', version: 1, schema: z.enum(LANGUAGES).nullable()},
+  null,
 );
 
 export const hasSeenOnboardingAtom = createPersistedAtom(

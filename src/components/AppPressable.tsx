@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import {useSetAtom} from 'jotai';
+import {useAtomValue, useSetAtom} from 'jotai';
 import {type ReactNode, type RefObject, useRef} from 'react';
 import {
   type HostInstance,
@@ -12,6 +12,7 @@ import {
 } from 'react-native';
 
 import {lastPressedRefAtom} from '@/atoms/focus';
+import {selectedLanguageAtom} from '@/atoms/preferences';
 
 export type AppPressableProps = Omit<
   PressableProps,
@@ -37,6 +38,7 @@ export function AppPressable({
   const defaultRef = useRef<HostInstance>(null);
   const pressableRef = ref ?? defaultRef;
   const setLastPressedRef = useSetAtom(lastPressedRefAtom);
+  const selectedLanguage = useAtomValue(selectedLanguageAtom);
 
   function handlePress() {
     setLastPressedRef(pressableRef);
@@ -47,6 +49,7 @@ export function AppPressable({
     <Pressable
       ref={pressableRef}
       aria-label={label}
+      accessibilityLanguage={selectedLanguage ?? undefined}
       className={clsx('min-h-11 min-w-11 active:opacity-70', className)}
       onPress={handlePress}
       {...pressableProps}

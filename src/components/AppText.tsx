@@ -1,8 +1,10 @@
 import clsx from 'clsx';
+import {useAtomValue} from 'jotai';
 import type {Ref} from 'react';
 // eslint-disable-next-line @typescript-eslint/no-restricted-imports -- This is the wrapper.
 import {Text, type TextInstance, type TextProps} from 'react-native';
 
+import {selectedLanguageAtom} from '@/atoms/preferences';
 import type {ColorName, fontFamilies, textSizes} from '@/theme/tokens';
 import {useThemeColors} from '@/theme/useThemeColors';
 
@@ -44,8 +46,10 @@ export function AppText({
   ...textProps
 }: Props) {
   const colors = useThemeColors();
+  const selectedLanguage = useAtomValue(selectedLanguageAtom);
   return (
     <Text
+      accessibilityLanguage={selectedLanguage ?? undefined}
       className={clsx(SIZE_CLASSES[size], WEIGHT_CLASSES[weight], className)}
       style={[{color: colors[color]}, style]}
       {...textProps}

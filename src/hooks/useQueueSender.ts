@@ -32,7 +32,6 @@ export function useQueueSender(): void {
       return;
     }
     const {files, network} = store.get(servicesAtom);
-    const {t} = store.get(i18nAtom);
     const placeContext = store.get(placeContextAtom);
     const batcher = createPlaceIdBatcher(placeIds => {
       refreshPlaces(placeContext, placeIds);
@@ -52,12 +51,14 @@ export function useQueueSender(): void {
         store.set(sentActionsAtom, action);
         batcher.addPlaceId(action.place.id);
       },
-      onActionFailed: () =>
+      onActionFailed: () => {
+        const {t} = store.get(i18nAtom);
         store.set(showToastAtom, {
           kind: 'error',
           title: t('queue:notSent.title'),
           message: t('queue:notSent.message'),
-        }),
+        });
+      },
     });
     return () => {
       stopSender();

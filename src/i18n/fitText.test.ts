@@ -2,12 +2,12 @@ import type {CurrentMeasurement} from '@/api/generated';
 import {type CategoryKey, getCategoryId} from '@/domain/categories';
 import {calculatePlaceFit} from '@/domain/fit';
 import {DEFAULT_PROFILE, type Profile} from '@/domain/profile';
+import {createTestI18n} from '@test/createTestI18n';
 import {createCurrentMeasurement, createPlace} from '@test/fixtures/places';
 
-import {createI18n} from './createI18n';
 import {formatFitReason, formatFitTitle} from './fitText';
 
-const i18n = createI18n();
+const i18n = createTestI18n();
 const parkingProfile = {parkWidthCm: 350, parkLengthCm: 500};
 
 it.each<[string, CategoryKey, Partial<CurrentMeasurement>, Partial<Profile>]>([

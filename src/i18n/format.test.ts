@@ -1,7 +1,8 @@
-import {createI18n} from './createI18n';
+import {createTestI18n} from '@test/createTestI18n';
+
 import {formatDateTime, formatDistance, formatDuration} from './format';
 
-const t = createI18n().getFixedT('en', 'profile');
+const t = createTestI18n().getFixedT('en', 'profile');
 
 afterEach(() => jest.useRealTimers());
 
@@ -34,4 +35,18 @@ it.each([
   jest.useFakeTimers({now: new Date('2027-01-08T10:00')});
 
   expect(formatDateTime(date, t)).toBe(expected);
+});
+
+it.each(['nl', 'fr', 'de'] as const)('uses a decimal comma in %s', language => {
+  expect(formatDistance(1240, createTestI18n(language).t)).toBe('1,2 km');
+});
+
+it.each([
+  ['nl', 'op 4 mei 2020 om 17:05'],
+  ['fr', 'le 4 mai 2020 à 17:05'],
+  ['de', 'am 4. Mai 2020 um 17:05'],
+] as const)('formats a date in %s as %s', (language, expected) => {
+  expect(formatDateTime('2020-05-04T17:05', createTestI18n(language).t)).toBe(
+    expected,
+  );
 });

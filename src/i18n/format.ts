@@ -6,6 +6,10 @@ type DateInput = Date | string | number;
 
 const ns = 'common';
 
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Returns "8 m", "120 m", "1.2 km" or "14 km". */
 export function formatDistance(distanceM: number, t: Translate): string {
   const precisionM = distanceM < 20 ? 1 : 10;
@@ -31,7 +35,7 @@ export function formatDuration(durationS: number, t: Translate): string {
     : t('units.hoursAndMinutes', {ns, hours, minutes});
 }
 
-/** Returns "4 Jan", with the year unless it is the current one. */
+/** Returns "4 Jan" or "le 4 janv.", with the year unless it is the current one. */
 export function formatDate(date: DateInput, t: Translate): string {
   const day = dayjs(date).locale(t('dates.locale', {ns}));
   const isCurrentYear = day.isSame(dayjs(), 'year');

@@ -1,7 +1,8 @@
-import {createI18n} from './createI18n';
+import {createTestI18n} from '@test/createTestI18n';
+
 import {formatPlaceFeatures, listOsmDescriptions} from './placeFeatureText';
 
-const i18n = createI18n();
+const i18n = createTestI18n();
 
 it.each([
   ['maxheight', '1.95', 'Height limit 1.95 m'],

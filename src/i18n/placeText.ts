@@ -4,7 +4,7 @@ import type {GroupProvenance, PlaceDetail, PlaceSummary} from '@/api/generated';
 import {getCategory} from '@/domain/categories';
 
 import {placeTypes} from './en/placeTypes';
-import {formatRelativeDate} from './format';
+import {capitalizeText, formatRelativeDate} from './format';
 
 type AddressFields = Pick<
   PlaceDetail,
@@ -29,7 +29,7 @@ function isKeyOf<Table extends object>(
 }
 
 function formatOsmValue(value: string): string {
-  return value.charAt(0).toUpperCase() + value.slice(1).replaceAll('_', ' ');
+  return capitalizeText(value.replaceAll('_', ' '));
 }
 
 export function formatCategory(

@@ -1,8 +1,8 @@
 import type {RouteWarning} from '@/api/generated';
 import {summarizeRoute, type WarningGroup} from '@/domain/route';
+import {createTestI18n} from '@test/createTestI18n';
 import {createRoute, createWarning} from '@test/fixtures/routes';
 
-import {createI18n} from './createI18n';
 import {
   formatRouteReason,
   formatWarning,
@@ -12,7 +12,7 @@ import {
 
 type Fields = Partial<RouteWarning>;
 
-const t = createI18n().getFixedT('en', 'route');
+const t = createTestI18n().getFixedT('en', 'route');
 const cobbles: Fields = {kind: 'rough_surface', cause: 'cobbles', lengthM: 120};
 
 function createGroup(warnings: Fields[]) {

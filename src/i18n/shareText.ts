@@ -17,7 +17,7 @@ export function formatShareMessage(
   const valueLines = Object.values(formatMeasuredValues(place, i18n))
     .flat()
     .map(measuredValue => t('place:share.value', measuredValue));
-  return joinParts(
+  const message = joinParts(
     [
       formatPlaceName(place, i18n),
       'address' in place ? formatFullAddress(place, i18n) : null,
@@ -30,4 +30,6 @@ export function formatShareMessage(
     ],
     '\n',
   );
+  // U+00A0 is not in the GSM alphabet: it would halve the length of an SMS segment.
+  return message.replaceAll('\u00a0', ' ');
 }

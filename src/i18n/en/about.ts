@@ -2,7 +2,7 @@ export const about = {
   title: 'About',
   appName: 'Rolvia',
   tagline:
-    'Doors, steps, toilets and parking bays in centimetres, compared with your own numbers.',
+    'Doors, steps, toilets and parking bays in centimetres, compared with your own sizes.',
   data: {
     title: 'Where the data comes from',
     explanation:
@@ -13,7 +13,7 @@ export const about = {
   privacy: {
     title: 'Your privacy',
     profile: {
-      title: 'Your numbers are yours',
+      title: 'Your sizes are yours',
       message:
         'They are kept on this phone, and in an account only if you ask for that. A route uses your width and step, and we don’t store them.',
     },

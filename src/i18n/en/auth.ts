@@ -63,7 +63,7 @@ export const auth = {
   errors: {
     email_taken: 'This address already has an account. Sign in instead.',
     invalid_credentials: 'That e-mail address and password don’t match.',
-    invalid_passkey: 'We couldn’t check that passkey. Please try again.',
+    invalid_passkey: 'We couldn’t check that passkey. Try again.',
     invalid_reset_code:
       'That code is wrong or has expired. Check it, or ask for a new one.',
     passkey_exists: 'This phone already has a passkey for your account.',

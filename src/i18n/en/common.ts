@@ -35,7 +35,8 @@ export const common = {
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
   },
   dates: {
-    // A Day.js locale name and Day.js format strings.
+    // A Day.js locale name and Day.js format strings. A day format stands where
+    // “today” can, so it includes the preposition in a language that needs one.
     locale: 'en',
     dayFormat: 'D MMM',
     dayWithYearFormat: 'D MMM YYYY',

@@ -52,3 +52,6 @@ export const en = {
   search,
   visit,
 };
+
+/** The keys that each other language must have. */
+export type Resources = typeof en;

@@ -58,7 +58,7 @@ export const photos = {
     submit_one: 'Upload {{count}} photo',
     submit_other: 'Upload {{count}} photos',
     saveFailed:
-      'The photos couldn’t be saved on this phone. Free some space and try again.',
+      'The photos couldn’t be saved on this phone. Free up some space and try again.',
   },
   upload: {
     summary_one: '{{uploadedCount}} of {{count}} photo uploaded',

@@ -15,7 +15,7 @@ export const place = {
   },
   actionError: {
     directions: 'No maps app could be opened.',
-    share: 'Sharing did not work. Try again.',
+    share: 'Sharing didn’t work. Try again.',
   },
   loading: 'Loading this place',
   loadError: {

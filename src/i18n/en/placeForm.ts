@@ -52,7 +52,7 @@ export const placeForm = {
   errors: {
     categoryRequired: 'Choose a category.',
     nameRequired: 'Enter the name as it’s shown outside.',
-    tooLong: 'This is too long. Please shorten it.',
+    tooLong: 'This is too long. Shorten it.',
     daysRequired: 'Choose at least one day.',
     invalidTime: 'Enter a time such as 9:30.',
     sameTime: 'Enter a time other than the opening time.',

@@ -8,7 +8,7 @@ export const profile = {
     pram: 'Pram',
   },
   width: {wheelchair: 'Chair width', reduced: 'Your width', pram: 'Pram width'},
-  widthHint: 'Needs a door of {{widthCm}}\u00a0cm',
+  widthHint: 'Needs a door of {{widthCm}} cm',
   step: 'Highest step',
   stepHint: 'Without a ramp',
   stepper: {
@@ -16,12 +16,12 @@ export const profile = {
     decrease: 'Decrease: {{label}}',
     increase: 'Increase: {{label}}',
     invalid:
-      'Enter a number from {{min}} to {{max}}\u00a0cm. Until then we use {{valueCm}}\u00a0cm.',
+      'Enter a number from {{min}} to {{max}} cm. Until then we use {{valueCm}} cm.',
   },
   defaults: {
-    title: 'These aren’t your numbers yet',
+    title: 'These aren’t your sizes yet',
     message:
-      'The map uses {{chairWidthCm}}\u00a0cm and {{maxStepCm}}\u00a0cm until you set your own.',
+      'The map uses {{chairWidthCm}} cm and {{maxStepCm}} cm until you set your own.',
     confirm: 'They’re right for me',
   },
   parking: {
@@ -43,5 +43,6 @@ export const profile = {
     scale: '{{scale, number(style: percent)}}',
   },
   highContrast: 'High contrast',
+  language: {title: 'Language', device: 'Same as my phone'},
   about: 'About Rolvia',
 };

@@ -1,6 +1,6 @@
 export const queue = {
   notSent: {
-    title: 'A contribution was not sent',
-    message: 'It is kept under “Not sent”, where you can retry.',
+    title: 'A contribution wasn’t sent',
+    message: 'It’s kept under “Not sent”, where you can retry.',
   },
 };

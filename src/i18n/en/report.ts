@@ -12,7 +12,7 @@ export const report = {
     },
     wrong_location: {
       label: 'Wrong location',
-      description: 'The marker or address is not right',
+      description: 'The marker or address isn’t right',
     },
     inappropriate_photo: {
       label: 'Inappropriate photo',
@@ -28,7 +28,7 @@ export const report = {
     reason: 'Choose what’s wrong.',
     photo: 'Choose the photo.',
     note: 'Shorten the note to {{maxLength}} characters. It has {{length}}.',
-    notSaved: 'Your report couldn’t be saved on this phone. Please try again.',
+    notSaved: 'Your report couldn’t be saved on this phone. Try again.',
   },
   submit: 'Send report',
   save: 'Save changes',

@@ -6,7 +6,7 @@ export const search = {
   loading: 'Searching',
   resultCount_one: '{{count, number}} result',
   resultCount_other: '{{count, number}} results',
-  resultType: {address: 'Address', postal_code: 'Postal code'},
+  resultType: {address: 'Address', postal_code: 'Postcode'},
   failed: 'The search didn’t work',
   fromCache: {
     title: 'We can’t reach Rolvia',
@@ -15,7 +15,7 @@ export const search = {
   empty: {
     title: 'Nothing found for “{{text}}”',
     message:
-      'Check the spelling, or try a street, a postal code or a kind of place.',
+      'Check the spelling, or try a street, a postcode or a kind of place.',
     action: 'Start a new search',
   },
   recent: {

@@ -3,6 +3,7 @@ import {match} from 'ts-pattern';
 
 import type {CategoryId, MeasurementUpdate} from '@/api/generated';
 import {getCategory} from '@/domain/categories';
+import {capitalizeText} from '@/i18n/format';
 import {joinParts} from '@/i18n/placeText';
 
 import type {ContributionItem} from './contributionItems';
@@ -34,9 +35,7 @@ function formatMeasurementSummary(
     ],
     ', ',
   );
-  return text
-    ? text.charAt(0).toUpperCase() + text.slice(1)
-    : t('contributions:summary.measurement');
+  return text ? capitalizeText(text) : t('contributions:summary.measurement');
 }
 
 /** Returns "New place", "Door 78 cm, step 2 cm", "Entrance photo" or a report's reason. */

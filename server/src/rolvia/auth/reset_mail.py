@@ -36,12 +36,13 @@ TEMPLATES: dict[Language, MailTemplate] = {
         "Votre mot de passe reste inchangé.",
     ),
     "de": MailTemplate(
-        "Ihr Code zum Zurücksetzen Ihres Rolvia-Passworts",
-        "Geben Sie diesen Code in Rolvia ein, um ein neues Passwort zu wählen:\n\n{code}\n\n"
-        "Er ist einmal verwendbar und {minutes} Minuten gültig. Wenn Sie ein neues Passwort "
-        "wählen, werden Sie auf Ihren anderen Geräten abgemeldet und Ihre Passkeys entfernt.\n\n"
-        "Sie haben das nicht angefordert? Dann können Sie diese E-Mail ignorieren. "
-        "Ihr Passwort bleibt unverändert.",
+        "Dein Code zum Zurücksetzen deines Rolvia-Passworts",
+        "Gib diesen Code in Rolvia ein, um ein neues Passwort zu wählen:\n\n{code}\n\n"
+        "Er ist einmal verwendbar und {minutes} Minuten gültig. Wenn du ein neues Passwort "
+        "wählst, wirst du auf deinen anderen Geräten abgemeldet und deine Passkeys werden "
+        "entfernt.\n\n"
+        "Du hast das nicht angefordert? Dann kannst du diese E-Mail ignorieren. "
+        "Dein Passwort bleibt unverändert.",
     ),
 }
 

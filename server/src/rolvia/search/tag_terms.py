@@ -8,22 +8,23 @@ from rolvia.search.lexemes import remove_separators
 
 MIN_PREFIX_LENGTH = 4
 
-# A tag is a category's key or a place's function type.
+# A tag is a category's key or a place's function type. A category's terms include its labels in
+# the app's src/i18n/*/categories.ts, which e2e/languages.spec.ts checks.
 _TERMS_BY_TAG = {
     "restaurant": "restaurant, restaurants, resto, eethuis, gaststätte",
     "bar": "bar, bars, café, cafés, pub, kroeg, kneipe, bar or café, bar of café, bar ou café, "
     "bar oder café",
     "museum": "museum, museums, musea, musée, musées, museen",
-    "toilet": "toilet, toilets, wc, restroom, public toilet, toiletten, openbaar toilet, toilette, "
-    "toilettes, toilettes publiques",
+    "toilet": "toilet, toilets, wc, restroom, public toilet, toiletten, openbaar toilet, "
+    "toilette, toilettes, toilettes publiques, öffentliche toilette",
     "shop": "shop, shops, store, winkel, winkels, magasin, magasins, geschäft, geschäfte, laden",
     "parking": "parking, parkings, car park, parking bay, parkeren, parkeerplaats, stationnement, "
-    "parkplatz",
+    "parkplatz, place pmr, stellplatz, parkeervak",
     "hospital": "hospital, hospitals, ziekenhuis, hôpital, hôpitaux, krankenhaus",
     "pharmacy": "pharmacy, pharmacies, chemist, apotheek, apotheken, pharmacie, apotheke",
     "transit_stop": "public transport, public transport stop, stop, halte, openbaar vervoer, "
-    "arrêt, transports en commun, haltestelle",
-    "station": "station, stations, train, metro, trein, gare, bahnhof",
+    "arrêt, transports en commun, haltestelle, bus- of tramhalte, arrêt de bus ou de tram",
+    "station": "station, stations, train, metro, trein, gare, bahnhof, gare ou station",
     "bench": "bench, benches, zitbank, bankje, banc, bancs, sitzbank",
     "company": "company, companies, office, bedrijf, kantoor, entreprise, unternehmen, firma",
     "obstacle": "obstacle, obstacles, obstakel, hindernis",
@@ -32,13 +33,17 @@ _TERMS_BY_TAG = {
     "épicerie, lebensmittel, lebensmittelgeschäft",
     "hotel": "hotel, hotels, overnachting, hébergement, unterkunft",
     "bank": "bank, banks, banque, banques, bank or cash machine, atm, cash machine, geldautomaat, "
-    "distributeur",
-    "healthcare": "healthcare, care, doctor or care, zorg, soins, pflege",
-    "public_service": "public service, openbare dienst, overheid, service public, behörde",
+    "distributeur, bank of geldautomaat, banque ou distributeur, bank oder geldautomat, "
+    "geldautomat, bancontact",
+    "healthcare": "healthcare, care, doctor or care, zorg, soins, pflege, dokter of zorg, "
+    "médecin ou soins, arzt oder pflege",
+    "public_service": "public service, openbare dienst, overheid, service public, behörde, "
+    "amt oder behörde",
     "culture": "culture, leisure, culture and leisure, cultuur, vrije tijd, loisirs, kultur, "
-    "freizeit",
+    "freizeit, cultuur en vrije tijd, culture et loisirs, kultur und freizeit",
     "sport": "sport, sports, sporthal, sporthalle",
-    "park": "park, parks, parken, parc, parcs, park or playground",
+    "park": "park, parks, parken, parc, parcs, park or playground, park of speeltuin, "
+    "parc ou plaine de jeux, park oder spielplatz",
     "education": "school, schools, scholen, onderwijs, école, écoles, schule, schulen",
     "place_of_worship": "place of worship, church, gebedshuis, kerk, lieu de culte, église, "
     "gotteshaus, kirche",

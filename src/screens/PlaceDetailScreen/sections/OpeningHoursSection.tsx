@@ -8,6 +8,7 @@ import {AppText} from '@/components/AppText';
 import {Card} from '@/components/Card';
 import {SectionHeading} from '@/components/SectionHeading';
 import {listOpeningDays} from '@/domain/openingHours';
+import {capitalizeText} from '@/i18n/format';
 import {formatOpeningInterval, formatWeekday} from '@/i18n/openingHoursText';
 
 import {ValueRow} from '../components/ValueRow';
@@ -29,7 +30,11 @@ export function OpeningHoursSection({openingHours}: {openingHours: string}) {
             {days.map(({date, intervals, isPublicHoliday}, index) => (
               <ValueRow
                 key={date.getTime()}
-                label={index === 0 ? t('today') : formatWeekday(date, i18n)}
+                label={
+                  index === 0
+                    ? t('today')
+                    : capitalizeText(formatWeekday(date, i18n))
+                }
                 lines={
                   intervals.length > 0
                     ? intervals.map(interval =>

@@ -1,0 +1,34 @@
+import {BRUSSELS_CENTER} from '@/domain/geometry';
+
+import {captureState, expect, openApp, test} from '../support';
+import {waitForMarkers} from '../support/map';
+import {getVisibleText} from '../support/places';
+
+for (const [language, listLabel] of [
+  ['nl', /^Lijst · \d+ toegankelijk/],
+  ['fr', /^Liste · \d+ accessibles/],
+  ['de', /^Liste · \d+ zugänglich/],
+] as const) {
+  test.describe(() => {
+    test.use({locale: `${language}-BE`});
+
+    test(`map-${language}`, async ({page}) => {
+      await openApp(page, {position: BRUSSELS_CENTER});
+      await waitForMarkers(page);
+      await expect(page.getByRole('button', {name: listLabel})).toBeVisible();
+      await captureState(page, `map-${language}`);
+    });
+  });
+}
+
+test('place-detail-de', async ({page}) => {
+  await openApp(page, {storedValues: {language: 'de'}});
+  await page.getByRole('button', {name: 'Ort oder Adresse suchen'}).click();
+  await page.getByRole('searchbox').fill('Maison Orla');
+  await page.getByRole('button', {name: 'Maison Orla, '}).first().click();
+  await expect(getVisibleText(page, 'Auf Karte zeigen')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Tür 78 cm, dein Rollstuhl 70 cm'),
+  ).toBeVisible();
+  await captureState(page, 'place-detail-de');
+});

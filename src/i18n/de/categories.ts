@@ -1,0 +1,28 @@
+import type {Resources} from '../en';
+
+export const categories: Resources['categories'] = {
+  restaurant: 'Restaurant',
+  bar: 'Bar oder Café',
+  museum: 'Museum',
+  toilet: 'Toilette',
+  shop: 'Geschäft',
+  parking: 'Parkplatz',
+  hospital: 'Krankenhaus',
+  pharmacy: 'Apotheke',
+  transit_stop: 'Haltestelle',
+  station: 'Bahnhof',
+  bench: 'Sitzbank',
+  company: 'Unternehmen',
+  obstacle: 'Hindernis',
+  viewpoint: 'Aussichtspunkt',
+  food_shop: 'Lebensmittel',
+  hotel: 'Hotel',
+  bank: 'Bank oder Geldautomat',
+  healthcare: 'Arzt oder Pflege',
+  public_service: 'Amt oder Behörde',
+  culture: 'Kultur und Freizeit',
+  sport: 'Sport',
+  park: 'Park oder Spielplatz',
+  education: 'Schule',
+  place_of_worship: 'Gotteshaus',
+};

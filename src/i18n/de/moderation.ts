@@ -1,0 +1,97 @@
+import type {Resources} from '../en';
+
+export const moderation: Resources['moderation'] = {
+  title: 'Moderation',
+  view: {
+    label: 'Anzeigen',
+    reports: 'Offene Meldungen',
+    history: 'Verlauf',
+  },
+  reportCount_one: '{{count}} offene Meldung',
+  reportCount_other: '{{count}} offene Meldungen',
+  waitingSince: 'Erste Meldung {{date}}',
+  disputed: 'Umstritten',
+  empty: {
+    reports: {
+      title: 'Alles erledigt',
+      message: 'Keine Meldungen warten auf dich.',
+    },
+    history: {
+      title: 'Noch keine Aktionen',
+      message: 'Was die Moderation tut, erscheint hier.',
+    },
+    refresh: 'Aktualisieren',
+  },
+  review: 'Prüfen',
+  section: {
+    reports: 'Meldungen',
+    measurements: 'Verlauf der Messungen',
+    photos: 'Fotos',
+    authors: 'Beteiligte Personen',
+    history: 'Verlauf',
+  },
+  status: {
+    hidden: 'Ausgeblendet',
+    closed: 'Geschlossen',
+    removed: 'Entfernt',
+    resolved: 'Erledigt',
+    rejected: 'Abgelehnt',
+    suspended: 'Gesperrt',
+  },
+  author: {
+    contributor: 'Mitglied {{code}}',
+    moderator: 'Moderation {{code}}',
+    osm: 'OpenStreetMap',
+    deleted: 'Gelöschtes Konto',
+    isCreator: 'Hat diesen Ort hinzugefügt',
+  },
+  measuredValue: '{{label}}: {{value}}',
+  quote: '„{{text}}“',
+  photo: 'Foto von {{author}}',
+  photoFailed: 'Foto erneut laden',
+  viewPlace: 'Ort ansehen',
+  editPlace: 'Ort bearbeiten',
+  actionFailed: 'Das hat nicht geklappt',
+  action: {
+    resolve_report: 'Erledigen',
+    reject_report: 'Ablehnen',
+    hide_place: 'Ort ausblenden',
+    unhide_place: 'Ort einblenden',
+    close_place: 'Als geschlossen markieren',
+    reopen_place: 'Als geöffnet markieren',
+    hide_photo: 'Foto ausblenden',
+    unhide_photo: 'Foto einblenden',
+    remove_measurement: 'Entfernen',
+    restore_measurement: 'Wiederherstellen',
+    suspend_user: 'Sperren',
+    reinstate_user: 'Entsperren',
+  },
+  result: {
+    resolve_report: 'Meldung erledigt',
+    reject_report: 'Meldung abgelehnt',
+    edit_place: 'Ort bearbeitet',
+    delete_place: 'Ort gelöscht',
+    hide_place: 'Ort ausgeblendet',
+    unhide_place: 'Ort wieder sichtbar',
+    close_place: 'Als geschlossen markiert',
+    reopen_place: 'Als geöffnet markiert',
+    hide_photo: 'Foto ausgeblendet',
+    unhide_photo: 'Foto wieder sichtbar',
+    remove_measurement: 'Messung entfernt',
+    restore_measurement: 'Messung wiederhergestellt',
+    suspend_user: 'Konto gesperrt',
+    reinstate_user: 'Konto entsperrt',
+  },
+  confirmation: {
+    hide_place: {
+      title: 'Diesen Ort ausblenden?',
+      message:
+        'Er verschwindet für alle aus Karte und Suche. Im Verlauf kannst du das rückgängig machen.',
+    },
+    suspend_user: {
+      title: 'Dieses Konto sperren?',
+      message:
+        'Diese Person kann sich nicht mehr anmelden und nichts mehr beitragen. Ihre Beiträge bleiben veröffentlicht.',
+    },
+  },
+};

@@ -1,0 +1,9 @@
+import type {Resources} from '../en';
+
+export const queue: Resources['queue'] = {
+  notSent: {
+    title: 'Ein Beitrag wurde nicht gesendet',
+    message:
+      'Er bleibt unter „Nicht gesendet“. Dort kannst du es erneut versuchen.',
+  },
+};

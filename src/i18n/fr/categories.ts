@@ -1,0 +1,28 @@
+import type {Resources} from '../en';
+
+export const categories: Resources['categories'] = {
+  restaurant: 'Restaurant',
+  bar: 'Bar ou café',
+  museum: 'Musée',
+  toilet: 'Toilettes',
+  shop: 'Magasin',
+  parking: 'Parking',
+  hospital: 'Hôpital',
+  pharmacy: 'Pharmacie',
+  transit_stop: 'Arrêt de bus ou de tram',
+  station: 'Gare ou station',
+  bench: 'Banc',
+  company: 'Entreprise',
+  obstacle: 'Obstacle',
+  viewpoint: 'Point de vue',
+  food_shop: 'Alimentation',
+  hotel: 'Hôtel',
+  bank: 'Banque ou distributeur',
+  healthcare: 'Médecin ou soins',
+  public_service: 'Service public',
+  culture: 'Culture et loisirs',
+  sport: 'Sport',
+  park: 'Parc ou plaine de jeux',
+  education: 'École',
+  place_of_worship: 'Lieu de culte',
+};

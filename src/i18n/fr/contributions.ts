@@ -1,0 +1,122 @@
+import type {Resources} from '../en';
+
+export const contributions: Resources['contributions'] = {
+  title: 'Contribuer',
+  invitation: {
+    title: 'Il manque un lieu ?',
+    message: 'Ajoutez-le et mesurez son entrée.',
+  },
+  moderation: {
+    title: 'À modérer',
+    hint: 'Examinez les signalements',
+  },
+  listTitle: 'Mes contributions',
+  loading: 'Chargement de vos contributions',
+  signIn: 'Se connecter',
+  signedOut:
+    'Connectez-vous pour ajouter des lieux, mesurer des portes et suivre vos envois.',
+  sessionExpired: {
+    title: 'Votre session a pris fin',
+    message:
+      'Ces contributions restent sur ce téléphone. Reconnectez-vous pour les envoyer.',
+  },
+  empty: {
+    all: 'Ce que vous ajoutez ou mesurez apparaîtra ici.',
+    place: 'Vous n’avez pas encore ajouté de lieu.',
+    measurement: 'Vous n’avez pas encore mesuré de lieu.',
+    photo: 'Vous n’avez pas encore ajouté de photo.',
+    report: 'Vous n’avez rien signalé.',
+    action: 'Trouver un lieu sur la carte',
+  },
+  offline: 'Vous êtes hors ligne : des envois précédents peuvent manquer ici.',
+  loadFailed: 'Impossible de charger certaines contributions',
+  showMore: 'Afficher plus',
+  filterLabel: 'Type de contribution',
+  filters: {
+    all: 'Tout',
+    place: 'Lieux',
+    measurement: 'Mesures',
+    photo: 'Photos',
+    report: 'Signalements',
+  },
+  filterWithCount: '{{label}} {{total, number}}',
+  summary: {
+    newPlace: 'Nouveau lieu',
+    editedPlace: 'Modification d’un lieu',
+    measurement: 'Mesure',
+    photo: 'Photo',
+    report: 'Signalement',
+    reportWithReason: 'Signalement : {{reason}}',
+    photoByTag: {
+      entrance: 'Photo de l’entrée',
+      interior: 'Photo de l’intérieur',
+      toilet: 'Photo des toilettes',
+      parking: 'Photo du parking',
+    },
+    door: 'porte {{value}} cm',
+    passage: 'passage {{value}} cm',
+    step: 'marche {{value}} cm',
+    noStep: 'pas de marche',
+    ramp: 'rampe',
+    toilet: 'toilettes',
+    bayWidth: '{{value}} cm de large',
+    bayLength: '{{value}} cm de long',
+  },
+  status: {
+    active: 'Publié',
+    hidden: 'Masqué sur la carte',
+    closed: 'Marqué comme fermé',
+    removed: 'Retiré par la modération',
+    open: 'En cours d’examen',
+    resolved: 'Résolu, merci',
+    rejected: 'Examiné, sans modification',
+    sending: 'Envoi en cours',
+    deleting: 'En attente de suppression',
+    retrying: 'Nouvel essai sous peu',
+    offline: 'En attente de réseau',
+    signedOut: 'Connectez-vous pour l’envoyer',
+    failed: 'Non envoyé',
+  },
+  actions: {
+    hint: 'Affiche les actions possibles',
+    view: 'Voir le lieu',
+    edit: 'Modifier',
+    retag: 'Changer le sujet',
+    delete: 'Supprimer',
+    discard: 'Abandonner',
+    retryLabel: 'Réessayer : {{name}}',
+    discardLabel: 'Abandonner : {{name}}',
+  },
+  retagTitle: 'Que montre cette photo ?',
+  retagged: 'Photo mise à jour',
+  discard: {
+    title: 'Abandonner cette contribution ?',
+    record: 'Elle n’a pas été envoyée et sera donc perdue.',
+    place:
+      'Ce lieu n’a pas été envoyé. Il sera perdu, avec ses mesures et ses photos.',
+    change: 'Votre modification sera perdue. Ce qui est publié reste inchangé.',
+  },
+  deletion: {
+    place: {
+      title: 'Supprimer ce lieu ?',
+      message:
+        'Il disparaît de la carte pour tout le monde, avec ses mesures et ses photos.',
+      done: 'Lieu supprimé',
+    },
+    measurement: {
+      title: 'Supprimer cette mesure ?',
+      message: 'Le lieu reprend ses valeurs précédentes, ou redevient inconnu.',
+      done: 'Mesure supprimée',
+    },
+    photo: {
+      title: 'Supprimer cette photo ?',
+      message: 'Elle disparaît pour tout le monde. C’est définitif.',
+      done: 'Photo supprimée',
+    },
+    report: {
+      title: 'Supprimer ce signalement ?',
+      message: 'La modération ne le verra plus.',
+      done: 'Signalement supprimé',
+    },
+  },
+};

@@ -1,0 +1,97 @@
+import type {Resources} from '../en';
+
+export const moderation: Resources['moderation'] = {
+  title: 'Modération',
+  view: {
+    label: 'Afficher',
+    reports: 'À traiter',
+    history: 'Historique',
+  },
+  reportCount_one: '{{count}} signalement à traiter',
+  reportCount_other: '{{count}} signalements à traiter',
+  waitingSince: 'Premier signalement {{date}}',
+  disputed: 'Contesté',
+  empty: {
+    reports: {
+      title: 'Tout est traité',
+      message: 'Aucun signalement ne vous attend.',
+    },
+    history: {
+      title: 'Pas encore d’action',
+      message: 'Les actions de modération apparaissent ici.',
+    },
+    refresh: 'Actualiser',
+  },
+  review: 'Examen',
+  section: {
+    reports: 'Signalements',
+    measurements: 'Historique des mesures',
+    photos: 'Photos',
+    authors: 'Personnes concernées',
+    history: 'Historique',
+  },
+  status: {
+    hidden: 'Masqué',
+    closed: 'Fermé',
+    removed: 'Retiré',
+    resolved: 'Résolu',
+    rejected: 'Rejeté',
+    suspended: 'Suspendu',
+  },
+  author: {
+    contributor: 'Membre {{code}}',
+    moderator: 'Modération {{code}}',
+    osm: 'OpenStreetMap',
+    deleted: 'Compte supprimé',
+    isCreator: 'A ajouté ce lieu',
+  },
+  measuredValue: '{{label}} : {{value}}',
+  quote: '« {{text}} »',
+  photo: 'Photo : {{author}}',
+  photoFailed: 'Recharger la photo',
+  viewPlace: 'Voir le lieu',
+  editPlace: 'Modifier le lieu',
+  actionFailed: 'L’action a échoué',
+  action: {
+    resolve_report: 'Résoudre',
+    reject_report: 'Rejeter',
+    hide_place: 'Masquer le lieu',
+    unhide_place: 'Réafficher le lieu',
+    close_place: 'Marquer comme fermé',
+    reopen_place: 'Marquer comme ouvert',
+    hide_photo: 'Masquer la photo',
+    unhide_photo: 'Réafficher la photo',
+    remove_measurement: 'Retirer',
+    restore_measurement: 'Rétablir',
+    suspend_user: 'Suspendre',
+    reinstate_user: 'Réactiver',
+  },
+  result: {
+    resolve_report: 'Signalement résolu',
+    reject_report: 'Signalement rejeté',
+    edit_place: 'Lieu modifié',
+    delete_place: 'Lieu supprimé',
+    hide_place: 'Lieu masqué',
+    unhide_place: 'Lieu à nouveau visible',
+    close_place: 'Marqué comme fermé',
+    reopen_place: 'Marqué comme ouvert',
+    hide_photo: 'Photo masquée',
+    unhide_photo: 'Photo à nouveau visible',
+    remove_measurement: 'Mesure retirée',
+    restore_measurement: 'Mesure rétablie',
+    suspend_user: 'Compte suspendu',
+    reinstate_user: 'Compte réactivé',
+  },
+  confirmation: {
+    hide_place: {
+      title: 'Masquer ce lieu ?',
+      message:
+        'Il disparaît de la carte et de la recherche pour tout le monde. Vous pouvez annuler depuis l’historique.',
+    },
+    suspend_user: {
+      title: 'Suspendre ce compte ?',
+      message:
+        'Cette personne ne pourra plus se connecter ni contribuer. Ses contributions restent publiées.',
+    },
+  },
+};

@@ -1,0 +1,3 @@
+import type {Resources} from '../en';
+
+export const osm: Resources['osm'] = {};

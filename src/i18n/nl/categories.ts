@@ -1,0 +1,28 @@
+import type {Resources} from '../en';
+
+export const categories: Resources['categories'] = {
+  restaurant: 'Restaurant',
+  bar: 'Bar of café',
+  museum: 'Museum',
+  toilet: 'Toilet',
+  shop: 'Winkel',
+  parking: 'Parking',
+  hospital: 'Ziekenhuis',
+  pharmacy: 'Apotheek',
+  transit_stop: 'Bus- of tramhalte',
+  station: 'Station',
+  bench: 'Zitbank',
+  company: 'Bedrijf',
+  obstacle: 'Obstakel',
+  viewpoint: 'Uitzichtpunt',
+  food_shop: 'Voedingswinkel',
+  hotel: 'Hotel',
+  bank: 'Bank of geldautomaat',
+  healthcare: 'Dokter of zorg',
+  public_service: 'Openbare dienst',
+  culture: 'Cultuur en vrije tijd',
+  sport: 'Sport',
+  park: 'Park of speeltuin',
+  education: 'School',
+  place_of_worship: 'Gebedshuis',
+};

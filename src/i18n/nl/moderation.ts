@@ -1,0 +1,97 @@
+import type {Resources} from '../en';
+
+export const moderation: Resources['moderation'] = {
+  title: 'Moderatie',
+  view: {
+    label: 'Tonen',
+    reports: 'Open meldingen',
+    history: 'Geschiedenis',
+  },
+  reportCount_one: '{{count}} open melding',
+  reportCount_other: '{{count}} open meldingen',
+  waitingSince: 'Eerste melding {{date}}',
+  disputed: 'Betwist',
+  empty: {
+    reports: {
+      title: 'Alles afgehandeld',
+      message: 'Er wachten geen meldingen op je.',
+    },
+    history: {
+      title: 'Nog geen acties',
+      message: 'Wat moderators doen, verschijnt hier.',
+    },
+    refresh: 'Vernieuwen',
+  },
+  review: 'Beoordelen',
+  section: {
+    reports: 'Meldingen',
+    measurements: 'Alle metingen',
+    photos: 'Foto’s',
+    authors: 'Betrokken personen',
+    history: 'Geschiedenis',
+  },
+  status: {
+    hidden: 'Verborgen',
+    closed: 'Gesloten',
+    removed: 'Verwijderd',
+    resolved: 'Opgelost',
+    rejected: 'Afgewezen',
+    suspended: 'Geschorst',
+  },
+  author: {
+    contributor: 'Bijdrager {{code}}',
+    moderator: 'Moderator {{code}}',
+    osm: 'OpenStreetMap',
+    deleted: 'Verwijderd account',
+    isCreator: 'Voegde deze plaats toe',
+  },
+  measuredValue: '{{label}}: {{value}}',
+  quote: '“{{text}}”',
+  photo: 'Foto van {{author}}',
+  photoFailed: 'Foto opnieuw laden',
+  viewPlace: 'Plaats bekijken',
+  editPlace: 'Plaats bewerken',
+  actionFailed: 'Dat is niet gelukt',
+  action: {
+    resolve_report: 'Oplossen',
+    reject_report: 'Afwijzen',
+    hide_place: 'Plaats verbergen',
+    unhide_place: 'Plaats weer tonen',
+    close_place: 'Markeren als gesloten',
+    reopen_place: 'Markeren als open',
+    hide_photo: 'Foto verbergen',
+    unhide_photo: 'Foto weer tonen',
+    remove_measurement: 'Verwijderen',
+    restore_measurement: 'Terugzetten',
+    suspend_user: 'Schorsen',
+    reinstate_user: 'Schorsing opheffen',
+  },
+  result: {
+    resolve_report: 'Melding opgelost',
+    reject_report: 'Melding afgewezen',
+    edit_place: 'Plaats bewerkt',
+    delete_place: 'Plaats verwijderd',
+    hide_place: 'Plaats verborgen',
+    unhide_place: 'Plaats weer zichtbaar',
+    close_place: 'Gemarkeerd als gesloten',
+    reopen_place: 'Gemarkeerd als open',
+    hide_photo: 'Foto verborgen',
+    unhide_photo: 'Foto weer zichtbaar',
+    remove_measurement: 'Meting verwijderd',
+    restore_measurement: 'Meting teruggezet',
+    suspend_user: 'Account geschorst',
+    reinstate_user: 'Schorsing opgeheven',
+  },
+  confirmation: {
+    hide_place: {
+      title: 'Deze plaats verbergen?',
+      message:
+        'Ze verdwijnt voor iedereen van de kaart en uit de zoekresultaten. Je kunt dat herstellen via Geschiedenis.',
+    },
+    suspend_user: {
+      title: 'Dit account schorsen?',
+      message:
+        'Deze persoon kan zich niet meer aanmelden of bijdragen. Eerdere bijdragen blijven gepubliceerd.',
+    },
+  },
+};
