@@ -18,6 +18,7 @@ export function OsmLinkRow() {
   const state = account || expiredAccount ? link?.state : 'not_linked';
   return (
     <ListRow
+      hasDivider
       icon={Link}
       title={t('title')}
       value={state && t(`state.${state}`)}

@@ -64,6 +64,7 @@ export const contributions: Resources['contributions'] = {
   },
   status: {
     active: 'Veröffentlicht',
+    synced: 'Veröffentlicht, auch in OpenStreetMap',
     hidden: 'Auf der Karte ausgeblendet',
     closed: 'Als geschlossen markiert',
     removed: 'Von der Moderation entfernt',
@@ -82,6 +83,7 @@ export const contributions: Resources['contributions'] = {
     view: 'Ort ansehen',
     edit: 'Bearbeiten',
     retag: 'Motiv ändern',
+    pushToOsm: 'An OpenStreetMap senden',
     delete: 'Löschen',
     discard: 'Verwerfen',
     retryLabel: 'Wiederholen: {{name}}',

@@ -32,6 +32,17 @@ export const errors: Resources['errors'] = {
     measurement_removed: 'Die Moderation hat diese Messung entfernt.',
     not_owner:
       'Das kann nur die Moderation ändern oder die Person, die es hinzugefügt hat.',
+    osm_account_restricted:
+      'Dieses OpenStreetMap-Konto darf nichts ändern. Melde dich auf deren Website an, um den Grund zu sehen.',
+    osm_authorization_invalid:
+      'Der Versuch ist abgelaufen. Fang noch einmal an.',
+    osm_not_configured:
+      'Das Verknüpfen mit OpenStreetMap ist gerade nicht verfügbar.',
+    osm_not_linked: 'Verknüpfe zuerst dein OpenStreetMap-Konto.',
+    osm_scope_missing:
+      'Rolvia muss deinen Namen lesen und die Karte bearbeiten dürfen. Fang noch einmal an und lass alle Häkchen gesetzt.',
+    osm_unavailable:
+      'Wir erreichen OpenStreetMap gerade nicht. Versuch es später erneut.',
     photo_file_missing:
       'Dieses Foto ist nicht mehr auf deinem Handy. Füge es erneut hinzu.',
     photo_not_found: 'Dieses Foto wurde entfernt.',

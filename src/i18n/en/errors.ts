@@ -13,8 +13,8 @@ export const errors = {
   codes: {
     network_error:
       'We can’t reach Rolvia. Check your connection and try again.',
-    timeout: 'Rolvia took too long to answer. Please try again.',
-    unexpected_error: 'Something went wrong. Please try again.',
+    timeout: 'Rolvia took too long to answer. Try again.',
+    unexpected_error: 'Something went wrong. Try again.',
     account_suspended: 'A moderator has suspended this account.',
     body_too_large: 'This is too large to send.',
     contribution_deleted:
@@ -29,7 +29,7 @@ export const errors = {
     not_owner: 'Only the person who added this, or a moderator, can change it.',
     osm_account_restricted:
       'This OpenStreetMap account can’t edit. Sign in on their website to see why.',
-    osm_authorization_invalid: 'That attempt has expired. Please start again.',
+    osm_authorization_invalid: 'That attempt has expired. Start again.',
     osm_not_configured:
       'Linking to OpenStreetMap is unavailable at the moment.',
     osm_not_linked: 'Link your OpenStreetMap account first.',

@@ -76,7 +76,7 @@ export const osm = {
     action: 'Unlink account',
     title: 'Unlink OpenStreetMap?',
     message:
-      'Rolvia stops sending your measurements, also those still waiting. What is already on OpenStreetMap stays there.',
+      'Rolvia stops sending your measurements, including those still waiting. What is already on OpenStreetMap stays there.',
     confirm: 'Unlink',
     done: 'OpenStreetMap unlinked',
   },
@@ -107,7 +107,7 @@ export const osm = {
       category_unsupported:
         'We can’t add measurements of this kind of place to OpenStreetMap.',
       position_not_surveyed:
-        'A new place goes to OpenStreetMap only when it was added on the spot, without moving the pin.',
+        'A new place goes to OpenStreetMap only when you added it yourself, on the spot, without moving the pin.',
       place_inactive: 'This place is closed or hidden from the map.',
       superseded: 'A newer measurement has replaced this one.',
       measurement_removed: 'A moderator has removed this measurement.',

@@ -64,6 +64,7 @@ export const contributions: Resources['contributions'] = {
   },
   status: {
     active: 'Publié',
+    synced: 'Publié, aussi sur OpenStreetMap',
     hidden: 'Masqué sur la carte',
     closed: 'Marqué comme fermé',
     removed: 'Retiré par la modération',
@@ -82,6 +83,7 @@ export const contributions: Resources['contributions'] = {
     view: 'Voir le lieu',
     edit: 'Modifier',
     retag: 'Changer le sujet',
+    pushToOsm: 'Envoyer à OpenStreetMap',
     delete: 'Supprimer',
     discard: 'Abandonner',
     retryLabel: 'Réessayer : {{name}}',

@@ -32,6 +32,16 @@ export const errors: Resources['errors'] = {
     measurement_removed: 'La modération a retiré cette mesure.',
     not_owner:
       'Seules la personne qui a ajouté ceci et la modération peuvent le modifier.',
+    osm_account_restricted:
+      'Ce compte OpenStreetMap ne peut rien modifier. Connectez-vous sur leur site pour savoir pourquoi.',
+    osm_authorization_invalid: 'Cette tentative a expiré. Recommencez.',
+    osm_not_configured:
+      'L’association avec OpenStreetMap est indisponible pour le moment.',
+    osm_not_linked: 'Associez d’abord votre compte OpenStreetMap.',
+    osm_scope_missing:
+      'Rolvia doit pouvoir lire votre nom et modifier la carte. Recommencez en laissant toutes les cases cochées.',
+    osm_unavailable:
+      'OpenStreetMap est injoignable pour le moment. Réessayez plus tard.',
     photo_file_missing:
       'Cette photo n’est plus sur votre téléphone. Ajoutez-la à nouveau.',
     photo_not_found: 'Cette photo a été retirée.',

@@ -64,6 +64,7 @@ export const contributions: Resources['contributions'] = {
   },
   status: {
     active: 'Gepubliceerd',
+    synced: 'Gepubliceerd, ook op OpenStreetMap',
     hidden: 'Verborgen op de kaart',
     closed: 'Gemarkeerd als gesloten',
     removed: 'Verwijderd door een moderator',
@@ -82,6 +83,7 @@ export const contributions: Resources['contributions'] = {
     view: 'Plaats bekijken',
     edit: 'Bewerken',
     retag: 'Onderwerp wijzigen',
+    pushToOsm: 'Naar OpenStreetMap verzenden',
     delete: 'Verwijderen',
     discard: 'Weggooien',
     retryLabel: 'Opnieuw proberen: {{name}}',

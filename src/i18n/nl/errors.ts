@@ -31,6 +31,16 @@ export const errors: Resources['errors'] = {
     invalid_image: 'Dit bestand is geen foto die we kunnen lezen.',
     measurement_removed: 'Een moderator heeft deze meting verwijderd.',
     not_owner: 'Alleen wie dit toevoegde, of een moderator, kan het wijzigen.',
+    osm_account_restricted:
+      'Dit OpenStreetMap-account kan niet bewerken. Meld je aan op hun website om te zien waarom.',
+    osm_authorization_invalid: 'Die poging is verlopen. Begin opnieuw.',
+    osm_not_configured:
+      'Koppelen met OpenStreetMap is momenteel niet beschikbaar.',
+    osm_not_linked: 'Koppel eerst je OpenStreetMap-account.',
+    osm_scope_missing:
+      'Rolvia moet je naam kunnen lezen en de kaart kunnen bewerken. Begin opnieuw en laat alle vakjes aangevinkt.',
+    osm_unavailable:
+      'We kunnen OpenStreetMap nu niet bereiken. Probeer later opnieuw.',
     photo_file_missing:
       'Deze foto staat niet meer op je telefoon. Voeg hem opnieuw toe.',
     photo_not_found: 'Deze foto is verwijderd.',

@@ -7,6 +7,7 @@ import {Card} from '@/components/Card';
 import {OsmLinkRow} from '@/components/osm/OsmLinkRow';
 import {SwitchRow} from '@/components/SwitchRow';
 
+import {LanguageRow} from '../components/LanguageRow';
 import {TextSizeRow} from '../components/TextSizeRow';
 
 export function PreferencesSection() {
@@ -23,6 +24,7 @@ export function PreferencesSection() {
         onChange={setIsHighContrast}
       />
       <OsmLinkRow />
+      <LanguageRow />
     </Card>
   );
 }
