@@ -50,6 +50,7 @@ export const route: Resources['route'] = {
     clear: 'Keine Stufen oder hohen Bordsteine bekannt',
     noRoute: 'Keine Route gefunden',
     unchecked: '{{distance}} nicht geprüft',
+    offsetBarriers: 'Am Start oder Ziel kann das im Weg sein: {{barriers}}',
     unknownKerbs_one: '{{count, number}} unbekannter Bordstein',
     unknownKerbs_other: '{{count, number}} unbekannte Bordsteine',
   },

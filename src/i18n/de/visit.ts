@@ -55,6 +55,7 @@ export const visit: Resources['visit'] = {
     drive: 'Hinfahren',
     route: 'Weg zur Tür',
     none: 'Kein Behindertenstellplatz auf der Karte im Umkreis von {{distance}}',
+    onlyDisputed: 'Nur umstrittene Stellplätze im Umkreis von {{distance}}',
     emptyTitle: 'Keine Stellplätze in der Nähe',
     emptyMessage:
       'Die Karte hat im Umkreis von {{distance}} um {{name}} keinen Behindertenstellplatz.',

@@ -50,6 +50,8 @@ export const route: Resources['route'] = {
     clear: 'Aucune marche ni bordure haute connue',
     noRoute: 'Aucun itinéraire trouvé',
     unchecked: 'Non vérifié sur {{distance}}',
+    offsetBarriers:
+      'Au départ ou à l’arrivée, ceci peut bloquer le passage : {{barriers}}',
     unknownKerbs_one: '{{count, number}} bordure inconnue',
     unknownKerbs_other: '{{count, number}} bordures inconnues',
   },

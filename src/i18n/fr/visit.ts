@@ -55,6 +55,7 @@ export const visit: Resources['visit'] = {
     drive: 'En voiture',
     route: 'Vers la porte',
     none: 'Aucune place PMR sur la carte à moins de {{distance}}',
+    onlyDisputed: 'Seulement des places contestées à moins de {{distance}}',
     emptyTitle: 'Aucune place à proximité',
     emptyMessage:
       'La carte n’a aucune place PMR à moins de {{distance}} de « {{name}} ».',

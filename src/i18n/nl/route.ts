@@ -50,6 +50,8 @@ export const route: Resources['route'] = {
     clear: 'Geen treden of hoge stoepranden bekend',
     noRoute: 'Geen route gevonden',
     unchecked: '{{distance}} niet nagekeken',
+    offsetBarriers:
+      'Bij het begin of einde kan dit de weg versperren: {{barriers}}',
     unknownKerbs_one: '{{count, number}} onbekende stoeprand',
     unknownKerbs_other: '{{count, number}} onbekende stoepranden',
   },

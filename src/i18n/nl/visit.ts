@@ -55,6 +55,7 @@ export const visit: Resources['visit'] = {
     drive: 'Erheen rijden',
     route: 'Route naar deur',
     none: 'Geen voorbehouden parkeervak op de kaart binnen {{distance}}',
+    onlyDisputed: 'Alleen betwiste parkeervakken binnen {{distance}}',
     emptyTitle: 'Geen parkeervakken in de buurt',
     emptyMessage:
       'De kaart heeft geen voorbehouden parkeervak binnen {{distance}} van {{name}}.',
