@@ -48,6 +48,8 @@ def read_place_candidates(
     relation_filter = TagFilter(("type", "multipolygon"))
     relation_filter.enable_for(RELATION)
     batches = reader.read_batches(
+        # Rejects most elements before the place filter compares each of its tags.
+        KeyFilter(*{key for key, _ in (ATTRACTION_TAG, *CATEGORY_BY_TAG)}),
         create_place_filter(),
         relation_filter,
         report_incomplete=count_incomplete_place,

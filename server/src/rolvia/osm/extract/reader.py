@@ -9,7 +9,7 @@ from typing import Any, NamedTuple
 
 import osmium
 import shapely
-from osmium.filter import EntityFilter, InvertFilter, TagFilter
+from osmium.filter import EntityFilter, IdFilter, InvertFilter, TagFilter
 from osmium.geom import WKBFactory, use_nodes
 from osmium.osm import NODE, NOTHING, OBJECT, RELATION, WAY, TagList, osm_entity_bits
 
@@ -93,8 +93,7 @@ class ExtractReader:
         member_ids = set(chain.from_iterable(self._way_ids_by_area_id.values()))
         self._wkb_by_member_id = {
             way.id: self._create_wkb(way)
-            for way in scan_file(self._path, WAY, self._location_handler)
-            if way.id in member_ids
+            for way in scan_file(self._path, WAY, IdFilter(member_ids), self._location_handler)
         }
 
     def read_relations(self, *filters: osmium.BaseFilter) -> Iterator[Relation]:
@@ -139,8 +138,7 @@ class ExtractReader:
         all_way_ids = set(chain.from_iterable(way_ids_by_osm_id.values()))
         node_ids_by_way_id = {
             way.id: [node.ref for node in way.nodes if node.ref in node_ids]
-            for way in scan_file(self._path, WAY)
-            if way.id in all_way_ids
+            for way in scan_file(self._path, WAY, IdFilter(all_way_ids))
         }
         return {
             osm_id: {node_id for way_id in way_ids for node_id in node_ids_by_way_id[way_id]}
