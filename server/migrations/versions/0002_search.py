@@ -2,7 +2,6 @@
 
 import sqlalchemy as sa
 from alembic import op
-from geoalchemy2 import Geometry
 from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 
 revision = "0002"
@@ -26,34 +25,27 @@ def upgrade() -> None:
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("name_lexemes", TSVECTOR(), nullable=False),
         sa.Column("all_lexemes", TSVECTOR(), nullable=False),
+        sa.Column("regional_lexemes", TSVECTOR(), nullable=False),
     )
-    for column in ("name_lexemes", "all_lexemes"):
+    for column in ("all_lexemes", "regional_lexemes"):
         op.create_index(
             None,
             "search_entries",
             [column],
             postgresql_using="gin",
-            postgresql_with={"fastupdate": "off"},
+            postgresql_with={"gin_pending_list_limit": 128},
         )
     op.create_table("search_words", sa.Column("word", sa.Text(), primary_key=True))
     op.create_table(
         "addresses",
-        sa.Column("id", sa.Uuid(), primary_key=True),
         sa.Column(
             "street_id",
             sa.Uuid(),
             sa.ForeignKey("search_entries.id", ondelete="CASCADE"),
-            nullable=False,
-            index=True,
+            primary_key=True,
         ),
-        sa.Column("house_number", sa.Text(), nullable=False),
+        sa.Column("house_number", sa.Text(), primary_key=True),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
-        sa.Column(
-            "geom",
-            Geometry("POINT", 4326, spatial_index=False),
-            sa.Computed("ST_SetSRID(ST_MakePoint(lng, lat), 4326)", persisted=True),
-            nullable=False,
-        ),
     )
-    op.create_index(None, "addresses", ["geom"], postgresql_using="gist")
+    op.create_index(None, "addresses", ["lat", "lng"])

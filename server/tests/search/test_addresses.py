@@ -7,6 +7,7 @@ from rolvia.search.indexing import (
     replace_addresses,
     replace_postal_codes,
 )
+from rolvia.search.ranking import MAX_RESULT_COUNT
 from tests.factories import CENTER, offset_latitude
 
 STREET = AddressRecord(
@@ -114,3 +115,33 @@ def test_replace_addresses_removes_missing_street(client, session):
     session.commit()
 
     assert client.get("/search?q=ecuyer").json()["items"] == []
+
+
+def create_regional_streets(name_prefix):
+    return [
+        STREET._replace(street_name=f"{name_prefix}se weg {index}", lat=offset_latitude(500))
+        for index in range(MAX_RESULT_COUNT)
+    ]
+
+
+def test_search_finds_distant_town_when_regional_matches_fill_the_result(client, session):
+    replace_addresses(session, create_regional_streets("Gent"))
+    replace_postal_codes(session, [PostalCodeRecord("9000", "Gent", {}, 51.05, 3.72)])
+    session.commit()
+
+    assert get_first_result(client, "gent")["label"] == "9000 Gent"
+
+
+def test_search_finds_distant_street_when_regional_matches_fill_the_result(client, session):
+    distant_street = STREET._replace(street_name="Meir", lat=offset_latitude(40_000))
+    replace_addresses(session, [*create_regional_streets("Meir"), distant_street])
+    session.commit()
+
+    assert get_first_result(client, "meir")["label"] == "Meir"
+
+
+def test_replace_addresses_updates_a_moved_address(client, session):
+    replace_addresses(session, [STREET, STREET._replace(house_number="12", lat=50.9)])
+    session.commit()
+
+    assert get_first_result(client, "schildknaapsstraat 12")["lat"] == 50.9

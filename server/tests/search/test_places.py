@@ -60,6 +60,13 @@ def test_search_omits_typo_matches_when_a_name_matches(client, session):
     assert search_labels(client, "zara") == ["Zara"]
 
 
+def test_search_corrects_a_typo_that_is_a_prefix_of_another_name(client, session):
+    create_indexed_place(session, name="Mony")
+    create_indexed_place(session, name="Manythink")
+
+    assert search_labels(client, "many") == ["Manythink", "Mony"]
+
+
 @pytest.mark.parametrize(
     "text", ["pharmacy", "Apotheek", "pharmacie", "apotheke", "pharm", "pharmcy"]
 )
@@ -103,6 +110,24 @@ def test_search_puts_near_place_first(client, session):
     create_indexed_place(session, name="Orla Near", lat=offset_latitude(100))
 
     assert search_labels(client, "orla") == ["Orla Near", "Orla Far"]
+
+
+@pytest.mark.parametrize("text", ["maison orla", "orl", "mais orla", "olra", "orla gent", "museum"])
+def test_search_finds_distant_place(client, session, text):
+    create_indexed_place(
+        session, lat=offset_latitude(60_000), city="Gent", category_id=CategoryId.MUSEUM
+    )
+
+    assert search_labels(client, text) == ["Maison Orla"]
+
+
+def test_search_lists_distant_places_after_regional_ones_by_distance(client, session):
+    for distance_km in (90, 1, 40):
+        create_indexed_place(
+            session, name=f"Orla {distance_km}", lat=offset_latitude(distance_km * 1000)
+        )
+
+    assert search_labels(client, "orla") == ["Orla 1", "Orla 40", "Orla 90"]
 
 
 @pytest.mark.parametrize("status", [PlaceStatus.HIDDEN, PlaceStatus.CLOSED])

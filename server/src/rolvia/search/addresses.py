@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from rolvia.errors import NotFoundError
-from rolvia.geometry import Point, build_distance_sql, build_radius_filter
+from rolvia.geometry import Point, build_distance_sql, create_bbox_around
 from rolvia.search.lexemes import split_words
 from rolvia.search.models import Address, SearchEntry
 from rolvia.search.query import is_house_number
@@ -24,7 +24,7 @@ def create_address_result(street: SearchEntry, address: Address) -> SearchResult
         language: f"{name} {address.house_number}"
         for language, name in street.localized_labels.items()
     }
-    result.lat, result.lng = address.point
+    result.lat, result.lng = address.lat, address.lng
     return result
 
 
@@ -57,11 +57,17 @@ def find_addresses_by_street_id(
 
 
 def find_nearest_address(session: Session, point: Point) -> SearchResult:
+    bbox = create_bbox_around(point, NEAREST_ADDRESS_RADIUS_M)
+    distance_m = build_distance_sql(func.ST_MakePoint(Address.lng, Address.lat), point)
     row = session.execute(
         select(SearchEntry, Address)
         .join(Address)
-        .where(build_radius_filter(Address.geom, point, NEAREST_ADDRESS_RADIUS_M))
-        .order_by(build_distance_sql(Address.geom, point))
+        .where(
+            Address.lat.between(bbox.min_lat, bbox.max_lat),
+            Address.lng.between(bbox.min_lng, bbox.max_lng),
+            distance_m <= NEAREST_ADDRESS_RADIUS_M,
+        )
+        .order_by(distance_m)
         .limit(1)
     ).first()
     if row is None:

@@ -1,6 +1,6 @@
 """Writes search entries and addresses.
 
-A row's id is a hash of its content, so that replacing a set of rows leaves equal rows untouched.
+An entry's id is a hash of its content, so that replacing entries leaves equal ones untouched.
 """
 
 import hashlib
@@ -10,7 +10,7 @@ from statistics import median
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Table, delete, exists, func, select, true
+from sqlalchemy import ColumnElement, Row, Table, and_, delete, exists, func, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -19,6 +19,7 @@ from rolvia.geometry import Point, calculate_distance_m
 from rolvia.places.models import Category, Place
 from rolvia.schemas import LocalizedText
 from rolvia.search.lexemes import (
+    POSTAL_CODE_TAG,
     STREET_TAG,
     create_full_name_lexeme,
     create_tag_lexeme,
@@ -26,6 +27,7 @@ from rolvia.search.lexemes import (
     format_tsvector,
 )
 from rolvia.search.models import Address, SearchEntry, SearchResultType, SearchWord
+from rolvia.search.regions import create_regional_lexemes
 
 
 class AddressRecord(NamedTuple):
@@ -62,6 +64,7 @@ class _Entry(NamedTuple):
     place_id: UUID | None = None
     name_lexemes: str = ""
     all_lexemes: str = ""
+    regional_lexemes: str = ""
 
     def add_lexemes(
         self,
@@ -75,44 +78,48 @@ class _Entry(NamedTuple):
             | {create_tag_lexeme(tag) for tag in tags if tag}
         )
         location_texts = [*addresses, self.postal_code, self.city, *self.localized_cities.values()]
+        all_lexemes = name_lexemes | create_word_lexemes(location_texts)
+        point = Point(self.lat, self.lng)
         return self._replace(
             name_lexemes=format_tsvector(name_lexemes),
-            all_lexemes=format_tsvector(name_lexemes | create_word_lexemes(location_texts)),
+            all_lexemes=format_tsvector(all_lexemes),
+            regional_lexemes=format_tsvector(
+                create_regional_lexemes(point, name_lexemes, all_lexemes)
+            ),
         )
 
 
-def _hash_row(row: Sequence[Any]) -> str:
+def _create_entry_id(entry: _Entry) -> str:
     """Return 32 hexadecimal digits, which PostgreSQL reads as a UUID."""
-    return hashlib.blake2b(repr(row).encode(), digest_size=16).hexdigest()
+    return hashlib.blake2b(repr(entry).encode(), digest_size=16).hexdigest()
 
 
 def _replace_rows(
     session: Session,
     model: type[SearchEntry | Address],
     scope: ColumnElement[bool],
-    column_names: Sequence[str],
-    rows: Iterable[Sequence[Any]],
-) -> Table:
-    """Make the rows of model within scope equal to rows, and return the staged table."""
-    staged = copy_to_temporary_table(
-        session, model, ["id", *column_names], ((_hash_row(row), *row) for row in rows)
-    )
-    is_same_row = staged.c.id == model.id
+    staged: Table,
+    compared_columns: Sequence[str],
+) -> None:
+    """Make the rows of model within scope equal to those of staged."""
+    is_same_row = and_(*(staged.c[name] == getattr(model, name) for name in compared_columns))
     session.execute(
         delete(model).where(scope, ~exists().where(is_same_row)),
         execution_options={"synchronize_session": False},
     )
     new_rows = select(staged).where(~exists().where(is_same_row))
     session.execute(insert(model).from_select(staged.columns.keys(), new_rows))
-    return staged
 
 
 def _replace_entries(
     session: Session, scope: ColumnElement[bool], entries: Iterable[_Entry]
 ) -> None:
-    staged = _replace_rows(session, SearchEntry, scope, _Entry._fields, entries)
+    rows = ((_create_entry_id(entry), *entry) for entry in entries)
+    staged = copy_to_temporary_table(session, SearchEntry, ["id", *_Entry._fields], rows)
+    _replace_rows(session, SearchEntry, scope, staged, ["id"])
     lexeme = func.unnest(func.tsvector_to_array(staged.c.all_lexemes)).label("word")
-    lexemes = select(lexeme).distinct().subquery()
+    # Materialized, so that the pattern below is tested once for each distinct lexeme.
+    lexemes = select(lexeme).distinct().cte().prefix_with("MATERIALIZED")
     # The fixed order prevents a deadlock between two transactions that add the same words.
     words = select(lexemes).where(lexemes.c.word.regexp_match("^[a-z]")).order_by(lexemes.c.word)
     session.execute(insert(SearchWord).from_select(["word"], words).on_conflict_do_nothing())
@@ -187,7 +194,7 @@ def _create_street_entry(records: Sequence[AddressRecord]) -> _Entry:
 def _create_address_rows(
     street: _Entry, records: Iterable[AddressRecord]
 ) -> Iterator[tuple[str, str, float, float]]:
-    street_id = _hash_row(street)
+    street_id = _create_entry_id(street)
     # A building and the shops in it repeat one house number.
     records_by_number = {row.house_number: row for row in records if row.house_number}
     for house_number, record in records_by_number.items():
@@ -203,7 +210,9 @@ def replace_addresses(session: Session, addresses: Iterable[AddressRecord]) -> N
     is_street = SearchEntry.type == SearchResultType.ADDRESS
     _replace_entries(session, is_street, (street for street, _records in streets))
     rows = (row for street, records in streets for row in _create_address_rows(street, records))
-    _replace_rows(session, Address, true(), ["street_id", "house_number", "lat", "lng"], rows)
+    column_names = ["street_id", "house_number", "lat", "lng"]
+    staged = copy_to_temporary_table(session, Address, column_names, rows)
+    _replace_rows(session, Address, true(), staged, column_names)
 
 
 def _create_postal_code_entry(record: PostalCodeRecord) -> _Entry:
@@ -213,7 +222,8 @@ def _create_postal_code_entry(record: PostalCodeRecord) -> _Entry:
         {language: f"{record.code} {city}" for language, city in record.localized_cities.items()},
         *record,
     )
-    return entry.add_lexemes([record.code, record.city, *record.localized_cities.values()])
+    names = [record.code, record.city, *record.localized_cities.values()]
+    return entry.add_lexemes(names, tags=[POSTAL_CODE_TAG])
 
 
 def replace_postal_codes(session: Session, postal_codes: Iterable[PostalCodeRecord]) -> None:

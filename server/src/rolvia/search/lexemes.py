@@ -11,6 +11,7 @@ from functools import lru_cache
 from anyascii import anyascii
 
 STREET_TAG = "street"
+POSTAL_CODE_TAG = "postal_code"
 # PostgreSQL refuses a lexeme of 2 kB, which the transliteration of a name can exceed.
 MAX_LEXEME_LENGTH = 255
 

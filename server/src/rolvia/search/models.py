@@ -5,7 +5,7 @@ from sqlalchemy import Double, ForeignKey, Index
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
-from rolvia.columns import PointMixin, TextMapping
+from rolvia.columns import TextMapping
 from rolvia.database import Base
 from rolvia.places.models import Place
 
@@ -20,10 +20,10 @@ class SearchEntry(Base):
     """A place, a street (type "address") or a postal code, with the lexemes that find it."""
 
     __tablename__ = "search_entries"
-    # With fastupdate, every query scans the pending list that an import leaves behind.
+    # The pending list batches insertions, but every query scans it: 128 kB instead of 4 MB.
     __table_args__ = tuple(
-        Index(None, column, postgresql_using="gin", postgresql_with={"fastupdate": "off"})
-        for column in ("name_lexemes", "all_lexemes")
+        Index(None, column, postgresql_using="gin", postgresql_with={"gin_pending_list_limit": 128})
+        for column in ("all_lexemes", "regional_lexemes")
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -42,6 +42,8 @@ class SearchEntry(Base):
     name_lexemes: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
     # name_lexemes, plus the words of the address, city and postal code.
     all_lexemes: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
+    # Both of the above, with the prefixes of regions.py.
+    regional_lexemes: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
 
 
 class SearchWord(Base):
@@ -52,12 +54,14 @@ class SearchWord(Base):
     word: Mapped[str] = mapped_column(primary_key=True)
 
 
-class Address(PointMixin, Base):
+class Address(Base):
     __tablename__ = "addresses"
-    __table_args__ = (Index(None, "geom", postgresql_using="gist"),)
+    # A B-tree fills several times faster than GiST, and a lookup reads only 100 m of latitude.
+    __table_args__ = (Index(None, "lat", "lng"),)
 
-    id: Mapped[UUID] = mapped_column(primary_key=True)
     street_id: Mapped[UUID] = mapped_column(
-        ForeignKey(SearchEntry.id, ondelete="CASCADE"), index=True
+        ForeignKey(SearchEntry.id, ondelete="CASCADE"), primary_key=True
     )
-    house_number: Mapped[str]
+    house_number: Mapped[str] = mapped_column(primary_key=True)
+    lat: Mapped[float] = mapped_column(Double)
+    lng: Mapped[float] = mapped_column(Double)

@@ -5,6 +5,7 @@ from collections.abc import Collection, Iterable, Mapping
 from dataclasses import dataclass
 
 from rolvia.search.lexemes import (
+    POSTAL_CODE_TAG,
     STREET_TAG,
     create_full_name_lexeme,
     create_tag_lexeme,
@@ -37,8 +38,12 @@ _EXPANSIONS_BY_ABBREVIATION = {
 class TextQuery:
     """tsquery expressions, from the strictest match to the loosest."""
 
+    # full_name, of a street or postal code.
+    full_location_name: str
     full_name: str
     all_words: str
+    # For distant entries: "rue" as a prefix would read half of the whole index.
+    last_prefix: str
     all_prefixes: str
     any_prefix: str
 
@@ -91,6 +96,7 @@ def build_text_query(text: str, corrections: Mapping[str, set[str]]) -> TextQuer
         *(word for word in inner_words if len(word) >= MIN_INNER_PREFIX_LENGTH),
     }
     word_builder = _ExpressionBuilder(corrections, has_street_word, prefix_words=())
+    last_prefix_builder = _ExpressionBuilder(corrections, has_street_word, {last_word})
     prefix_builder = _ExpressionBuilder(corrections, has_street_word, prefix_words)
     prefixes = [prefix_builder.build_for_compound(words) for words in compounds]
 
@@ -100,10 +106,15 @@ def build_text_query(text: str, corrections: Mapping[str, set[str]]) -> TextQuer
     is_term = is_tag_term(joined_text)
     full_name = whole_text if is_term else create_full_name_lexeme(text)
     whole_prefix = whole_text if is_term else _join_or([whole_text, f"{full_name}:*"])
+    is_location = _join_or(map(create_tag_lexeme, (STREET_TAG, POSTAL_CODE_TAG)))
     return TextQuery(
+        full_location_name=_join_and([create_full_name_lexeme(text), is_location]),
         full_name=full_name,
         all_words=_join_or(
             [whole_text, _join_and(map(word_builder.build_for_compound, compounds))]
+        ),
+        last_prefix=_join_or(
+            [whole_prefix, _join_and(map(last_prefix_builder.build_for_compound, compounds))]
         ),
         all_prefixes=_join_or([whole_prefix, _join_and(prefixes)]),
         any_prefix=_join_or([whole_prefix, *prefixes]),

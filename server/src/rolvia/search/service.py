@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 from sqlalchemy.orm import Session
 
 from rolvia.errors import InvalidInputError
@@ -15,15 +17,25 @@ MIN_CHARACTER_COUNT = 2
 MAX_CHARACTER_COUNT = 200
 
 
+def _needs_typo_correction(matches: list[Match]) -> bool:
+    """A misspelt word can be the prefix of another name, so prefixes must fill the result."""
+    if len(matches) == MAX_RESULT_COUNT:
+        return not any(match.is_name_match for match in matches)
+    return not any(match.is_whole_word_match for match in matches)
+
+
 def _find_matches(session: Session, text: str, proximity: Point | None) -> list[Match]:
     """Return name matches, then typo matches if no name holds every word, then location matches."""
     query = build_text_query(text, corrections={})
     matches = list_matches(session, query, proximity, requires_name=True)
-    if not any(match.is_name_match for match in matches):
+    if _needs_typo_correction(matches):
         corrected_query = build_text_query(text, find_corrections(session, split_words(text)))
         matches += list_matches(session, corrected_query, proximity, requires_name=True)
     if len(matches) < MAX_RESULT_COUNT:
         matches += list_matches(session, query, proximity, requires_name=False)
+    if not matches and query.last_prefix != query.all_prefixes:
+        prefix_query = replace(query, last_prefix=query.all_prefixes)
+        matches = list_matches(session, prefix_query, proximity, requires_name=True)
     return list({match.entry.id: match for match in matches}.values())[:MAX_RESULT_COUNT]
 
 
