@@ -138,8 +138,17 @@ def test_streets_and_squares_get_records_without_house_number(builder, read_cont
     ]
 
 
-def test_postal_code_is_centred_inside_its_boundary(builder, read_contents):
+def test_postal_code_is_centred_on_median_address_inside_its_boundary(builder, read_contents):
     builder.add_node((150, 150), create_address_tags("1"))
+    add_postal_boundary(builder, "9000")
+
+    [record] = read_contents().postal_codes
+
+    assert (record.lat, record.lng) == pytest.approx(convert_offset((150, 150)), abs=1e-6)
+
+
+def test_postal_code_with_median_outside_is_centred_inside_its_boundary(builder, read_contents):
+    builder.add_node((5000, 5000), create_address_tags("1") | {"addr:postcode": "9000"})
     add_postal_boundary(builder, "9000")
     add_boundary(builder, MUNICIPALITY)
 

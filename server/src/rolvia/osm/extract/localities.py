@@ -107,18 +107,27 @@ class LocalityResolver:
         return self._localized_cities_by_name[name]
 
 
+def _select_centers(boundaries: BoundaryIndex, medians: dict[str, Point]) -> dict[str, Point]:
+    """Return each code's median address, or a point inside its boundary if that lies outside."""
+    labels = boundaries.find_labels(create_point_array(list(medians.values())))
+    enclosed_medians = {
+        code: medians[code] for code, label in zip(medians, labels, strict=True) if code == label
+    }
+    return medians | boundaries.get_centers() | enclosed_medians
+
+
 def list_postal_codes(
     localities: LocalityResolver, addresses: Sequence[AddressRecord]
 ) -> list[PostalCodeRecord]:
-    """Centre each code inside its boundary, or without one, at the median of its addresses."""
     addresses_by_code = defaultdict(list)
     for address in addresses:
         if address.postal_code:
             addresses_by_code[address.postal_code].append(address)
-    centers = {
+    medians = {
         code: Point(median(row.lat for row in rows), median(row.lng for row in rows))
         for code, rows in addresses_by_code.items()
-    } | localities.postal_codes.get_centers()
+    }
+    centers = _select_centers(localities.postal_codes, medians)
     cities_at_center = localities.cities.find_labels(create_point_array(list(centers.values())))
 
     records = []
