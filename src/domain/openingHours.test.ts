@@ -12,6 +12,7 @@ it.each([
   'Tu-Sa',
   'sunrise-sunset',
   'Tu 16:00-20:00; SH off',
+  '11:30-14:30; 17:30-22:30',
   'May-Sep 11:00-22:00',
 ])('returns no status and no days for %s', text => {
   expect(calculateOpeningStatus(text, FRIDAY_NOON)).toBeNull();

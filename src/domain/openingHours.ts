@@ -36,6 +36,8 @@ const BELGIUM = {
 // School holidays differ by language community, and the library calculates
 // solar times in the device's time zone.
 const UNSUPPORTED_SELECTOR_PATTERN = /\b(SH|sunrise|sunset|dawn|dusk)\b/i;
+// In `11:30-14:30; 17:30-22:30` the second rule replaces the first, which no mapper means.
+const RULE_WITHOUT_DAYS_PATTERN = /;\s*\d\d?:\d\d/;
 const MORNING_END_PATTERN = /-(?!00:00)0\d:/;
 const ALWAYS_CLOSED_PATTERN = /^(off|closed)\b/i;
 
@@ -113,7 +115,10 @@ function hasUsableTimes({rules, intervals}: Schedule, text: string): boolean {
 }
 
 function parseSchedule(text: string, now: Date): Schedule | null {
-  if (UNSUPPORTED_SELECTOR_PATTERN.test(text)) {
+  if (
+    UNSUPPORTED_SELECTOR_PATTERN.test(text) ||
+    RULE_WITHOUT_DAYS_PATTERN.test(text)
+  ) {
     return null;
   }
   // One more day on each side keeps intervals that cross midnight whole.
