@@ -54,6 +54,15 @@ it.each([
   ).toBeOnTheScreen();
 });
 
+it('draws two posts and no door for a place without an entrance', async () => {
+  const options = {includeHiddenElements: true};
+
+  await openPlaceDetail(createPlace({categoryId: 22}));
+
+  expect(screen.getAllByTestId('passagePost', options)).toHaveLength(2);
+  expect(screen.queryByTestId('doorOpening', options)).toBeNull();
+});
+
 it('judges the toilet apart from the entrance', async () => {
   await openPlaceDetail(
     createPlace({

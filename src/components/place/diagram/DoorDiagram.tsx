@@ -16,13 +16,20 @@ import {DiagramLabel} from './DiagramLabel';
 const FRAME_WIDTH = 6;
 const MAX_SPAN = CANVAS_WIDTH - 4 * FRAME_WIDTH;
 const HEADROOM_CM = 14;
+const POST_HEIGHT_CM = 70;
 /** An unmeasured door is drawn dashed, this much wider than the required width. */
 const UNMEASURED_MARGIN_CM = 16;
 
-type Props = {doorWidthCm: number | null; profile: Profile; color: string};
+type Props = {
+  doorWidthCm: number | null;
+  /** When false, the width is a passage, drawn between two posts. */
+  hasFrame: boolean;
+  profile: Profile;
+  color: string;
+};
 
 /** The door and the user from the front, both widths at one scale. */
-export function DoorDiagram({doorWidthCm, profile, color}: Props) {
+export function DoorDiagram({doorWidthCm, hasFrame, profile, color}: Props) {
   const {t, i18n} = useTranslation('fit');
   const colors = useThemeColors();
   const {chairWidthCm, mobilityType} = profile;
@@ -38,6 +45,7 @@ export function DoorDiagram({doorWidthCm, profile, color}: Props) {
   const height = Math.max(minHeightCm * scale, maxHeight * 0.7);
   const requiredWidth = requiredWidthCm * scale;
   const frameWidth = doorWidthCm === null ? 2 : FRAME_WIDTH;
+  const postHeight = POST_HEIGHT_CM * scale;
 
   return (
     <>
@@ -49,21 +57,40 @@ export function DoorDiagram({doorWidthCm, profile, color}: Props) {
         y={FLOOR_Y - height - frameWidth - 6}
       />
       <G transform={`translate(${CENTER_X} ${FLOOR_Y})`}>
-        <Rect
-          testID="doorOpening"
-          x={-width / 2}
-          y={-height}
-          width={width}
-          height={height}
-          fill={colors.background}
-        />
-        <Path
-          d={`M${-(width + frameWidth) / 2} 0V${-height - frameWidth / 2}h${width + frameWidth}V0`}
-          stroke={color}
-          strokeWidth={frameWidth}
-          strokeLinecap="butt"
-          strokeDasharray={doorWidthCm === null ? [6, 5] : undefined}
-        />
+        {hasFrame ? (
+          <>
+            <Rect
+              testID="doorOpening"
+              x={-width / 2}
+              y={-height}
+              width={width}
+              height={height}
+              fill={colors.background}
+            />
+            <Path
+              d={`M${-(width + frameWidth) / 2} 0V${-height - frameWidth / 2}h${width + frameWidth}V0`}
+              stroke={color}
+              strokeWidth={frameWidth}
+              strokeLinecap="butt"
+              strokeDasharray={doorWidthCm === null ? [6, 5] : undefined}
+            />
+          </>
+        ) : (
+          [-width / 2 - FRAME_WIDTH, width / 2].map(x => (
+            <Rect
+              key={x}
+              testID="passagePost"
+              x={x}
+              y={-postHeight}
+              width={FRAME_WIDTH}
+              height={postHeight + 2}
+              rx={FRAME_WIDTH / 2}
+              {...(doorWidthCm === null
+                ? {stroke: color, strokeWidth: 1.5, strokeDasharray: [3, 4]}
+                : {fill: color})}
+            />
+          ))
+        )}
         <Path
           d={`M${2 - CENTER_X} 1H${CENTER_X - 2}`}
           stroke={color}

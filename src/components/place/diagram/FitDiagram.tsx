@@ -21,8 +21,9 @@ export function FitDiagram({place, zoom = 1}: Props) {
   const {status, reason} = calculatePlaceFit(place, profile);
   const sharedProps = {profile, color: useThemeColors()[status]};
   const {doorWidthCm, bayWidthCm, bayLengthCm} = place.currentMeasurement;
+  const {hasEntrance, isParking} = getCategory(place.categoryId);
 
-  const drawing = getCategory(place.categoryId).isParking ? (
+  const drawing = isParking ? (
     <BayDiagram
       bayWidthCm={bayWidthCm}
       bayLengthCm={bayLengthCm}
@@ -32,13 +33,17 @@ export function FitDiagram({place, zoom = 1}: Props) {
     match(reason)
       .with({kind: 'toiletNotAdapted'}, () => null)
       .with({kind: 'toiletDoorTooNarrow'}, ({toiletDoorCm}) => (
-        <DoorDiagram doorWidthCm={toiletDoorCm} {...sharedProps} />
+        <DoorDiagram hasFrame doorWidthCm={toiletDoorCm} {...sharedProps} />
       ))
       .with({kind: 'stepTooHigh'}, ({stepHeightCm}) => (
         <StepDiagram stepHeightCm={stepHeightCm} {...sharedProps} />
       ))
       .otherwise(() => (
-        <DoorDiagram doorWidthCm={doorWidthCm} {...sharedProps} />
+        <DoorDiagram
+          hasFrame={hasEntrance}
+          doorWidthCm={doorWidthCm}
+          {...sharedProps}
+        />
       ))
   );
   if (!drawing) {
