@@ -5,7 +5,7 @@ import {
   type WorldPoint,
   ZOOM_LEVELS,
 } from './camera';
-import {type BoundingBox, containsPoint} from './geometry';
+import {type BoundingBox, containsPoint, expandBbox} from './geometry';
 import {isListedAsAccessible, type RatedPlace} from './placeFilter';
 import {getCellKey, SpatialGrid} from './SpatialGrid';
 
@@ -15,6 +15,9 @@ export const MAX_MARKER_COUNT = 150;
 export const MIN_SPACING_PT = 52;
 const MAX_SPACING_PT = 120;
 const LISTED_SPACING_PT = 90;
+
+/** A place further outside a bbox than this hardly ever affects a cluster inside it. */
+const INFLUENCE_MARGIN_RATIO = 1;
 
 const DENSITY_CELL_SIZE_PT = 240;
 /** With more places in a density cell, the spacing grows to keep about this many markers. */
@@ -167,12 +170,16 @@ export function clusterPlacesInBbox(
   bbox: BoundingBox,
   maxCount: number,
 ): Cluster[] {
-  const clusters = clusterPlaces(ratedPlaces, zoom).filter(([{place}]) =>
+  const influenceBbox = expandBbox(bbox, INFLUENCE_MARGIN_RATIO);
+  const nearbyPlaces = ratedPlaces.filter(({place}) =>
+    containsPoint(influenceBbox, place),
+  );
+  const clusters = clusterPlaces(nearbyPlaces, zoom).filter(([{place}]) =>
     containsPoint(bbox, place),
   );
   return clusters.length <= maxCount
     ? clusters
-    : clusterPlacesInBbox(ratedPlaces, zoom - 1, bbox, maxCount);
+    : clusterPlacesInBbox(nearbyPlaces, zoom - 1, bbox, maxCount);
 }
 
 /** False when zooming in from zoom cannot split cluster, so its places must be listed. */
