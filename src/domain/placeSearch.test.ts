@@ -1,7 +1,7 @@
 import {createPlace} from '@test/fixtures/places';
 
 import {BRUSSELS_CENTER} from './geometry';
-import {searchPlaces} from './placeSearch';
+import {createSearchIndex, searchPlaces} from './placeSearch';
 
 const places = [
   createPlace({name: 'L’Étoile Saint-Géry', lat: 50.86, address: null}),
@@ -18,11 +18,9 @@ it.each([
   ['orla etoile', []],
   ['--', []],
 ])('for %s finds %j', (text, expectedNames) => {
-  const matches = searchPlaces(places, {
-    text,
-    proximity: BRUSSELS_CENTER,
-    categoryLabels: new Map([[1, 'Restaurant']]),
-  });
+  const searchIndex = createSearchIndex(places, new Map([[1, 'Restaurant']]));
+
+  const matches = searchPlaces(searchIndex, text, BRUSSELS_CENTER);
 
   expect(matches.map(({label}) => label)).toEqual(expectedNames);
 });

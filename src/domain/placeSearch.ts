@@ -15,11 +15,7 @@ export type SearchMatch = Omit<SearchResult, 'place'> & {
   place: SearchablePlace | null;
 };
 
-type SearchOptions = {
-  text: string;
-  proximity: LatLng;
-  categoryLabels: ReadonlyMap<CategoryId, string>;
-};
+type SearchIndex = {place: SearchablePlace; normalizedText: string}[];
 
 /** Ignores case and accents, and turns punctuation into spaces. */
 function normalizeText(text: string): string {
@@ -45,28 +41,43 @@ function createMatch(place: SearchablePlace): SearchMatch {
   };
 }
 
-/** Returns the nearest places whose names, address or category contain every word of text. */
-export function searchPlaces(
+/** Normalises the names, category and address of each place once, for many searches. */
+export function createSearchIndex(
   places: readonly SearchablePlace[],
-  {text, proximity, categoryLabels}: SearchOptions,
+  categoryLabels: ReadonlyMap<CategoryId, string>,
+): SearchIndex {
+  return places.map(place => {
+    const fields = [
+      place.name,
+      ...Object.values(place.localizedNames),
+      place.functionType,
+      categoryLabels.get(place.categoryId),
+      'address' in place ? place.address : null,
+    ];
+    const normalizedText = normalizeText(fields.join('|')).replaceAll(' ', '');
+    return {place, normalizedText};
+  });
+}
+
+/** Returns the nearest places whose indexed text contains every word of text. */
+export function searchPlaces(
+  searchIndex: SearchIndex,
+  text: string,
+  proximity: LatLng,
 ): SearchMatch[] {
   const words = normalizeText(text).split(' ').filter(Boolean);
-  return places
-    .filter(place => {
-      const fields = [
-        place.name,
-        ...Object.values(place.localizedNames),
-        place.functionType,
-        categoryLabels.get(place.categoryId),
-        'address' in place ? place.address : null,
-      ];
-      const placeText = normalizeText(fields.join('|')).replaceAll(' ', '');
-      return words.length > 0 && words.every(word => placeText.includes(word));
-    })
-    .sort(
-      (a, b) =>
-        calculateDistanceM(proximity, a) - calculateDistanceM(proximity, b),
+  if (words.length === 0) {
+    return [];
+  }
+  return searchIndex
+    .filter(({normalizedText}) =>
+      words.every(word => normalizedText.includes(word)),
     )
+    .map(({place}) => ({
+      place,
+      distanceM: calculateDistanceM(proximity, place),
+    }))
+    .sort((a, b) => a.distanceM - b.distanceM)
     .slice(0, MAX_RESULT_COUNT)
-    .map(createMatch);
+    .map(({place}) => createMatch(place));
 }

@@ -1,3 +1,4 @@
+import type {QueryClient} from '@tanstack/react-query';
 import {atom, useAtomValue, useStore} from 'jotai';
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
@@ -7,19 +8,46 @@ import {mapViewportAtom} from '@/atoms/mapCenter';
 import {placeContextAtom} from '@/atoms/placeContext';
 import {queryClientAtom} from '@/atoms/queryClient';
 import {servicesAtom} from '@/atoms/services';
-import {expandBbox, serializeBbox} from '@/domain/geometry';
+import {
+  type BoundingBox,
+  containsPoint,
+  expandBbox,
+  getBboxCenter,
+  parseBbox,
+  serializeBbox,
+} from '@/domain/geometry';
 import {alignBboxToTiles} from '@/domain/tiles';
 import {startLiveUpdates} from '@/offline/liveUpdates';
 import {createPlaceIdBatcher, refreshPlaces} from '@/offline/placeRefresh';
-import {PLACES_QUERY_KEY} from '@/offline/PlaceStore';
+import {
+  parseListQueryKey,
+  PLACES_QUERY_KEY,
+  TILES_QUERY_KEY,
+} from '@/offline/PlaceStore';
 
-/** The viewport and one more on each side. Aligning it hides the user's exact position. */
+/** The viewport and two more on each side. Aligning it hides the user's exact position. */
 const subscriptionBboxAtom = atom(get => {
   const viewport = get(mapViewportAtom);
   return (
-    viewport && serializeBbox(alignBboxToTiles(expandBbox(viewport.bbox, 1)))
+    viewport && serializeBbox(alignBboxToTiles(expandBbox(viewport.bbox, 2)))
   );
 });
+
+/** A tile outside subscribedBbox received no updates, so it is refetched when next shown. */
+function invalidateTilesOutside(
+  queryClient: QueryClient,
+  subscribedBbox: BoundingBox,
+): void {
+  queryClient.invalidateQueries({
+    queryKey: TILES_QUERY_KEY,
+    predicate: ({queryKey}) =>
+      !containsPoint(
+        subscribedBbox,
+        getBboxCenter(parseListQueryKey(queryKey).bbox),
+      ),
+    refetchType: 'none',
+  });
+}
 
 function useIsInBackground(): boolean {
   const [isInBackground, setIsInBackground] = useState(false);
@@ -57,8 +85,12 @@ export function useLiveUpdates(): void {
       onReconnect: refetchPlaces,
     });
 
+    let bbox: string | null = null;
     function updateBbox() {
-      const bbox = store.get(subscriptionBboxAtom);
+      if (bbox !== null) {
+        invalidateTilesOutside(store.get(queryClientAtom), parseBbox(bbox));
+      }
+      bbox = store.get(subscriptionBboxAtom);
       if (bbox !== null) {
         liveUpdates.setBbox(bbox);
       }

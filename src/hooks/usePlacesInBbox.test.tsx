@@ -3,6 +3,7 @@ import {AppState, type AppStateStatus} from 'react-native';
 
 import {actionQueueAtom, enqueueActionAtom} from '@/atoms/actionQueue';
 import {createAppStore} from '@/atoms/services';
+import {BRUSSELS_CENTER} from '@/domain/geometry';
 import type {ActionInput} from '@/offline/queue/pendingAction';
 import {FakeApiError} from '@test/fakeApi/handler';
 import {moveMap} from '@test/FakeMapView';
@@ -210,6 +211,15 @@ describe('live updates', () => {
       );
     },
   );
+
+  it('refetches a tile that was outside the subscription', async () => {
+    await moveMap({center: {lat: 50.9, lng: 4.4}});
+    raiseStepOnServer();
+
+    await moveMap({center: BRUSSELS_CENTER});
+
+    expect(await findButton(NOT_ACCESSIBLE_MARKER)).toBeOnTheScreen();
+  });
 
   it('disconnects in the background', async () => {
     await setAppState('background');

@@ -4,6 +4,7 @@ import {useMemo, useState} from 'react';
 
 import type {CategoryId, PlaceSummary} from '@/api/generated';
 import {queuedActionsAtom} from '@/atoms/actionQueue';
+import {isOfflineAtom} from '@/atoms/connectivity';
 import {placeContextAtom} from '@/atoms/placeContext';
 import {
   type BoundingBox,
@@ -16,6 +17,11 @@ import type {CachedList} from '@/offline/PlaceCache';
 import {getOverviewOptions, getTileOptions} from '@/offline/placeQueries';
 import {LISTS_QUERY_KEY} from '@/offline/PlaceStore';
 import {applyActionsToPlaces} from '@/offline/queue/applyActions';
+
+import {useCachedPlaces} from './useCachedPlaces';
+import {useDebouncedValue} from './useDebouncedValue';
+
+const SLOW_RESPONSE_DELAY_MS = 500;
 
 export type PlacesInBbox = {
   /** With pending actions applied. Can include places outside bbox. */
@@ -58,40 +64,35 @@ function combineResults(results: UseQueryResult<CachedList>[]) {
   };
 }
 
-/** Reads the cached tiles inside bbox, and requests nothing. */
-function useCachedTiles(bbox: BoundingBox | null) {
-  const context = useAtomValue(placeContextAtom);
-  const tiles = bbox
-    ? context.placeStore.cache
-        .listTiles()
-        .filter(tile => containsPoint(bbox, getBboxCenter(tile)))
-    : [];
-  return useQueries({
-    queries: tiles.map(tile => ({
-      ...getTileOptions(context, tile),
-      enabled: false,
-    })),
-    combine: combineResults,
-  });
-}
-
-/** Loads a small bbox as tiles and a large one as one overview. categoryIds must be memoised. */
+/**
+ * Loads a small bbox as tiles and a large one as one overview. categoryIds must be memoised.
+ * With persistsOverview, an overview replaces the one in the persistent cache.
+ */
 export function usePlacesInBbox(
   bbox: BoundingBox | null,
   categoryIds: readonly CategoryId[],
+  {persistsOverview = false} = {},
 ): PlacesInBbox {
   const context = useAtomValue(placeContextAtom);
   const actions = useAtomValue(queuedActionsAtom);
+  const isOffline = useAtomValue(isOfflineAtom);
 
   const isOverview = bbox !== null && !isTileable(bbox);
   const tiles = bbox === null || isOverview ? [] : listTiles(bbox);
   const {placesById, coverageFlags, isComplete, status} = useQueries({
     queries: isOverview
-      ? [getOverviewOptions(context, bbox, categoryIds)]
+      ? [
+          getOverviewOptions(context, bbox, categoryIds, {
+            isPersistent: persistsOverview,
+          }),
+        ]
       : tiles.map(tile => getTileOptions(context, tile)),
     combine: combineResults,
   });
-  const fallback = useCachedTiles(isOverview && status.error ? bbox : null);
+  const isSlow = useDebouncedValue(status.isLoading, SLOW_RESPONSE_DELAY_MS);
+  const needsFallback =
+    !isComplete && (isOffline || isSlow || status.error !== null);
+  const fallback = useCachedPlaces(needsFallback ? bbox : null);
   const centerIndex = isOverview
     ? 0
     : tiles.findIndex(tile => bbox && containsPoint(tile, getBboxCenter(bbox)));
@@ -101,25 +102,29 @@ export function usePlacesInBbox(
   if (isComplete && completePlacesById !== placesById) {
     setCompletePlacesById(placesById);
   }
-  const extraPlacesById = status.isLoading
-    ? completePlacesById
-    : fallback.placesById;
+  const previousPlacesById = status.isLoading ? completePlacesById : null;
 
   const places = useMemo(() => {
     const serverPlaces = [
-      ...new Map([...extraPlacesById, ...placesById]).values(),
+      ...new Map([
+        ...fallback.places.map(place => [place.id, place] as const),
+        ...(previousPlacesById ?? []),
+        ...placesById,
+      ]).values(),
     ];
     return filterByCategory(
       applyActionsToPlaces(serverPlaces, actions),
       categoryIds,
     );
-  }, [extraPlacesById, placesById, actions, categoryIds]);
+  }, [fallback.places, previousPlacesById, placesById, actions, categoryIds]);
 
   return {
     ...status,
     places,
+    isRefreshing:
+      status.isRefreshing || (status.isLoading && fallback.fetchedAt !== null),
     isCovered: coverageFlags[centerIndex] ?? true,
-    fetchedAt: status.fetchedAt ?? fallback.status.fetchedAt,
+    fetchedAt: status.fetchedAt ?? fallback.fetchedAt,
     retry: () =>
       context.placeStore.queryClient.refetchQueries({
         queryKey: LISTS_QUERY_KEY,

@@ -4,12 +4,14 @@ import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {searchText} from '@/api/generated';
+import {zPlaceSummary} from '@/api/generated/zod.gen';
 import {queuedActionsAtom} from '@/atoms/actionQueue';
 import {isOfflineAtom} from '@/atoms/connectivity';
 import {mapCenterAtom} from '@/atoms/mapCenter';
 import {placeContextAtom} from '@/atoms/placeContext';
 import {CATEGORIES} from '@/domain/categories';
 import {
+  createSearchIndex,
   type SearchablePlace,
   type SearchMatch,
   searchPlaces,
@@ -20,7 +22,6 @@ import {
   applyActionsToPlaces,
 } from '@/offline/queue/applyActions';
 
-import {useApiClient} from './useApiClient';
 import {useDebouncedValue} from './useDebouncedValue';
 
 const DEBOUNCE_DELAY_MS = 250;
@@ -36,7 +37,7 @@ export type SearchState =
   | {status: 'success'; results: SearchMatch[]; isFromCache: boolean};
 
 function useServerSearch(text: string) {
-  const client = useApiClient();
+  const {client, placeStore} = useAtomValue(placeContextAtom);
   const {lat, lng} = useAtomValue(mapCenterAtom);
   const query = {
     q: text,
@@ -47,8 +48,13 @@ function useServerSearch(text: string) {
   return useQuery({
     queryKey: [...SEARCH_QUERY_KEY, query],
     queryFn: async ({signal}) => {
-      const response = await searchText({client, query, signal});
-      return {text, results: response.data.items};
+      const results = (await searchText({client, query, signal})).data.items;
+      const summaries = results.flatMap(({place}) =>
+        place ? zPlaceSummary.parse(place) : [],
+      );
+      placeStore.updateDetails(summaries);
+      placeStore.updateTiles(summaries);
+      return {text, results};
     },
     enabled: text.length >= MIN_TEXT_LENGTH,
     placeholderData: keepPreviousData,
@@ -68,14 +74,18 @@ function useLocalSearch(text: string, includesCache: boolean): SearchMatch[] {
     setCachedPlaces(includesCache ? placeStore.listCachedPlaces() : []);
   }, [includesCache, placeStore]);
 
-  return useMemo(() => {
-    const categoryLabels = new Map(CATEGORIES.map(({id, key}) => [id, t(key)]));
-    return searchPlaces(applyActionsToPlaces(cachedPlaces, actions), {
-      text,
-      proximity,
-      categoryLabels,
-    });
-  }, [cachedPlaces, actions, text, proximity, t]);
+  const searchIndex = useMemo(
+    () =>
+      createSearchIndex(
+        applyActionsToPlaces(cachedPlaces, actions),
+        new Map(CATEGORIES.map(({id, key}) => [id, t(key)])),
+      ),
+    [cachedPlaces, actions, t],
+  );
+  return useMemo(
+    () => searchPlaces(searchIndex, text, proximity),
+    [searchIndex, text, proximity],
+  );
 }
 
 /** Searches near the map's centre, in the cache when the server fails or is slow. */

@@ -9,6 +9,7 @@ const FORMAT_VERSION = 1;
 const KEY_PREFIX = 'placeCache.';
 const TILE_KEY_PREFIX = `${KEY_PREFIX}tile.`;
 const DETAIL_KEY_PREFIX = `${KEY_PREFIX}detail.`;
+const OVERVIEW_KEY = `${KEY_PREFIX}overview`;
 
 /** About 6,500 places. */
 const DEFAULT_MAX_CHARACTER_COUNT = 4_000_000;
@@ -19,7 +20,7 @@ const INDEX_FORMAT = {
   schema: z.array(z.tuple([z.string(), z.int()])),
 };
 
-const listSchema = zPlaceList.extend({fetchedAt: z.int()});
+const listSchema = z.compile(zPlaceList.extend({fetchedAt: z.int()}));
 const detailSchema = z.object({
   place: zPlaceDetail.nullable(),
   fetchedAt: z.int(),
@@ -30,7 +31,7 @@ export type CachedList = z.infer<typeof listSchema>;
 /** place is null when the server answered 404. */
 export type CachedDetail = z.infer<typeof detailSchema>;
 
-/** A persistent LRU cache of tiles and place details. */
+/** A persistent LRU cache of tiles, place details and the last overview. */
 export class PlaceCache {
   /** Ordered from the least to the most recently used. */
   private readonly characterCountByKey: Map<string, number>;
@@ -66,6 +67,14 @@ export class PlaceCache {
 
   writeTile(tile: BoundingBox, list: CachedList): void {
     this.writeEntry(TILE_KEY_PREFIX + serializeBbox(tile), list);
+  }
+
+  readOverview(): CachedList | undefined {
+    return this.readEntry(OVERVIEW_KEY, listSchema);
+  }
+
+  writeOverview(list: CachedList): void {
+    this.writeEntry(OVERVIEW_KEY, list);
   }
 
   listDetailIds(): string[] {

@@ -18,10 +18,17 @@ import type {CachedDetail, CachedList, PlaceCache} from './PlaceCache';
 /** The prefix of every query key that holds public place data. */
 export const PLACES_QUERY_KEY = ['places'] as const;
 export const LISTS_QUERY_KEY = [...PLACES_QUERY_KEY, 'list'] as const;
+export const TILES_QUERY_KEY = [...LISTS_QUERY_KEY, 'tile'] as const;
 export const SEARCH_QUERY_KEY = [...PLACES_QUERY_KEY, 'search'] as const;
 
 export function getListQueryKey(kind: 'tile' | 'overview', bbox: BoundingBox) {
   return [...LISTS_QUERY_KEY, kind, bbox] as const;
+}
+
+/** The inverse of getListQueryKey. */
+export function parseListQueryKey(queryKey: QueryKey) {
+  const [, , kind, bbox] = queryKey as ReturnType<typeof getListQueryKey>;
+  return {kind, bbox};
 }
 
 export function getDetailQueryKey(placeId: string) {
@@ -57,6 +64,17 @@ export class PlaceStore {
       .find(({id}) => id === placeId);
   }
 
+  /** Returns the part of the last overview that no cached tile covers. */
+  readOverview(): CachedList | undefined {
+    const overview = this.cache.readOverview();
+    return (
+      overview && {
+        ...overview,
+        items: this.replaceWithDetails(this.filterOutsideTiles(overview.items)),
+      }
+    );
+  }
+
   /** Returns every active place of the cache, as its detail where there is one. */
   listCachedPlaces(): (PlaceSummary | PlaceDetail)[] {
     const summaries = this.cache
@@ -64,13 +82,13 @@ export class PlaceStore {
       .flatMap(tile => this.getTile(tile)?.items ?? []);
     const details = this.cache
       .listDetailIds()
-      .flatMap(placeId => this.getDetail(placeId)?.place ?? [])
-      .filter(({status}) => status === 'active');
-    return [
-      ...new Map(
-        [...summaries, ...details].map(place => [place.id, place]),
-      ).values(),
-    ];
+      .flatMap(placeId => this.getDetail(placeId)?.place ?? []);
+    const places = this.replaceWithDetails([
+      ...summaries,
+      ...this.filterOutsideTiles(details),
+      ...(this.readOverview()?.items ?? []),
+    ]);
+    return [...new Map(places.map(place => [place.id, place])).values()];
   }
 
   setDetail(placeId: string, detail: CachedDetail): void {
@@ -96,6 +114,19 @@ export class PlaceStore {
     }
   }
 
+  /** Copies newly fetched summaries into the tiles that are in memory. */
+  updateTiles(summaries: readonly PlaceSummary[]): void {
+    const summariesById = new Map(summaries.map(place => [place.id, place]));
+    for (const [queryKey, list] of this.getLists(TILES_QUERY_KEY)) {
+      const items = (list?.items ?? []).map(item =>
+        replaceEqualDeep(item, summariesById.get(item.id) ?? item),
+      );
+      if (list?.items.some((item, index) => item !== items[index])) {
+        this.setList(queryKey, {...list, items});
+      }
+    }
+  }
+
   /** Adds, replaces or moves a place in the lists. A null place removes it. */
   updateLists(placeId: string, place: PlaceSummary | null): void {
     // Parsing drops the fields that only a detail has.
@@ -109,7 +140,7 @@ export class PlaceStore {
     }
 
     for (const [queryKey, list] of this.getLists()) {
-      const [, , kind, bbox] = queryKey as ReturnType<typeof getListQueryKey>;
+      const {bbox} = parseListQueryKey(queryKey);
       const oldItem = list?.items.find(({id}) => id === placeId);
       const newItem =
         summary && containsPoint(bbox, summary)
@@ -119,17 +150,40 @@ export class PlaceStore {
         const items = list.items
           .filter(item => item !== oldItem)
           .concat(newItem ?? []);
-        this.replaceQueryData(queryKey, {...list, items});
-        if (kind === 'tile') {
-          this.cache.writeTile(bbox, {...list, items});
-        }
+        this.setList(queryKey, {...list, items});
       }
     }
   }
 
-  private getLists() {
-    return this.queryClient.getQueriesData<CachedList>({
-      queryKey: LISTS_QUERY_KEY,
+  private getLists(queryKey: QueryKey = LISTS_QUERY_KEY) {
+    return this.queryClient.getQueriesData<CachedList>({queryKey});
+  }
+
+  private setList(queryKey: QueryKey, list: CachedList): void {
+    const {kind, bbox} = parseListQueryKey(queryKey);
+    this.replaceQueryData(queryKey, list);
+    if (kind === 'tile') {
+      this.cache.writeTile(bbox, list);
+    }
+  }
+
+  /** A tile is complete, so a place that it lacks was closed, hidden or moved. */
+  private filterOutsideTiles(places: readonly PlaceSummary[]): PlaceSummary[] {
+    const tiles = this.cache.listTiles();
+    return places.filter(
+      place => !tiles.some(tile => containsPoint(tile, place)),
+    );
+  }
+
+  /** Omits a place whose cached detail is not active. */
+  private replaceWithDetails(places: readonly PlaceSummary[]): PlaceSummary[] {
+    const detailIds = new Set(this.cache.listDetailIds());
+    return places.flatMap(place => {
+      const detail = detailIds.has(place.id) && this.getDetail(place.id);
+      if (!detail) {
+        return place;
+      }
+      return detail.place?.status === 'active' ? detail.place : [];
     });
   }
 

@@ -1,4 +1,5 @@
 import {type QueryKey, queryOptions} from '@tanstack/react-query';
+import {z} from 'zod';
 
 import type {ApiClient} from '@/api/apiClient';
 import {
@@ -7,6 +8,7 @@ import {
   listPlaces,
   type PlaceDetail,
 } from '@/api/generated';
+import {zPlaceList} from '@/api/generated/zod.gen';
 import {parseRequestFailure} from '@/api/requestFailure';
 import {CATEGORIES} from '@/domain/categories';
 import {type BoundingBox, serializeBbox} from '@/domain/geometry';
@@ -20,6 +22,9 @@ import {
 
 export type PlaceContext = {client: ApiClient; placeStore: PlaceStore};
 
+// Without a JIT, as on Hermes, the generated client's parseAsync takes 10 times as long.
+const compiledListSchema = z.compile(zPlaceList);
+
 async function fetchList(
   {client, placeStore}: PlaceContext,
   signal: AbortSignal,
@@ -27,7 +32,12 @@ async function fetchList(
   categoryId?: CategoryId[],
 ): Promise<CachedList> {
   const query = {bbox: serializeBbox(bbox), categoryId};
-  const {data} = await listPlaces({client, query, signal});
+  const {data} = await listPlaces({
+    client,
+    query,
+    signal,
+    responseValidator: async body => compiledListSchema.parse(body),
+  });
   placeStore.updateDetails(data.items);
   return {...data, fetchedAt: Date.now()};
 }
@@ -68,12 +78,20 @@ export function getOverviewOptions(
   context: PlaceContext,
   bbox: BoundingBox,
   categoryIds: readonly CategoryId[],
+  {isPersistent}: {isPersistent: boolean},
 ) {
   const categoryId =
     categoryIds.length < CATEGORIES.length ? [...categoryIds] : undefined;
   return queryOptions({
     queryKey: [...getListQueryKey('overview', bbox), categoryId] as QueryKey,
-    queryFn: ({signal}) => fetchList(context, signal, bbox, categoryId),
+    queryFn: async ({signal}) => {
+      const list = await fetchList(context, signal, bbox, categoryId);
+      context.placeStore.updateTiles(list.items);
+      if (isPersistent) {
+        context.placeStore.cache.writeOverview(list);
+      }
+      return list;
+    },
     // An overview holds up to 2,000 places and its bbox is rarely requested twice.
     gcTime: 10_000,
   });

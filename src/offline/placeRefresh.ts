@@ -43,9 +43,12 @@ function restartRequests(
   {queryClient}: PlaceStore,
   placeIds: readonly string[],
 ): void {
-  const queries = [LISTS_QUERY_KEY, ...placeIds.map(getDetailQueryKey)].flatMap(
-    queryKey =>
-      queryClient.getQueryCache().findAll({queryKey, fetchStatus: 'fetching'}),
+  const queries = [
+    LISTS_QUERY_KEY,
+    SEARCH_QUERY_KEY,
+    ...placeIds.map(getDetailQueryKey),
+  ].flatMap(queryKey =>
+    queryClient.getQueryCache().findAll({queryKey, fetchStatus: 'fetching'}),
   );
   for (const {queryKey} of queries) {
     queryClient.cancelQueries({queryKey, exact: true});

@@ -1,10 +1,12 @@
 import {clsx} from 'clsx';
+import {useAtomValue} from 'jotai';
 import Info from 'lucide-react-native/icons/info';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {PlaceSummary} from '@/api/generated';
+import {isOfflineAtom} from '@/atoms/connectivity';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {DraggableSheet} from '@/components/DraggableSheet';
@@ -22,6 +24,7 @@ import {useIsLargeText} from '@/theme/useIsLargeText';
 import {AccessNotes} from './AccessNotes';
 import {FitActions} from './FitActions';
 import {FitSummary} from './FitSummary';
+import {LoadErrorNotice} from './LoadErrorNotice';
 import {MeasurementTiles} from './MeasurementTiles';
 import {PlaceActionBar} from './PlaceActionBar';
 import {PlaceFacts} from './PlaceFacts';
@@ -46,7 +49,10 @@ export function PlaceSheet({
   const isLargeText = useIsLargeText();
   const openPlaceDetail = useOpenPlaceDetail();
   const {sharePlace} = usePlaceActions();
-  const {detail, isNotFound} = usePlaceQuery(summary.id);
+  const isOffline = useAtomValue(isOfflineAtom);
+  const {detail, isNotFound, error, fetchedAt, refetch} = usePlaceQuery(
+    summary.id,
+  );
 
   const place = detail ?? summary;
   const name = formatPlaceName(place, i18n);
@@ -95,6 +101,14 @@ export function PlaceSheet({
         />
       ) : (
         <>
+          {/* While offline, the map's banner stays visible above the sheet. */}
+          {error && !isOffline && (
+            <LoadErrorNotice
+              error={error}
+              fetchedAt={fetchedAt}
+              onRetry={refetch}
+            />
+          )}
           <PlaceWarnings place={place} />
           <FitSummary place={place} />
           <MeasurementTiles place={place} />

@@ -18,6 +18,8 @@ import {useUserLocation} from '@/hooks/useUserLocation';
 import type {TabParamList} from '@/navigation/routeParams';
 import type {MapViewHandle} from '@/services/mapView';
 
+import {useLastCamera} from './useLastCamera';
+
 export type MapFocus = NonNullable<TabParamList['Map']>['focus'];
 
 export const INITIAL_CAMERA: Camera = {
@@ -37,11 +39,19 @@ export function useMapCamera(focus: MapFocus) {
     mapRef.current?.moveCamera({center, zoom, ...changes}, padding);
   }
 
-  // The first fix can take seconds, and must not undo a move made meanwhile.
+  // A late automatic move must not undo a move that the user made meanwhile.
+  const isAtInitialCenter =
+    !focus &&
+    calculateDistanceM(center, INITIAL_CAMERA.center) <= MIN_PAN_DISTANCE_M;
+
+  useLastCamera(viewport, lastCamera => {
+    if (!position && isAtInitialCenter) {
+      moveCamera(lastCamera);
+    }
+  });
+
   const centerOnFirstFix = useEffectEvent(() => {
-    const hasPanned =
-      calculateDistanceM(center, INITIAL_CAMERA.center) > MIN_PAN_DISTANCE_M;
-    if (position && !focus && !hasPanned) {
+    if (position && isAtInitialCenter) {
       moveCamera({center: {lat: position.lat, lng: position.lng}});
     }
   });

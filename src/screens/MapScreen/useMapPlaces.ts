@@ -45,6 +45,7 @@ export function useMapPlaces(viewport: Viewport | null): MapPlaces {
   const {places, isLoading, ...status} = usePlacesInBbox(
     overscanBbox,
     categoryIds,
+    {persistsOverview: true},
   );
 
   const content = useMemo(() => {

@@ -2,6 +2,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '@/components/IconButton';
+import {LoadErrorNotice} from '@/components/place/LoadErrorNotice';
 import {PlaceActionBar} from '@/components/place/PlaceActionBar';
 import {PlaceSkeleton} from '@/components/place/PlaceSkeleton';
 import {PlaceUnavailable} from '@/components/place/PlaceUnavailable';
@@ -13,7 +14,6 @@ import {usePlaceActions} from '@/hooks/usePlaceActions';
 import {usePlaceQuery} from '@/hooks/usePlaceQuery';
 import type {ScreenProps} from '@/navigation/routeParams';
 
-import {LoadErrorNotice} from './components/LoadErrorNotice';
 import {CorrectionsSection} from './sections/CorrectionsSection';
 import {FitSection} from './sections/FitSection';
 import {InformationSection} from './sections/InformationSection';

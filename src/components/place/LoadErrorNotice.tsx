@@ -13,17 +13,20 @@ type Props = {error: Error; fetchedAt: number | null; onRetry: () => void};
 export function LoadErrorNotice({error, fetchedAt, onRetry}: Props) {
   const {t} = useTranslation(['place', 'common']);
   const isOffline = useAtomValue(isOfflineAtom);
-  const offlineMessage =
-    fetchedAt === null
-      ? t('loadError.offlineBody')
-      : t('loadError.savedAt', {dateTime: formatDateTime(fetchedAt, t)});
+  const causeMessage = isOffline
+    ? t('loadError.offlineBody')
+    : describeRequestError(error, t);
   return (
     <Notice
       isAnnounced
       tone="neutral"
       icon={CloudOff}
       title={t(isOffline ? 'loadError.offlineTitle' : 'loadError.title')}
-      message={isOffline ? offlineMessage : describeRequestError(error, t)}
+      message={
+        fetchedAt === null
+          ? causeMessage
+          : t('loadError.savedAt', {dateTime: formatDateTime(fetchedAt, t)})
+      }
       action={{label: t('common:retry'), onPress: onRetry}}
     />
   );
