@@ -17,10 +17,12 @@ export type SearchMatch = Omit<SearchResult, 'place'> & {
 
 type SearchIndex = {place: SearchablePlace; normalizedText: string}[];
 
-/** Ignores case and accents, and turns punctuation into spaces. */
+/** Ignores case, accents and ligatures, and turns punctuation into spaces. */
 function normalizeText(text: string): string {
   return text
     .toLowerCase()
+    .replaceAll('ß', 'ss')
+    .replaceAll('œ', 'oe')
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[\s'’`.,&/()_-]+/g, ' ');
@@ -41,18 +43,22 @@ function createMatch(place: SearchablePlace): SearchMatch {
   };
 }
 
-/** Normalises the names, category and address of each place once, for many searches. */
+/** Normalises the names, function type, category and addresses of each place once, for many searches. */
 export function createSearchIndex(
   places: readonly SearchablePlace[],
   categoryLabels: ReadonlyMap<CategoryId, string>,
+  functionTypeLabels: ReadonlyMap<string | null, string>,
 ): SearchIndex {
   return places.map(place => {
     const fields = [
       place.name,
       ...Object.values(place.localizedNames),
       place.functionType,
+      functionTypeLabels.get(place.functionType),
       categoryLabels.get(place.categoryId),
-      'address' in place ? place.address : null,
+      ...('address' in place
+        ? [place.address, ...Object.values(place.localizedAddresses)]
+        : []),
     ];
     const normalizedText = normalizeText(fields.join('|')).replaceAll(' ', '');
     return {place, normalizedText};

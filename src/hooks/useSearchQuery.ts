@@ -63,7 +63,7 @@ function useServerSearch(text: string) {
 
 /** Searches the places that exist only in the queue and, with includesCache, the cached ones. */
 function useLocalSearch(text: string, includesCache: boolean): SearchMatch[] {
-  const {t} = useTranslation('categories');
+  const {t} = useTranslation(['categories', 'place']);
   const {placeStore} = useAtomValue(placeContextAtom);
   const actions = useAtomValue(queuedActionsAtom);
   const proximity = useAtomValue(mapCenterAtom);
@@ -79,6 +79,9 @@ function useLocalSearch(text: string, includesCache: boolean): SearchMatch[] {
       createSearchIndex(
         applyActionsToPlaces(cachedPlaces, actions),
         new Map(CATEGORIES.map(({id, key}) => [id, t(key)])),
+        new Map(
+          Object.entries(t('place:functionTypes', {returnObjects: true})),
+        ),
       ),
     [cachedPlaces, actions, t],
   );

@@ -57,6 +57,15 @@ it.each([
   expect(createI18n('fr').t('search:resultCount', {count})).toBe(expected);
 });
 
+it('returns a group of texts through the post-processor', () => {
+  const {t} = createI18n('nl');
+
+  expect(t('place:functionTypes', {returnObjects: true})).toHaveProperty(
+    'bakery',
+    'Bakkerij',
+  );
+});
+
 it('inserts a non-breaking space between a number and its unit', () => {
   const {t} = createI18n('de');
 

@@ -2,7 +2,7 @@ import type {Resources} from '../en';
 
 export const route: Resources['route'] = {
   title: 'Route planen',
-  accessibleRoute: 'Barrierearme Route',
+  accessibleRoute: 'Passende Route',
   sheetName: 'Routendetails',
   loading: 'Deine Route wird gesucht',
   locating: 'Dein Standort wird gesucht',

@@ -68,7 +68,7 @@ export const fit: Resources['fit'] = {
   },
   ramp: {
     label: 'Hellend vlak',
-    portable: 'Verplaatsbaar, op vraag',
+    portable: 'Mobiel, op vraag',
   },
   toilet: {
     label: 'Toilet',

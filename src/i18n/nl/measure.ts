@@ -55,7 +55,7 @@ export const measure: Resources['measure'] = {
       title: 'Is er een vast hellend vlak?',
       instruction:
         'Het telt als het er altijd ligt en de hele hoogte overbrugt.',
-      tip: 'Een verplaatsbaar hellend vlak tonen we aan anderen, maar het maakt een hoge drempel niet toegankelijk.',
+      tip: 'Een mobiel hellend vlak tonen we aan anderen, maar het maakt een hoge drempel niet toegankelijk.',
       label: 'Hellend vlak',
     },
     toilet: {

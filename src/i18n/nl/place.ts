@@ -52,7 +52,7 @@ export const place: Resources['place'] = {
     entrance: 'Opmerking over de ingang',
     osm: 'OpenStreetMap',
     osmTag: 'Volgens OpenStreetMap, geen meting',
-    portableRamp: 'Verplaatsbaar hellend vlak, op vraag',
+    portableRamp: 'Mobiel hellend vlak, op vraag',
     portableRampBody: 'Vraag het personeel om het klaar te leggen',
   },
   feature: {

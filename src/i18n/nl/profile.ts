@@ -10,11 +10,11 @@ export const profile: Resources['profile'] = {
     pram: 'Kinderwagen',
   },
   width: {
-    wheelchair: 'Breedte rolstoel',
+    wheelchair: 'Rolstoelbreedte',
     reduced: 'Je breedte',
-    pram: 'Breedte kinderwagen',
+    pram: 'Wagenbreedte',
   },
-  widthHint: 'Deur van {{widthCm}} cm nodig',
+  widthHint: 'Deur vanaf {{widthCm}} cm',
   step: 'Hoogste drempel',
   stepHint: 'Zonder hellend vlak',
   stepper: {

@@ -2,7 +2,7 @@ import type {Resources} from '../en';
 
 export const route: Resources['route'] = {
   title: 'Route plannen',
-  accessibleRoute: 'Toegankelijke route',
+  accessibleRoute: 'Route op maat',
   sheetName: 'routedetails',
   loading: 'Je route zoeken',
   locating: 'Je locatie zoeken',
