@@ -52,12 +52,17 @@ def is_house_number(word: str) -> bool:
     return _HOUSE_NUMBER_PATTERN.fullmatch(word) is not None
 
 
+def _join_expressions(operator: str, expressions: Iterable[str]) -> str:
+    operands = sorted(set(expressions))
+    return operands[0] if len(operands) == 1 else f"({operator.join(operands)})"
+
+
 def _join_or(expressions: Iterable[str]) -> str:
-    return f"({' | '.join(sorted(expressions))})"
+    return _join_expressions("|", expressions)
 
 
 def _join_and(expressions: Iterable[str]) -> str:
-    return f"({' & '.join(expressions)})"
+    return _join_expressions("&", expressions)
 
 
 @dataclass(frozen=True)

@@ -50,6 +50,12 @@ def _build_match(column: InstrumentedAttribute[str], query_field: str) -> Column
     return column.bool_op("@@")(cast(bindparam(query_field), TSQUERY))
 
 
+def _build_index_match(column: InstrumentedAttribute[str], query_field: str) -> ColumnElement[bool]:
+    # The subquery hides the value from the planner, which would overestimate the matches of a long
+    # tsquery and scan the table.
+    return column.bool_op("@@")(select(cast(bindparam(query_field), TSQUERY)).scalar_subquery())
+
+
 def _build_rank() -> ColumnElement[Any]:
     """Return the distance, multiplied by a factor that grows as the match gets looser."""
     is_full_name = _build_match(SearchEntry.name_lexemes, "full_name")
@@ -75,17 +81,19 @@ def _select_candidates(*filters: ColumnElement[bool]) -> Select[UUID, Any]:
 def _build_statement(*filters: ColumnElement[bool]) -> Select[SearchEntry, Place, bool, bool]:
     """filters must equal the conditions that the parameter "regional" has beyond all_prefixes."""
     regional = (
-        _select_candidates(_build_match(SearchEntry.regional_lexemes, "regional"))
+        _select_candidates(_build_index_match(SearchEntry.regional_lexemes, "regional"))
         .order_by("rank")
         .limit(MAX_RESULT_COUNT)
         .cte("regional")
     )
     distant = _select_candidates(
         select(func.count()).select_from(regional).scalar_subquery() < MAX_RESULT_COUNT,
-        _build_match(SearchEntry.all_lexemes, "last_prefix"),
+        _build_index_match(SearchEntry.all_lexemes, "last_prefix"),
         *filters,
     ).limit(MAX_DISTANT_CANDIDATE_COUNT)
-    locations = _select_candidates(_build_match(SearchEntry.all_lexemes, "full_location_name"))
+    locations = _select_candidates(
+        _build_index_match(SearchEntry.all_lexemes, "full_location_name")
+    )
     ranked = (
         union(select(regional), distant, locations)
         .order_by("rank")

@@ -63,8 +63,9 @@ def build_regional_tsquery(point: Point, all_tsquery: str, name_tsquery: str | N
     """Match the entries around point that match all_tsquery, and name_tsquery by name."""
     alternatives = []
     for region in list_nearest_regions(point):
-        tsquery = _prefix_lexemes(region.prefix, all_tsquery)
-        if name_tsquery:
-            tsquery += f" & {_prefix_lexemes(region.name_prefix, name_tsquery)}"
-        alternatives.append(tsquery)
-    return " | ".join(alternatives)
+        conditions = [_prefix_lexemes(region.name_prefix, name_tsquery)] if name_tsquery else []
+        # For a single word, the name's condition implies the other one, which reads far more.
+        if all_tsquery != name_tsquery:
+            conditions.append(_prefix_lexemes(region.prefix, all_tsquery))
+        alternatives.append("&".join(conditions))
+    return "|".join(alternatives)
