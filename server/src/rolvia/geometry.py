@@ -3,7 +3,7 @@
 import math
 from typing import Any, NamedTuple
 
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement, Double, bindparam, func
 
 from rolvia.errors import InvalidInputError
 
@@ -33,6 +33,10 @@ class BoundingBox(NamedTuple):
 
 
 WORLD_BBOX = BoundingBox(-180, -90, 180, 90)
+
+# For a statement that is built once, and executed with the _asdict() of a point or bbox.
+POINT_PARAMETERS = Point._make(bindparam(name, type_=Double) for name in Point._fields)
+BBOX_PARAMETERS = BoundingBox._make(bindparam(name, type_=Double) for name in BoundingBox._fields)
 
 
 def _create_coordinate_error(parameter: str, requirement: str) -> InvalidInputError:

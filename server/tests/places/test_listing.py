@@ -80,6 +80,12 @@ def test_list_places_reports_coverage_within_5_km(client, session, distance_m, e
     assert list_places(client, categoryId=4)["isCovered"] is expected
 
 
+def test_list_places_reports_no_coverage_when_all_items_are_distant(client, session):
+    create_place(session, lat=50.9, lng=4.9)
+
+    assert client.get("/places?bbox=4,50,5,51").json()["isCovered"] is False
+
+
 @pytest.mark.parametrize("bbox", ["1,2,3", "a,b,c,d", "5,50,4,51", "4,50,5,91", "nan,1,2,3"])
 def test_list_places_returns_422_for_invalid_bbox(client, bbox):
     response = client.get("/places", params={"bbox": bbox})

@@ -2,18 +2,22 @@
 
 import json
 from collections.abc import Sequence
+from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Text, cast, exists, func, literal, select
+from sqlalchemy import ColumnElement, Select, Text, bindparam, cast, exists, func, literal, select
 from sqlalchemy.dialects.postgresql import JSON
 from sqlalchemy.orm import Session
 
 from rolvia.geometry import (
+    BBOX_PARAMETERS,
+    POINT_PARAMETERS,
     BoundingBox,
     Point,
     build_bbox_filter,
     build_proximity_order,
     build_radius_filter,
+    calculate_distance_m,
 )
 from rolvia.measurements.schemas import CurrentMeasurement
 from rolvia.places.categories import CategoryId
@@ -22,6 +26,7 @@ from rolvia.places.schemas import PlaceSummary
 
 MAX_ITEM_COUNT = 2000
 COVERAGE_RADIUS_M = 5000
+STATEMENT_CACHE_SIZE = 128
 
 
 def _build_summary_column(field_name: str) -> ColumnElement[Any]:
@@ -37,17 +42,25 @@ _SUMMARY_COLUMNS = [
 ]
 
 
-def _select_summaries_as_json(
-    session: Session, filters: Sequence[ColumnElement[bool]], center: Point, limit: int
-) -> Sequence[str]:
+@lru_cache(STATEMENT_CACHE_SIZE)
+def _build_json_statement(category_ids: frozenset[CategoryId], *, is_measured: bool) -> Select[str]:
+    """Cached, because building it takes more CPU time than executing it."""
+    has_measurement = Place.current_measurement.is_not(None)
+    filters = [
+        Place.status == PlaceStatus.ACTIVE,
+        build_bbox_filter(Place.geom, BBOX_PARAMETERS),
+        has_measurement if is_measured else ~has_measurement,
+    ]
+    if category_ids:
+        filters.append(Place.category_id.in_(category_ids))
     rows = (
         select(*_SUMMARY_COLUMNS)
         .where(*filters)
-        .order_by(build_proximity_order(Place.geom, center))
-        .limit(limit)
+        .order_by(build_proximity_order(Place.geom, POINT_PARAMETERS))
+        .limit(bindparam("limit"))
         .subquery()
     )
-    return session.scalars(select(cast(func.row_to_json(rows.table_valued()), Text))).all()
+    return select(cast(func.row_to_json(rows.table_valued()), Text))
 
 
 def is_area_covered(session: Session, center: Point) -> bool:
@@ -60,19 +73,18 @@ def render_place_list(
     session: Session, bbox: BoundingBox, category_ids: Sequence[CategoryId]
 ) -> bytes:
     """Return a PlaceList as JSON: measured places first, then by distance from bbox.center."""
-    filters = [Place.status == PlaceStatus.ACTIVE, build_bbox_filter(Place.geom, bbox)]
-    if category_ids:
-        filters.append(Place.category_id.in_(set(category_ids)))
-
     items: list[str] = []
-    is_measured = Place.current_measurement.is_not(None)
-    for priority_filter in (is_measured, ~is_measured):
+    for is_measured in (True, False):
+        statement = _build_json_statement(frozenset(category_ids), is_measured=is_measured)
         # One item over the limit shows that the list is truncated.
         limit = MAX_ITEM_COUNT + 1 - len(items)
-        items += _select_summaries_as_json(session, [*filters, priority_filter], bbox.center, limit)
+        parameters = {**bbox._asdict(), **bbox.center._asdict(), "limit": limit}
+        items += session.connection().scalars(statement, parameters).all()
 
+    radius_m = calculate_distance_m(bbox.center, Point(bbox.min_lat, bbox.min_lng))
+    has_nearby_item = bool(items) and radius_m <= COVERAGE_RADIUS_M
     return (
         f'{{"items":[{",".join(items[:MAX_ITEM_COUNT])}],'
         f'"isTruncated":{json.dumps(len(items) > MAX_ITEM_COUNT)},'
-        f'"isCovered":{json.dumps(is_area_covered(session, bbox.center))}}}'
+        f'"isCovered":{json.dumps(has_nearby_item or is_area_covered(session, bbox.center))}}}'
     ).encode()

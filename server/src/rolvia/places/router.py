@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from typing import Annotated
 from uuid import UUID
 
@@ -34,7 +35,7 @@ def list_places(
     bbox: Annotated[
         str, Query(description="minLng,minLat,maxLng,maxLat", examples=["4.35,50.84,4.36,50.85"])
     ],
-    category_ids: Annotated[list[CategoryId], Query(alias="categoryId", default_factory=list)],
+    category_ids: Annotated[Sequence[CategoryId], Query(alias="categoryId")] = (),
 ) -> Response:
     content = listing.render_place_list(session, parse_bbox(bbox), category_ids)
     return create_conditional_response(request, content, "application/json")

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import distinct, func, select
+from sqlalchemy import bindparam, distinct, func, select
 from sqlalchemy.orm import Session
 
 from rolvia.errors import NotFoundError
@@ -8,6 +8,20 @@ from rolvia.measurements.models import Measurement, MeasurementSource, Measureme
 from rolvia.photos.models import Photo, PhotoStatus
 from rolvia.places.models import Category, Place, PlaceStatus
 from rolvia.places.schemas import PlaceDetail, PlaceRecord
+
+# Built once, because building them takes more CPU time than executing them.
+_VERIFICATION_STATEMENT = select(
+    func.count(distinct(Measurement.user_id)), func.max(Measurement.measured_at)
+).where(
+    Measurement.place_id == bindparam("place_id"),
+    Measurement.source == MeasurementSource.CONTRIBUTOR,
+    Measurement.status == MeasurementStatus.ACTIVE,
+)
+_PHOTOS_STATEMENT = (
+    select(Photo)
+    .where(Photo.place_id == bindparam("place_id"), Photo.status == PhotoStatus.ACTIVE)
+    .order_by(Photo.created_at.desc())
+)
 
 
 def list_categories(session: Session) -> list[Category]:
@@ -47,18 +61,9 @@ def get_visible_place(session: Session, place_id: UUID, *, for_update: bool = Fa
 
 
 def build_place_detail(session: Session, place: Place) -> PlaceDetail:
-    contributor_count, last_verified_at = session.execute(
-        select(func.count(distinct(Measurement.user_id)), func.max(Measurement.measured_at)).where(
-            Measurement.place_id == place.id,
-            Measurement.source == MeasurementSource.CONTRIBUTOR,
-            Measurement.status == MeasurementStatus.ACTIVE,
-        )
-    ).one()
-    photos = session.scalars(
-        select(Photo)
-        .where(Photo.place_id == place.id, Photo.status == PhotoStatus.ACTIVE)
-        .order_by(Photo.created_at.desc())
-    ).all()
+    parameters = {"place_id": place.id}
+    contributor_count, last_verified_at = session.execute(_VERIFICATION_STATEMENT, parameters).one()
+    photos = session.scalars(_PHOTOS_STATEMENT, parameters).all()
     return PlaceDetail(
         **dict(PlaceRecord.model_validate(place)),
         photos=photos,
