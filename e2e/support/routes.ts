@@ -1,5 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 
+import {getVisibleText} from './places';
+
 export async function openRoutePlanner(page: Page) {
   await page.getByRole('button', {name: 'Plan a route'}).click();
 }
@@ -16,5 +18,7 @@ export async function planRouteTo(page: Page, name: string) {
 }
 
 export async function waitForRoute(page: Page) {
-  await expect(page.getByText('Most slopes are not checked')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Most slopes are not checked'),
+  ).toBeVisible();
 }
