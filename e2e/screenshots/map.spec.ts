@@ -17,15 +17,21 @@ const UNCOVERED_POSITION = {lat: 50, lng: 5.7};
 // Without animation, each zoom step ends before the next press.
 test.use({contextOptions: {reducedMotion: 'reduce'}});
 
-async function openMap(page: Page) {
-  await openApp(page, {position: BRUSSELS_CENTER});
+async function openMap(page: Page, storedValues = {}) {
+  await openApp(page, {position: BRUSSELS_CENTER, storedValues});
   await waitForMarkers(page);
 }
 
-test('map-default', async ({page}) => {
-  await openMap(page);
-  await captureState(page, 'map-default');
-});
+for (const [name, storedValues] of [
+  ['map-default', {}],
+  ['map-high-contrast', {isHighContrast: true}],
+  ['map-large-text', {textScale: 2}],
+] as const) {
+  test(name, async ({page}) => {
+    await openMap(page, storedValues);
+    await captureState(page, name);
+  });
+}
 
 test('map-loading', async ({page}) => {
   await stallRequests(page, /^\/places$/);

@@ -64,6 +64,18 @@ for (const [state, name, expectedText, profile] of [
   });
 }
 
+for (const [name, storedValues] of [
+  ['place-detail-high-contrast', {isHighContrast: true}],
+  ['place-detail-large-text', {textScale: 2}],
+] as const) {
+  test(name, async ({page}) => {
+    await openApp(page, {storedValues});
+    await openPlaceDetail(page, 'Maison Orla');
+    await expect(getVisibleText(page, 'Show on map')).toBeVisible();
+    await captureState(page, name);
+  });
+}
+
 test('place-detail-scrolled', async ({page}) => {
   await openApp(page, {position: BRUSSELS_CENTER});
   await openPlaceDetail(page, 'Maison Orla');

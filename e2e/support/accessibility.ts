@@ -23,7 +23,7 @@ const TARGET_ROLES = [
   'tab',
 ];
 
-const TARGET_SELECTOR = [
+export const TARGET_SELECTOR = [
   'a[href], button, input, select, textarea',
   ...TARGET_ROLES.map(role => `[role="${role}"]`),
 ].join(', ');

@@ -4,6 +4,7 @@ import type {LatLng} from '@/domain/geometry';
 import {DEFAULT_PROFILE, type Profile} from '@/domain/profile';
 import type {AuthTokens} from '@/services/credentials';
 
+import {isLayoutMode, LAYOUT_TEXT_SCALE} from './captureLayouts';
 import {CAMERA_BLOCKED_KEY} from '../../dev/services/webPermissions';
 import {TOKENS_KEY} from '../../dev/services/webTokenStore';
 
@@ -50,11 +51,16 @@ export async function openApp(page: Page, options: AppOptions = {}) {
   if (position) {
     await setPosition(page, position);
   }
+  if (isLayoutMode()) {
+    // Rendering the basemap on the CPU is slow, and each resize repeats it.
+    await page.context().route('/dev/basemap.geojson', route => route.abort());
+  }
   const atomValues = {
     ...(isOnboarded && {
       hasSeenOnboarding: true,
       profile: {...DEFAULT_PROFILE, ...profile},
     }),
+    ...(isLayoutMode() && {textScale: LAYOUT_TEXT_SCALE}),
     ...storedValues,
   };
   await writeStorage(page, {
