@@ -11,7 +11,6 @@ import {i18nAtom} from '@/atoms/i18n';
 import {queryClientAtom} from '@/atoms/queryClient';
 import {createAppStore} from '@/atoms/services';
 import {AppErrorBoundary} from '@/components/AppErrorBoundary';
-import {BackgroundTasks} from '@/components/BackgroundTasks';
 import {ToastHost} from '@/components/ToastHost';
 import {RootNavigator} from '@/navigation/RootNavigator';
 import type {Services} from '@/services/types';
@@ -35,7 +34,6 @@ export function App({services}: {services: Services}) {
                 <AppErrorBoundary>
                   <RootNavigator />
                   <ToastHost />
-                  <BackgroundTasks />
                 </AppErrorBoundary>
               </ThemeProvider>
             </SafeAreaProvider>

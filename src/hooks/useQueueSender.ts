@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useAtomValue, useStore} from 'jotai';
 import {useEffect} from 'react';
 
@@ -22,6 +23,7 @@ import {startQueueSender} from '@/offline/queue/startQueueSender';
 
 /** Sends the signed-in account's queue for as long as the caller is mounted. */
 export function useQueueSender(): void {
+  const navigation = useNavigation();
   const store = useStore();
   const accountId = useAtomValue(accountIdAtom);
   const queue = useAtomValue(actionQueueAtom);
@@ -57,6 +59,11 @@ export function useQueueSender(): void {
           kind: 'error',
           title: t('queue:notSent.title'),
           message: t('queue:notSent.message'),
+          action: {
+            label: t('queue:notSent.action'),
+            onPress: () =>
+              navigation.navigate('Tabs', {screen: 'Contribute'}, {pop: true}),
+          },
         });
       },
     });
@@ -64,5 +71,5 @@ export function useQueueSender(): void {
       stopSender();
       batcher.cancelBatch();
     };
-  }, [accountId, client, queue, store]);
+  }, [accountId, client, navigation, queue, store]);
 }

@@ -5,6 +5,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 
 import {connectivityAtom} from '@/atoms/connectivity';
 import {hasSeenOnboardingAtom} from '@/atoms/preferences';
+import {BackgroundTasks} from '@/components/BackgroundTasks';
 import {OsmLinkTasks} from '@/components/osm/OsmLinkTasks';
 import {AboutScreen} from '@/screens/AboutScreen';
 import {AccountScreen} from '@/screens/AccountScreen';
@@ -89,6 +90,7 @@ export function RootNavigator() {
         <Stack.Screen name="OsmLink" component={OsmLinkScreen} />
       </Stack.Navigator>
       <OsmLinkTasks />
+      <BackgroundTasks />
     </NavigationContainer>
   );
 }

@@ -5,5 +5,6 @@ export const queue: Resources['queue'] = {
     title: 'Ein Beitrag wurde nicht gesendet',
     message:
       'Er bleibt unter „Nicht gesendet“. Dort kannst du es erneut versuchen.',
+    action: 'Ansehen',
   },
 };

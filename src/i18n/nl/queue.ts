@@ -4,5 +4,6 @@ export const queue: Resources['queue'] = {
   notSent: {
     title: 'Een bijdrage is niet verzonden',
     message: 'Ze staat onder “Niet verzonden”, waar je opnieuw kunt proberen.',
+    action: 'Bekijken',
   },
 };
