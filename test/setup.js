@@ -16,4 +16,9 @@ delete Intl.ListFormat;
 delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;
 
+// The preset's mock resolves to false instead of a timeout.
+require('react-native').AccessibilityInfo.getRecommendedTimeoutMillis.mockImplementation(
+  async timeoutMs => timeoutMs,
+);
+
 configure({asyncUtilTimeout: 10_000});

@@ -5,7 +5,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import {useState} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, Keyboard} from 'react-native';
 
 import {renderComponent} from '@test/renderComponent';
 
@@ -63,4 +63,12 @@ it("closes on Android's back button", async () => {
   await fireEvent(screen.getByText('Sort'), 'requestClose');
 
   expect(screen.queryByText('Sort')).toBeNull();
+});
+
+it('dismisses the keyboard, which would cover it', async () => {
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+
+  await openSheet();
+
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
 });

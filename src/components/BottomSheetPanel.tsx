@@ -1,12 +1,19 @@
 import X from 'lucide-react-native/icons/x';
-import type {PropsWithChildren, ReactNode} from 'react';
+import {type PropsWithChildren, type ReactNode, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useSheetFocus} from '@/hooks/useSheetFocus';
 import {useSlideIn} from '@/hooks/useSlideIn';
+import {useIsCompactHeight} from '@/theme/useIsCompactHeight';
 
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
@@ -16,7 +23,7 @@ const MIN_SCRIM_HEIGHT = 24;
 export type BottomSheetPanelProps = PropsWithChildren<{
   title: string;
   onClose: () => void;
-  /** Fixed below the scrolling content. */
+  /** Fixed below the content. At a compact height it scrolls with the content. */
   actions?: ReactNode;
 }>;
 
@@ -31,6 +38,10 @@ export function BottomSheetPanel({
   const insets = useSafeAreaInsets();
   const titleRef = useSheetFocus();
   const {slideStyle} = useSlideIn();
+  const isCompactHeight = useIsCompactHeight();
+
+  // On iOS the keyboard stays open over a modal, and would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <View className="flex-1 bg-scrim" onAccessibilityEscape={onClose}>
@@ -71,8 +82,11 @@ export function BottomSheetPanel({
                 />
               </View>
               {children}
+              {actions && isCompactHeight ? (
+                <View className="gap-2 pt-4">{actions}</View>
+              ) : null}
             </ScrollView>
-            {actions ? (
+            {actions && !isCompactHeight ? (
               <View className="gap-2 px-5 pb-3 pt-2">{actions}</View>
             ) : null}
           </View>

@@ -3,6 +3,7 @@ import {ActivityIndicator} from 'react-native';
 
 import type {ColorName} from '@/theme/tokens';
 import {tones} from '@/theme/tones';
+import {useIsLargeText} from '@/theme/useIsLargeText';
 import {useThemeColors} from '@/theme/useThemeColors';
 
 import {AppPressable} from './AppPressable';
@@ -29,6 +30,7 @@ const DISABLED_APPEARANCE: Appearance = {
 export type ButtonAction = {
   label: string;
   onPress: () => void;
+  /** Omitted with large text, which needs the width. */
   icon?: IconComponent;
 };
 
@@ -55,6 +57,7 @@ export function Button({
   className,
 }: Props) {
   const colors = useThemeColors();
+  const isLargeText = useIsLargeText();
   const appearance = isDisabled ? DISABLED_APPEARANCE : VARIANTS[variant];
   const isFilled = variant !== 'text';
 
@@ -77,7 +80,8 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[appearance.color]} />
       ) : (
-        icon && <Icon icon={icon} size={20} color={appearance.color} />
+        icon &&
+        !isLargeText && <Icon icon={icon} size={20} color={appearance.color} />
       )}
       <AppText
         weight={isFilled ? 'bold' : 'semibold'}

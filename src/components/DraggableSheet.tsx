@@ -9,7 +9,7 @@ import {useHardwareBack} from '@/hooks/useHardwareBack';
 import {useSheetFocus} from '@/hooks/useSheetFocus';
 import {useSheetPanGesture} from '@/hooks/useSheetPanGesture';
 import {useSlideIn} from '@/hooks/useSlideIn';
-import {useIsLargeText} from '@/theme/useIsLargeText';
+import {useIsCompactHeight} from '@/theme/useIsCompactHeight';
 import {useShadowStyle} from '@/theme/useShadowStyle';
 
 import {AppPressable} from './AppPressable';
@@ -20,7 +20,7 @@ type Props = PropsWithChildren<{
   name: string;
   /** The part that stays visible when the sheet is collapsed. */
   header?: ReactNode;
-  /** Fixed below the content. With large text it scrolls with the content. */
+  /** Fixed below the content. At a compact height it scrolls with the content. */
   actions?: ReactNode;
   /** Called by a drag down, the handle and Android's back button. Without it, the sheet collapses. */
   onClose?: () => void;
@@ -45,7 +45,7 @@ export function DraggableSheet({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * maxHeightRatio;
-  const isLargeText = useIsLargeText();
+  const isCompactHeight = useIsCompactHeight();
   const shadowStyle = useShadowStyle('sheet');
   const handleRef = useSheetFocus();
   const {translateY, slideStyle} = useSlideIn();
@@ -119,11 +119,11 @@ export function DraggableSheet({
                 {header}
                 {!isCollapsed && children}
               </View>
-              {isLargeText && actionBar}
+              {isCompactHeight && actionBar}
             </ScrollView>
           </View>
         </GestureDetector>
-        {!isLargeText && actionBar}
+        {!isCompactHeight && actionBar}
       </ToastAnchor>
     </Animated.View>
   );

@@ -1,7 +1,10 @@
+import clsx from 'clsx';
 import {View} from 'react-native';
 
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {joinLabels} from '@/i18n/joinLabels';
+import {useIsCompactHeight} from '@/theme/useIsCompactHeight';
+import {useIsLargeText} from '@/theme/useIsLargeText';
 
 import {AppText} from './AppText';
 import {Button, type ButtonAction} from './Button';
@@ -25,10 +28,18 @@ export function EmptyState({
   action,
   signColor = 'accent',
 }: Props) {
+  const isCompactHeight = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
   useAnnouncement(joinLabels(title, message));
   return (
-    <View className="grow items-center justify-center gap-5 px-5 py-8">
-      <StreetIllustration icon={icon} signColor={signColor} />
+    <View
+      className={clsx(
+        'grow items-center justify-center gap-5 py-8',
+        !isLargeText && 'px-5',
+      )}>
+      {!isCompactHeight && (
+        <StreetIllustration icon={icon} signColor={signColor} />
+      )}
       <View className="max-w-full gap-1.5">
         {title ? (
           <AppText

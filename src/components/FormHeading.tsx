@@ -1,5 +1,7 @@
 import {View} from 'react-native';
 
+import {useIsLargeText} from '@/theme/useIsLargeText';
+
 import {AppText} from './AppText';
 
 export function FormHeading({
@@ -9,9 +11,13 @@ export function FormHeading({
   title: string;
   subtitle: string;
 }) {
+  const isLargeText = useIsLargeText();
   return (
     <View className="gap-1">
-      <AppText role="heading" size="title" weight="bold">
+      <AppText
+        role="heading"
+        size={isLargeText ? 'subtitle' : 'title'}
+        weight="bold">
         {title}
       </AppText>
       <AppText color="textSecondary">{subtitle}</AppText>

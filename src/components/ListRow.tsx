@@ -5,6 +5,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {joinLabels} from '@/i18n/joinLabels';
+import {useIsLargeText} from '@/theme/useIsLargeText';
 
 import {AppPressable} from './AppPressable';
 import {Icon} from './Icon';
@@ -26,11 +27,17 @@ export function ListRow({
   hasDivider = false,
   ...content
 }: Props) {
-  const className = clsx(ROW_CLASSES, 'flex-1');
+  const isLargeText = useIsLargeText();
+  // With large text, a wide trailing control wraps below the texts.
+  const className = clsx(
+    ROW_CLASSES,
+    isLargeText ? 'shrink grow basis-48' : 'flex-1',
+  );
   return (
     <View
       className={clsx(
-        'flex-row items-center gap-3',
+        'flex-row items-center gap-x-3',
+        isLargeText && 'flex-wrap',
         hasDivider && 'border-b border-divider',
       )}>
       {onPress ? (
@@ -41,11 +48,13 @@ export function ListRow({
           className={className}>
           <RowContent {...content} />
           {trailing === undefined && (
-            <Icon
-              icon={role === 'link' ? ExternalLink : ChevronRight}
-              size={20}
-              color="textSecondary"
-            />
+            <View className={clsx(isLargeText && '-mx-3')}>
+              <Icon
+                icon={role === 'link' ? ExternalLink : ChevronRight}
+                size={20}
+                color="textSecondary"
+              />
+            </View>
           )}
         </AppPressable>
       ) : (

@@ -10,6 +10,7 @@ import {View} from 'react-native';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {joinLabels} from '@/i18n/joinLabels';
 import {type Tone, tones} from '@/theme/tones';
+import {useIsLargeText} from '@/theme/useIsLargeText';
 import {useShadowStyle} from '@/theme/useShadowStyle';
 
 import {AppText} from './AppText';
@@ -51,6 +52,7 @@ export function Notice({
   className,
 }: Props) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const shadowStyle = useShadowStyle('floating');
   const {color} = tones[tone];
   useAnnouncement(isAnnounced ? joinLabels(title, message) : null);
@@ -63,7 +65,7 @@ export function Notice({
         className,
       )}
       style={isFloating ? shadowStyle : undefined}>
-      <Icon icon={icon} color={color} />
+      {!isLargeText && <Icon icon={icon} color={color} />}
       <View className="flex-1">
         <View accessible className="gap-0.5">
           {title ? (

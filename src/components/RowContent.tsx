@@ -34,7 +34,8 @@ export function RowContent({
   const isLargeText = useIsLargeText();
   return (
     <>
-      {leading ?? (icon && !isLargeText && <Icon icon={icon} color={color} />)}
+      {!isLargeText &&
+        (leading ?? (icon && <Icon icon={icon} color={color} />))}
       <View
         className={clsx(
           'flex-1',

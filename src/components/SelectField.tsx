@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {Keyboard, View} from 'react-native';
+import {View} from 'react-native';
 
 import {joinLabels} from '@/i18n/joinLabels';
 
@@ -36,10 +36,8 @@ export function SelectField({
       <AppPressable
         role="button"
         label={joinLabels(label, value || placeholder)}
-        onPress={() => {
-          Keyboard.dismiss();
-          onPress();
-        }}
+        accessibilityHint={errorMessage}
+        onPress={onPress}
         className={clsx(
           'min-h-14 flex-row items-center gap-3 rounded-button bg-background px-4 py-3',
           errorMessage

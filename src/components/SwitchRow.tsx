@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import {View} from 'react-native';
 
 import {joinLabels} from '@/i18n/joinLabels';
+import {useIsLargeText} from '@/theme/useIsLargeText';
 
 import {AppPressable} from './AppPressable';
 import {Icon} from './Icon';
@@ -21,14 +22,25 @@ export function SwitchRow({
   hasDivider = false,
   ...content
 }: Props) {
+  const isLargeText = useIsLargeText();
   return (
     <AppPressable
       role="switch"
       label={joinLabels(content.title, content.subtitle)}
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
-      className={clsx(ROW_CLASSES, hasDivider && 'border-b border-divider')}>
-      <RowContent {...content} />
+      className={clsx(
+        ROW_CLASSES,
+        isLargeText && 'flex-wrap',
+        hasDivider && 'border-b border-divider',
+      )}>
+      {isLargeText ? (
+        <View className="w-full flex-row">
+          <RowContent {...content} />
+        </View>
+      ) : (
+        <RowContent {...content} />
+      )}
       <View
         className={clsx(
           'w-[50px] rounded-full p-[3px]',

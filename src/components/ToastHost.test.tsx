@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {showToastAtom, type Toast} from '@/atoms/toast';
 import {listAnnouncements} from '@test/announcements';
@@ -50,4 +51,26 @@ it('runs the pressed action and closes', async () => {
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Saved')).toBeNull();
+});
+
+it('has no timeout for a toast with an action while a screen reader is on', async () => {
+  jest
+    .mocked(AccessibilityInfo.isScreenReaderEnabled)
+    .mockResolvedValueOnce(true);
+  await showToast({action: {label: 'View', onPress: jest.fn()}});
+
+  await advanceTime(600_000);
+
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+it("uses the system's recommended timeout", async () => {
+  jest
+    .mocked(AccessibilityInfo.getRecommendedTimeoutMillis)
+    .mockResolvedValueOnce(60_000);
+  await showToast();
+
+  await advanceTime(59_000);
+
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
 });

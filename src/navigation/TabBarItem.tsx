@@ -5,6 +5,7 @@ import {Platform, View} from 'react-native';
 import {AppPressable} from '@/components/AppPressable';
 import {AppText} from '@/components/AppText';
 import {tones} from '@/theme/tones';
+import {useIsLandscape} from '@/theme/useIsLandscape';
 import {useIsLargeText} from '@/theme/useIsLargeText';
 import {useThemeColors} from '@/theme/useThemeColors';
 
@@ -18,6 +19,9 @@ type Props = {
 export function TabBarItem({label, renderIcon, isSelected, onPress}: Props) {
   const colors = useThemeColors();
   const isLargeText = useIsLargeText();
+  const isLandscape = useIsLandscape();
+  const isRow = isLargeText || isLandscape;
+  const rowWidthClass = isLandscape ? 'grow justify-center' : 'w-1/2';
   const color = isSelected ? 'primary' : 'textSecondary';
 
   return (
@@ -29,7 +33,7 @@ export function TabBarItem({label, renderIcon, isSelected, onPress}: Props) {
       onPress={onPress}
       className={clsx(
         'items-center py-1.5',
-        isLargeText ? 'w-1/2 flex-row gap-1 px-1' : 'flex-1 gap-0.5',
+        isRow ? ['flex-row gap-1 px-1', rowWidthClass] : 'flex-1 gap-0.5',
       )}>
       <View
         aria-hidden

@@ -89,7 +89,7 @@ export function PositionPicker({
 
   return (
     <ScreenLayout
-      header={<ScreenHeader title={title} onBack={onBack} />}
+      header={<ScreenHeader shouldFocusTitle title={title} onBack={onBack} />}
       actions={
         <Button label={t('pin.confirm')} onPress={() => onConfirm(position)} />
       }

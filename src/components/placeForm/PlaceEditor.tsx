@@ -58,7 +58,7 @@ export function PlaceEditor({
 
   return (
     <ScreenLayout
-      header={<ScreenHeader title={title} leading="close" />}
+      header={<ScreenHeader shouldFocusTitle title={title} leading="close" />}
       contentClassName="gap-4"
       actions={
         <>

@@ -18,9 +18,11 @@ import {type Cluster, isSplittable} from '@/domain/clustering';
 import {calculateBbox, getBboxCenter} from '@/domain/geometry';
 import {useHardwareBack} from '@/hooks/useHardwareBack';
 import type {TabParamList} from '@/navigation/routeParams';
+import {useIsCompactHeight} from '@/theme/useIsCompactHeight';
 
 import {ClusterSheet} from './components/ClusterSheet';
 import {OfflineBanner} from './components/OfflineBanner';
+import {OfflineNotice} from './components/OfflineNotice';
 import {ControlsSection} from './sections/ControlsSection';
 import {HeaderSection} from './sections/HeaderSection';
 import {PlaceListSection} from './sections/PlaceListSection';
@@ -37,6 +39,7 @@ export function MapScreen() {
   const focus = useRoute<RouteProp<TabParamList, 'Map'>>().params?.focus;
   const insets = useSafeAreaInsets();
   const isOffline = useAtomValue(isOfflineAtom);
+  const isCompactHeight = useIsCompactHeight();
   const [isListVisible, setIsListVisible] = useState(false);
   const [openCluster, setOpenCluster] = useState<Cluster | null>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -58,6 +61,10 @@ export function MapScreen() {
   useHardwareBack(isListVisible ? () => setIsListVisible(false) : undefined);
   useEffect(() => setIsListVisible(false), [focus]);
 
+  const hasOfflineBanner = isOffline && !isCompactHeight;
+  const offlineNotice = isOffline && isCompactHeight && (
+    <OfflineNotice fetchedAt={mapPlaces.fetchedAt} />
+  );
   const isSheetOpen = selectedPlace !== undefined;
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -100,23 +107,30 @@ export function MapScreen() {
         <View
           style={[
             overlayStyles.container,
-            !isOffline && {paddingTop: insets.top},
+            !hasOfflineBanner && {paddingTop: insets.top},
           ]}
           onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
-          {isOffline && <OfflineBanner fetchedAt={mapPlaces.fetchedAt} />}
+          {hasOfflineBanner && (
+            <OfflineBanner fetchedAt={mapPlaces.fetchedAt} />
+          )}
           <HeaderSection isFloating={!isListVisible} />
         </View>
         {isListVisible && (
           <PlaceListSection
             mapPlaces={mapPlaces}
             viewport={viewport}
+            offlineNotice={offlineNotice}
             onZoomOut={() => changeZoom(-1)}
             onShowMap={() => setIsListVisible(false)}
           />
         )}
         {!isListVisible && !isSheetOpen && (
           <>
-            <StatusSection mapPlaces={mapPlaces} onLocate={locateUser} />
+            <StatusSection
+              mapPlaces={mapPlaces}
+              offlineNotice={offlineNotice}
+              onLocate={locateUser}
+            />
             <ControlsSection
               accessibleCount={mapPlaces.accessibleCount}
               zoom={(viewport ?? INITIAL_CAMERA).zoom}
@@ -140,7 +154,9 @@ export function MapScreen() {
           />
         )}
       </View>
-      <View aria-hidden={isListVisible} className="absolute inset-0">
+      <View
+        aria-hidden={isListVisible || isSheetOpen}
+        className="absolute inset-0">
         <AppMapView
           ref={mapRef}
           initialCamera={INITIAL_CAMERA}

@@ -1,18 +1,18 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
-import {formatDateTime} from '@/i18n/format';
+
+import {useOfflineText} from '../useOfflineText';
 
 /** Extends under the status bar. */
 export function OfflineBanner({fetchedAt}: {fetchedAt: number | null}) {
-  const {t} = useTranslation('map');
+  const {title, message} = useOfflineText(fetchedAt);
   const insets = useSafeAreaInsets();
-  useAnnouncement(t('offline.title'));
+  useAnnouncement(title);
 
   return (
     <View
@@ -22,12 +22,10 @@ export function OfflineBanner({fetchedAt}: {fetchedAt: number | null}) {
         <Icon icon={CloudOff} color="unknown" />
         <View className="flex-1">
           <AppText size="secondary" weight="bold" color="unknown">
-            {t('offline.title')}
+            {title}
           </AppText>
           <AppText size="caption" color="unknown">
-            {fetchedAt === null
-              ? t('offline.withoutPlaces')
-              : t('cacheAge', {time: formatDateTime(fetchedAt, t)})}
+            {message}
           </AppText>
         </View>
       </View>

@@ -10,6 +10,7 @@ import {AppPressable} from '@/components/AppPressable';
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
 import {tones} from '@/theme/tones';
+import {useIsLandscape} from '@/theme/useIsLandscape';
 import {useIsLargeText} from '@/theme/useIsLargeText';
 import {useShadowStyle} from '@/theme/useShadowStyle';
 
@@ -20,6 +21,7 @@ export function SearchBar({isFloating}: {isFloating: boolean}) {
   const profileTone =
     tones[useAtomValue(isDefaultProfileAtom) ? 'warning' : 'primary'];
   const isLargeText = useIsLargeText();
+  const isLandscape = useIsLandscape();
   const shadowStyle = useShadowStyle('floating');
 
   return (
@@ -36,7 +38,11 @@ export function SearchBar({isFloating}: {isFloating: boolean}) {
         className="flex-1 flex-row items-center gap-2.5 py-3 pl-3.5 pr-1">
         <Icon icon={Search} color="textSecondary" />
         <AppText color="textSecondary" className="shrink">
-          {t(isLargeText ? 'search:shortPlaceholder' : 'search:placeholder')}
+          {t(
+            isLargeText || isLandscape
+              ? 'search:shortPlaceholder'
+              : 'search:placeholder',
+          )}
         </AppText>
       </AppPressable>
       {/* With large text the pill would halve the map; the Profile tab has the same values. */}

@@ -12,6 +12,7 @@ import {AddPlaceButton} from '@/components/placeForm/AddPlaceButton';
 import {PlanRouteButton} from '@/components/route/PlanRouteButton';
 import {ToastAnchor} from '@/components/ToastAnchor';
 import {useUserLocation} from '@/hooks/useUserLocation';
+import {useIsLandscape} from '@/theme/useIsLandscape';
 import {useIsLargeText} from '@/theme/useIsLargeText';
 
 import {ViewToggleButton} from '../components/ViewToggleButton';
@@ -34,38 +35,49 @@ export function ControlsSection({
   const {t} = useTranslation('map');
   const {isDenied} = useUserLocation();
   const isLargeText = useIsLargeText();
+  const isLandscape = useIsLandscape();
   const listLabel =
     accessibleCount > 0 && !isLargeText
       ? t('controls.listWithCount', {count: accessibleCount})
       : t('controls.list');
 
+  const zoomButtons = <ZoomButtons zoom={zoom} onZoomChange={onZoomChange} />;
+
   return (
     <>
-      <View
-        className="mx-4 mb-2.5 flex-row items-end justify-between"
-        style={overlayStyles.container}>
-        <PlanRouteButton />
-        <ZoomButtons zoom={zoom} onZoomChange={onZoomChange} />
-      </View>
+      {!isLandscape && (
+        <View
+          className="mx-4 mb-2.5 flex-row items-end justify-between"
+          style={overlayStyles.container}>
+          <PlanRouteButton />
+          {zoomButtons}
+        </View>
+      )}
       <ToastAnchor
         className="gap-1.5 px-1 pb-1"
         style={overlayStyles.container}>
         <View
           className="flex-row items-center justify-between gap-2 px-3"
           style={overlayStyles.container}>
-          <AddPlaceButton />
+          <View className="flex-row gap-2">
+            <AddPlaceButton />
+            {isLandscape && <PlanRouteButton />}
+          </View>
           <ViewToggleButton
             icon={List}
             label={listLabel}
             onPress={onShowList}
           />
-          <IconButton
-            variant="floating"
-            icon={isDenied ? LocateOff : LocateFixed}
-            color={isDenied ? 'textSecondary' : 'primary'}
-            label={t('controls.locate')}
-            onPress={onLocate}
-          />
+          <View className="flex-row gap-2">
+            {isLandscape && zoomButtons}
+            <IconButton
+              variant="floating"
+              icon={isDenied ? LocateOff : LocateFixed}
+              color={isDenied ? 'textSecondary' : 'primary'}
+              label={t('controls.locate')}
+              onPress={onLocate}
+            />
+          </View>
         </View>
         <MapAttribution />
       </ToastAnchor>

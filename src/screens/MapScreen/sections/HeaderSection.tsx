@@ -1,11 +1,14 @@
+import clsx from 'clsx';
 import {useAtom} from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {fitFilterAtom, isParkingOnlyAtom} from '@/atoms/mapFilter';
 import {Chip} from '@/components/Chip';
+import {overlayStyles} from '@/components/map/overlayStyles';
+import {useIsLandscape} from '@/theme/useIsLandscape';
 
 import {CategoryChip} from '../components/CategoryChip';
 import {SearchBar} from '../components/SearchBar';
@@ -14,11 +17,16 @@ export function HeaderSection({isFloating}: {isFloating: boolean}) {
   const {t} = useTranslation('map');
   const [fitFilter, setFitFilter] = useAtom(fitFilterAtom);
   const [isParkingOnly, setIsParkingOnly] = useAtom(isParkingOnlyAtom);
+  const isLandscape = useIsLandscape();
   const variant = isFloating ? 'floating' : 'filled';
 
   return (
-    <>
-      <SearchBar isFloating={isFloating} />
+    <View
+      className={clsx(isLandscape && 'flex-row')}
+      style={overlayStyles.container}>
+      <View className={clsx(isLandscape && '-mr-2 w-1/2')}>
+        <SearchBar isFloating={isFloating} />
+      </View>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -44,6 +52,6 @@ export function HeaderSection({isFloating}: {isFloating: boolean}) {
           onPress={() => setIsParkingOnly(!isParkingOnly)}
         />
       </ScrollView>
-    </>
+    </View>
   );
 }

@@ -1,7 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
+import clsx from 'clsx';
 import {useAtom, useAtomValue} from 'jotai';
 import MapIcon from 'lucide-react-native/icons/map';
-import {useMemo} from 'react';
+import {type ReactNode, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
@@ -16,8 +17,11 @@ import type {Viewport} from '@/domain/camera';
 import {containsPoint} from '@/domain/geometry';
 import {sortPlaces} from '@/domain/placeFilter';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useInitialFocus} from '@/hooks/useInitialFocus';
 import {useOpenPlaceDetail} from '@/hooks/useOpenPlaceDetail';
 import {useUserLocation} from '@/hooks/useUserLocation';
+import {useIsCompactHeight} from '@/theme/useIsCompactHeight';
+import {useIsLandscape} from '@/theme/useIsLandscape';
 import {useIsLargeText} from '@/theme/useIsLargeText';
 
 import {EmptyPlaceList} from '../components/EmptyPlaceList';
@@ -28,6 +32,7 @@ import type {MapPlaces} from '../useMapPlaces';
 type Props = {
   mapPlaces: MapPlaces;
   viewport: Viewport | null;
+  offlineNotice: ReactNode;
   onZoomOut: () => void;
   onShowMap: () => void;
 };
@@ -35,6 +40,7 @@ type Props = {
 export function PlaceListSection({
   mapPlaces,
   viewport,
+  offlineNotice,
   onZoomOut,
   onShowMap,
 }: Props) {
@@ -43,6 +49,9 @@ export function PlaceListSection({
   const isOffline = useAtomValue(isOfflineAtom);
   const {position, getDistanceM} = useUserLocation();
   const isLargeText = useIsLargeText();
+  const isCompactHeight = useIsCompactHeight();
+  const isLandscape = useIsLandscape();
+  const titleRef = useInitialFocus();
   const openPlaceDetail = useOpenPlaceDetail();
   const {visiblePlaces, isLoading, isTruncated, error, retry} = mapPlaces;
 
@@ -58,8 +67,23 @@ export function PlaceListSection({
   const title = t('list.title', {count: sortedPlaces.length});
   useAnnouncement(hasPlaces && !isLoading ? title : null);
 
-  const warnings = (
+  const titleRow = (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <AppText
+        ref={titleRef}
+        role="heading"
+        size={isLargeText ? 'secondary' : 'heading'}
+        weight="bold"
+        className="shrink">
+        {title}
+      </AppText>
+      <SortButton order={sortOrder} onChange={setSortOrder} />
+    </View>
+  );
+  const listHeader = (
     <>
+      {offlineNotice}
+      {isCompactHeight && titleRow}
       {isTruncated && (
         <AppText size="caption" color="textSecondary">
           {t('truncated')}
@@ -77,17 +101,8 @@ export function PlaceListSection({
 
   return (
     <View className="flex-1">
-      {hasPlaces && (
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-5">
-          <AppText
-            role="heading"
-            size={isLargeText ? 'secondary' : 'heading'}
-            weight="bold"
-            className="shrink">
-            {title}
-          </AppText>
-          <SortButton order={sortOrder} onChange={setSortOrder} />
-        </View>
+      {hasPlaces && !isCompactHeight && (
+        <View className="px-5">{titleRow}</View>
       )}
       {hasPlaces ? (
         <FlashList
@@ -102,18 +117,22 @@ export function PlaceListSection({
               onPress={openPlaceDetail}
             />
           )}
-          ListHeaderComponent={warnings}
+          ListHeaderComponent={listHeader}
           // By default FlashList scrolls after the first visible row when a filter changes.
           maintainVisibleContentPosition={{disabled: true}}
           contentContainerStyle={styles.content}
         />
       ) : (
         <ScrollView contentContainerClassName="grow px-5 pb-24">
+          {offlineNotice}
           <EmptyPlaceList mapPlaces={mapPlaces} onZoomOut={onZoomOut} />
         </ScrollView>
       )}
       <ToastAnchor
-        className="absolute inset-x-0 bottom-0 items-center pb-6"
+        className={clsx(
+          'absolute inset-x-0 bottom-0',
+          isLandscape ? 'items-end p-3' : 'items-center pb-6',
+        )}
         style={overlayStyles.container}>
         <ViewToggleButton
           icon={MapIcon}

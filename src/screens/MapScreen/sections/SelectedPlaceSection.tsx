@@ -1,5 +1,6 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {PlaceSummary} from '@/api/generated';
 import {MapAttribution} from '@/components/map/MapAttribution';
@@ -17,6 +18,7 @@ type Props = {
 export function SelectedPlaceSection({place, onClose, onReveal}: Props) {
   const {getDistanceM} = useUserLocation();
   const isLargeText = useIsLargeText();
+  const insets = useSafeAreaInsets();
   const [sheetHeight, setSheetHeight] = useState(0);
 
   const revealPlace = useEffectEvent(onReveal);
@@ -38,7 +40,7 @@ export function SelectedPlaceSection({place, onClose, onReveal}: Props) {
       {!isLargeText && (
         <View
           className="pointer-events-none absolute right-5 -mb-4"
-          style={{bottom: sheetHeight}}>
+          style={{bottom: sheetHeight, marginRight: insets.right}}>
           <MapAttribution />
         </View>
       )}

@@ -2,18 +2,16 @@ import {clsx} from 'clsx';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import type {PlaceSummary} from '@/api/generated';
 import {AppText} from '@/components/AppText';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import type {Question} from '@/domain/measurementAnswers';
 import type {FormStep} from '@/domain/measurementForm';
-import {formatPlaceName} from '@/i18n/placeText';
 import {useIsLargeText} from '@/theme/useIsLargeText';
 
-type Props = {place: PlaceSummary; questions: Question[]; step: FormStep};
+type Props = {placeName: string; questions: Question[]; step: FormStep};
 
-export function FormHeader({place, questions, step}: Props) {
-  const {t, i18n} = useTranslation('measure');
+export function FormHeader({placeName, questions, step}: Props) {
+  const {t} = useTranslation('measure');
   const isLargeText = useIsLargeText();
   const isReview = step === 'review';
   const total = questions.length;
@@ -34,8 +32,9 @@ export function FormHeader({place, questions, step}: Props) {
     <>
       <ScreenHeader
         leading="close"
-        title={formatPlaceName(place, i18n)}
-        trailing={!isLargeText && counter}
+        // With large text a long name would fill the screen, so FormSection scrolls it.
+        title={isLargeText ? undefined : placeName}
+        trailing={counter}
       />
       <View
         accessible

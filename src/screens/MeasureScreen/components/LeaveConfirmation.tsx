@@ -1,6 +1,4 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {ConfirmationSheet} from '@/components/ConfirmationSheet';
@@ -12,14 +10,7 @@ type Props = {hasChanges: boolean; onDiscard: () => void};
 export function LeaveConfirmation({hasChanges, onDiscard}: Props) {
   const {t} = useTranslation('measure');
   const {sheetProps} = useLeaveConfirmation(hasChanges);
-  const {isVisible, onConfirm: leaveScreen} = sheetProps;
-
-  // On iOS the keypad stays open over a modal, and would cover the sheet.
-  useEffect(() => {
-    if (isVisible) {
-      Keyboard.dismiss();
-    }
-  }, [isVisible]);
+  const {onConfirm: leaveScreen} = sheetProps;
 
   return (
     <ConfirmationSheet

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 
 import type {PlaceSummary} from '@/api/generated';
+import {AppText} from '@/components/AppText';
 import {Notice} from '@/components/Notice';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {getCategory} from '@/domain/categories';
@@ -20,7 +20,9 @@ import {
   validateForm,
 } from '@/domain/measurementForm';
 import {usePushToOsm} from '@/hooks/usePushToOsm';
+import {formatPlaceName} from '@/i18n/placeText';
 import type {StackParamList} from '@/navigation/routeParams';
+import {useIsLargeText} from '@/theme/useIsLargeText';
 
 import {FormActions} from '../components/FormActions';
 import {FormHeader} from '../components/FormHeader';
@@ -45,7 +47,9 @@ export function FormSection({
   initialQuestion,
   onSaved,
 }: Props) {
-  const {t} = useTranslation(['measure', 'errors']);
+  const {t, i18n} = useTranslation(['measure', 'errors']);
+  const isLargeText = useIsLargeText();
+  const placeName = formatPlaceName(place, i18n);
   const [newId] = useState(() => createUuid());
   const isEdit = editedMeasurement !== undefined;
   const category = getCategory(place.categoryId);
@@ -102,10 +106,12 @@ export function FormSection({
   };
   return (
     <ScreenLayout
-      isScrollable={false}
+      scrollViewRef={scrollViewRef}
+      onViewportLayout={onViewportLayout}
+      contentClassName="gap-4 pt-3"
       header={
         <FormHeader
-          place={place}
+          placeName={placeName}
           questions={definition.questions}
           step={step}
         />
@@ -126,32 +132,31 @@ export function FormSection({
           />
         </>
       }>
-      <ScrollView
-        ref={scrollViewRef}
-        onLayout={onViewportLayout}
-        className="flex-1"
-        contentContainerClassName="gap-4 px-5 pb-5 pt-3"
-        keyboardShouldPersistTaps="handled">
-        {step === 'review' ? (
-          <ReviewStep
-            {...stepProps}
-            isEdit={isEdit}
-            pushToOsm={pushToOsm}
-            onInputLayout={onInputLayout}
-            onOpenQuestion={correctQuestion}
-          />
-        ) : (
-          <QuestionStep
-            {...stepProps}
-            question={step}
-            onInputLayout={onInputLayout}
-            onConfirmKnown={() =>
-              submitAnswer(step, definition.knownAnswers[step])
-            }
-            onSubmit={canSubmit ? submitStep : undefined}
-          />
-        )}
-      </ScrollView>
+      {isLargeText && (
+        <AppText size="secondary" weight="semibold">
+          {placeName}
+        </AppText>
+      )}
+      {step === 'review' ? (
+        <ReviewStep
+          {...stepProps}
+          isEdit={isEdit}
+          pushToOsm={pushToOsm}
+          onInputLayout={onInputLayout}
+          onOpenQuestion={correctQuestion}
+        />
+      ) : (
+        <QuestionStep
+          {...stepProps}
+          question={step}
+          onInputLayout={onInputLayout}
+          onConfirmKnown={() =>
+            submitAnswer(step, definition.knownAnswers[step])
+          }
+          onSubmit={canSubmit ? submitStep : undefined}
+        />
+      )}
+
       <LeaveConfirmation
         hasChanges={form.hasChanges}
         onDiscard={form.discardDraft}

@@ -13,6 +13,7 @@ import {
 } from '@/domain/measurementAnswers';
 import {listApplicableQuestions, validateForm} from '@/domain/measurementForm';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useIsLargeText} from '@/theme/useIsLargeText';
 
 import {AnswerRow} from '../components/AnswerRow';
 import {DroppedAnswersCard} from '../components/DroppedAnswersCard';
@@ -35,13 +36,17 @@ export function ReviewStep({
   const {t} = useTranslation('measure');
   const {category, definition, answers, onAnswer} = stepProps;
   const questions = listApplicableQuestions(definition, answers);
+  const isLargeText = useIsLargeText();
   const title = t(isEdit ? 'review.editTitle' : 'review.title');
   useAnnouncement(title);
 
   return (
     <>
       <View className="gap-1.5">
-        <AppText role="heading" size="title" weight="bold">
+        <AppText
+          role="heading"
+          size={isLargeText ? 'heading' : 'title'}
+          weight="bold">
           {title}
         </AppText>
         <AppText color="textSecondary">{t('review.instruction')}</AppText>

@@ -10,6 +10,8 @@ import {OsmLinkPrompt} from '@/components/osm/OsmLinkPrompt';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {formatPlaceName} from '@/i18n/placeText';
+import {useIsCompactHeight} from '@/theme/useIsCompactHeight';
+import {useIsLargeText} from '@/theme/useIsLargeText';
 
 import {DeliveryStatus} from '../components/DeliveryStatus';
 import {SuccessIllustration} from '../components/illustrations/SuccessIllustration';
@@ -27,6 +29,8 @@ type Props = {
 export function SuccessSection({place, measurement, isEdit, onEdit}: Props) {
   const {t, i18n} = useTranslation(['measure', 'common']);
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const isCompactHeight = useIsCompactHeight();
   const title = t(isEdit ? 'success.editTitle' : 'success.title');
   useAnnouncement(title);
 
@@ -43,11 +47,11 @@ export function SuccessSection({place, measurement, isEdit, onEdit}: Props) {
           />
         </ButtonRow>
       }>
-      <SuccessIllustration />
+      {!isCompactHeight && <SuccessIllustration />}
       <View className="gap-2">
         <AppText
           role="heading"
-          size="title"
+          size={isLargeText ? 'heading' : 'title'}
           weight="bold"
           className="text-center">
           {title}

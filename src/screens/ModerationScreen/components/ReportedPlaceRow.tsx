@@ -13,6 +13,7 @@ import {getCategory} from '@/domain/categories';
 import {formatRelativeDate} from '@/i18n/format';
 import {joinLabels} from '@/i18n/joinLabels';
 import {formatPlaceName, joinParts} from '@/i18n/placeText';
+import {useIsLargeText} from '@/theme/useIsLargeText';
 
 /** The open reports of one place, oldest first. */
 export type ReportGroup = {id: string; reports: [OpenReport, ...OpenReport[]]};
@@ -21,6 +22,7 @@ type Props = {group: ReportGroup; onPress: () => void};
 
 export function ReportedPlaceRow({group: {reports}, onPress}: Props) {
   const {t, i18n} = useTranslation(['moderation', 'report']);
+  const isLargeText = useIsLargeText();
   const {place, createdAt} = reports[0];
   const name = formatPlaceName(place, i18n);
   const countText = t('reportCount', {count: reports.length});
@@ -36,7 +38,9 @@ export function ReportedPlaceRow({group: {reports}, onPress}: Props) {
       label={joinLabels(countText, disputedText, name, reasons, dateText)}
       onPress={onPress}
       className="flex-row items-center gap-3 border-b border-divider py-3.5">
-      <IconTile icon={CATEGORY_ICONS[getCategory(place.categoryId).key]} />
+      {!isLargeText && (
+        <IconTile icon={CATEGORY_ICONS[getCategory(place.categoryId).key]} />
+      )}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap gap-1">
           <Tag label={countText} tone="warning" />

@@ -3,6 +3,7 @@ import RouteIcon from 'lucide-react-native/icons/route';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {Route} from '@/api/generated';
 import {mapCenterAtom} from '@/atoms/mapCenter';
@@ -28,6 +29,8 @@ import {getResolvedEndpoint, type RoutePlan} from '../useRoutePlan';
 /** Room for the markers and the zoom buttons. The top 20 pt of the sheet are transparent. */
 const FIT_PADDING = {top: 32, right: 88, bottom: 24, left: 40};
 
+const MIN_HEIGHT_FOR_CONTROLS = 64;
+
 type Props = {
   plan: RoutePlan;
   route: Route | null;
@@ -47,6 +50,8 @@ export function MapSection({
   const {t} = useTranslation('route');
   const colors = useThemeColors();
   const mapCenter = useAtomValue(mapCenterAtom);
+  const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(Infinity);
   const mapRef = useRef<MapViewHandle>(null);
   const origin = getResolvedEndpoint(plan.origin);
   const destination = getResolvedEndpoint(plan.destination);
@@ -85,8 +90,12 @@ export function MapSection({
     );
   }
 
+  const safeAreaStyle = {marginLeft: insets.left, marginRight: insets.right};
+
   return (
-    <View className="flex-1 overflow-hidden">
+    <View
+      className="flex-1 overflow-hidden"
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}>
       <View className="absolute inset-0">
         <AppMapView
           ref={mapRef}
@@ -100,22 +109,27 @@ export function MapSection({
           }
         />
       </View>
-      {selectedMarker && (
-        <View className="absolute left-4 top-3 max-w-[70%]">
-          <Chip
-            variant="floating"
-            icon={RouteIcon}
-            label={t('wholeRoute')}
-            onPress={() => onSelectMarker(null)}
-          />
+      {/* At a compact height the sheet covers the map until it is collapsed. */}
+      {height - sheetHeight >= MIN_HEIGHT_FOR_CONTROLS && (
+        <View
+          className="flex-row items-start justify-end gap-2 pl-4 pr-3 pt-3"
+          style={[overlayStyles.container, safeAreaStyle]}>
+          {selectedMarker && (
+            <View className="mr-auto shrink">
+              <Chip
+                variant="floating"
+                icon={RouteIcon}
+                label={t('wholeRoute')}
+                onPress={() => onSelectMarker(null)}
+              />
+            </View>
+          )}
+          <ZoomButtons zoom={camera.zoom} onZoomChange={changeZoom} />
         </View>
       )}
-      <View className="absolute right-3 top-3">
-        <ZoomButtons zoom={camera.zoom} onZoomChange={changeZoom} />
-      </View>
       <View
         className="absolute inset-x-1 -mb-4"
-        style={[overlayStyles.container, {bottom: sheetHeight}]}>
+        style={[overlayStyles.container, safeAreaStyle, {bottom: sheetHeight}]}>
         <MapAttribution />
       </View>
     </View>
