@@ -51,7 +51,7 @@ for (const [state, name, expectedText, profile] of [
   [
     'parking-detail-no-profile',
     'Bay Avenue des Tilleuls',
-    'Set your parking profile',
+    'Set your parking space',
     {},
   ],
 ] as const) {

@@ -52,7 +52,7 @@ export const visit: Resources['visit'] = {
     straightDistance: '{{distance}} Luftlinie',
     routeLength: '{{distance}} bis zur Tür, {{duration}}',
     routeBlocked: 'Die Route überschreitet deine Limits: {{reason}}',
-    drive: 'Hinfahren',
+    drive: 'Fahren',
     route: 'Weg zur Tür',
     none: 'Kein Behindertenstellplatz auf der Karte im Umkreis von {{distance}}',
     onlyDisputed: 'Nur umstrittene Stellplätze im Umkreis von {{distance}}',

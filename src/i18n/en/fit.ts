@@ -128,7 +128,7 @@ export const fit = {
     body: '{{chairWidthCm}} cm and {{maxStepCm}} cm are standard values, not yet yours.',
   },
   parkingProfile: {
-    title: 'Set your parking profile',
+    title: 'Set your parking space',
     body: 'Enter the space you need to see which bays suit you.',
   },
 };

@@ -106,7 +106,7 @@ export const measure: Resources['measure'] = {
     rounded: 'Arrondi à {{value}} cm, par prudence.',
   },
   known: {
-    title: 'Mesure précédente',
+    title: 'Déjà mesuré',
     confirm: 'Toujours exact',
   },
   review: {

@@ -14,7 +14,7 @@ export const profile: Resources['profile'] = {
     reduced: 'Votre largeur',
     pram: 'Largeur poussette',
   },
-  widthHint: 'Porte de {{widthCm}} cm requise',
+  widthHint: 'Porte dès {{widthCm}} cm',
   step: 'Marche maximale',
   stepHint: 'Sans rampe',
   stepper: {

@@ -52,7 +52,7 @@ export const visit: Resources['visit'] = {
     straightDistance: '{{distance}} à vol d’oiseau',
     routeLength: '{{distance}} jusqu’à la porte, {{duration}}',
     routeBlocked: 'L’itinéraire dépasse vos limites : {{reason}}',
-    drive: 'En voiture',
+    drive: 'Y aller',
     route: 'Vers la porte',
     none: 'Aucune place PMR sur la carte à moins de {{distance}}',
     onlyDisputed: 'Seulement des places contestées à moins de {{distance}}',
@@ -112,7 +112,7 @@ export const visit: Resources['visit'] = {
     add: 'Ajouter un lieu',
   },
   parkingGuide: {
-    open: 'Comment mesurer votre espace',
+    open: 'Comment mesurer',
     side: {
       title: 'Sortie par le côté',
       body: 'Ouvrez la portière en grand et placez votre fauteuil à côté. Pour la largeur, mesurez du rétroviseur opposé au bord extérieur du fauteuil. Avec une rampe latérale, ajoutez l’espace pour en descendre.',

@@ -96,7 +96,7 @@ it('compares a bay with the parking profile', async () => {
 it('links a bay to Profile without a parking profile', async () => {
   await openPlaceDetail(parkingPlace);
 
-  await pressButton(/^Set your parking profile/);
+  await pressButton(/^Set your parking space/);
 
   expect(
     await screen.findByRole('button', {name: /Add a parking space/}),
