@@ -7,10 +7,7 @@ import {canPushCategory} from '@/domain/osmLink';
 
 import {useOsmLink} from './useOsmLink';
 
-/**
- * Returns the `pushToOsm` to queue. It must never be omitted: the server reads
- * that as true, and the account may be linked before the queue is sent.
- */
+/** Returns the `pushToOsm` to queue. */
 export function usePushToOsm(
   category: Category,
   editedMeasurement: MeasurementCreate | undefined,

@@ -16,7 +16,7 @@ const PENDING_SYNC = {osmSyncState: 'pending', osmSyncReason: null} as const;
 export function getInitialSyncState(
   database: FakeDatabase,
   accessToken: string | null,
-  pushToOsm = true,
+  pushToOsm = false,
 ): api.OsmSyncState {
   const account = authenticateRequest(database, accessToken);
   if (database.osmLinkStates.get(account.id) !== 'linked') {

@@ -74,7 +74,7 @@ class MeasurementCreate(MeasurementUpdate):
         default=None, description="The time on the device. Capped at the time of receipt."
     )
     push_to_osm: bool | MISSING = Field(
-        MISSING, description="Omitted means true. Ignored unless an OSM account is linked."
+        MISSING, description="Omitted means false. Ignored unless an OSM account is linked."
     )
 
     @field_validator("measured_at")

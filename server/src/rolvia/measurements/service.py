@@ -57,7 +57,7 @@ def create_measurement(
     _assign_values(measurement, body.model_dump(include=set(MeasurementUpdate.model_fields)))
     session.add(measurement)
     publish_measurement_change(session, place.id)
-    push_to_osm = body.push_to_osm is not False
+    push_to_osm = body.push_to_osm is True
     queue_new_measurement(session, context, measurement, user_id=user_id, push_to_osm=push_to_osm)
     return measurement
 

@@ -73,9 +73,9 @@ def run_jobs(session, context):
 @pytest.fixture
 def save_measurement(session, user_client):
     def save_measurement(place, **fields):
-        body = {"id": str(uuid4()), "placeId": str(place.id), "doorWidthCm": 78} | fields
+        body = {"id": str(uuid4()), "placeId": str(place.id), "doorWidthCm": 78, "pushToOsm": True}
         session.commit()
-        user_client.post("/measurements", json=body).raise_for_status()
+        user_client.post("/measurements", json=body | fields).raise_for_status()
         return session.get(Measurement, body["id"])
 
     return save_measurement

@@ -26,7 +26,7 @@ def test_worker_killed_during_upload_results_in_one_edit(committing_client, osm,
         committing_client.headers.update(create_auth_headers(session, context.settings, user))
         place = create_place(session, created_by=user.id, is_position_surveyed=True)
     link_account(committing_client)
-    body = {"id": str(uuid4()), "placeId": str(place.id), "doorWidthCm": 78}
+    body = {"id": str(uuid4()), "placeId": str(place.id), "doorWidthCm": 78, "pushToOsm": True}
     committing_client.post("/measurements", json=body)
     worker = multiprocessing.get_context("spawn").Process(
         target=run_worker, args=(context.settings, context.services)

@@ -3,6 +3,7 @@ import pytest
 from dev.fake_osm.faults import Fault
 from rolvia.places.categories import CategoryId
 from rolvia.places.models import PlaceStatus
+from tests.contributions.api_calls import post_measurement
 from tests.factories import create_measurement, create_place
 from tests.osm.sync.helpers import count_edits, get_sync_outcome, link_account
 
@@ -30,6 +31,12 @@ def test_sweep_pushes_measurement_whose_job_was_lost(save_measurement, place, se
     run_jobs()
 
     assert measurement.synced_to_osm
+
+
+def test_measurement_without_push_to_osm_is_declined(linked_client, place):
+    response = post_measurement(linked_client, {}, place, doorWidthCm=78)
+
+    assert response.json()["osmSyncState"] == "declined"
 
 
 def test_declined_measurement_is_not_pushed_by_edit_or_batch(
@@ -89,7 +96,7 @@ def test_measurement_with_revoked_link_asks_for_new_link(
     osm.users_by_token.clear()
     push_measurement(place)
 
-    measurement = push_measurement(place, pushToOsm=True)
+    measurement = push_measurement(place)
 
     assert linked_client.get("/osm/link").json()["state"] == "revoked"
     assert get_sync_outcome(measurement) == ("failed", "link_revoked")
