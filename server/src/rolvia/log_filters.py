@@ -1,4 +1,4 @@
-"""Keeps personal data out of uvicorn's logs."""
+"""Keeps personal data out of the logs."""
 
 import logging
 
@@ -13,3 +13,5 @@ def redact_access_record(record: logging.LogRecord) -> bool:
 
 def install_log_filters() -> None:
     logging.getLogger("uvicorn.access").addFilter(redact_access_record)
+    # At INFO, httpx logs each URL, and a request to OSM can hold a contributor's position.
+    logging.getLogger("httpx").setLevel(logging.WARNING)

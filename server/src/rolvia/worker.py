@@ -1,4 +1,4 @@
-"""Celery's entry point: `celery --app rolvia.worker worker`, and one `beat` process."""
+"""Celery's entry point, for `worker --without-gossip --without-mingle` and for one `beat`."""
 
 from uuid import UUID
 
@@ -6,15 +6,20 @@ from rolvia.adapters.celery_job_queue import RUN_JOB_TASK, CelerySettings, creat
 from rolvia.adapters.production import create_production_services
 from rolvia.database import create_database_engine, create_session_factory
 from rolvia.jobs import JOBS_BY_NAME, run_sweep
+from rolvia.log_filters import install_log_filters
 from rolvia.services import AppContext
 from rolvia.settings import Settings
 
+install_log_filters()
 # Nothing connects at import, so the forked pool processes share no socket.
 settings = Settings()
 session_factory = create_session_factory(create_database_engine(settings.database_url))
 context = AppContext(settings, create_production_services(), session_factory)
 celery_settings = CelerySettings()
 app = create_celery_app(celery_settings)
+# With the channel of remote control or gossip open, Celery 5.7 exits with an AttributeError
+# when Redis stops while the worker holds prefetched messages.
+app.conf.worker_enable_remote_control = False
 
 
 @app.task(name=RUN_JOB_TASK)
