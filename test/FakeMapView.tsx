@@ -62,19 +62,27 @@ export function FakeMapView({
   );
 }
 
+function getMapElement() {
+  return (
+    screen.queryByTestId(TEST_ID) ??
+    // Behind the place sheet the map is on screen, but hidden from screen readers.
+    screen.getByTestId(TEST_ID, {includeHiddenElements: true})
+  );
+}
+
 /** Returns what the map of the visible screen shows. */
 export function getMapState(): FakeMapState {
-  return screen.getByTestId(TEST_ID).props.mapState;
+  return getMapElement().props.mapState;
 }
 
 /** Pans or zooms the map of the visible screen, as a gesture does. */
 export async function moveMap(changes: Partial<Camera>): Promise<void> {
-  await fireEvent(screen.getByTestId(TEST_ID), 'cameraChange', {
+  await fireEvent(getMapElement(), 'cameraChange', {
     ...getMapState().camera,
     ...changes,
   });
 }
 
 export async function pressMap(position: LatLng): Promise<void> {
-  await fireEvent(screen.getByTestId(TEST_ID), 'mapPress', position);
+  await fireEvent(getMapElement(), 'mapPress', position);
 }
