@@ -69,7 +69,7 @@ export function BottomSheetPanel({
                 <AppText
                   ref={titleRef}
                   role="heading"
-                  size="subtitle"
+                  size={isCompactHeight ? 'heading' : 'subtitle'}
                   weight="bold"
                   className="flex-1 py-2">
                   {title}

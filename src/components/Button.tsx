@@ -71,7 +71,8 @@ export function Button({
       className={clsx(
         'max-w-full flex-row items-center justify-center gap-2',
         isFilled && [
-          'rounded-button px-4 py-2',
+          'rounded-button py-2',
+          isLargeText ? 'px-2' : 'px-4',
           size === 'large' ? 'min-h-14' : 'min-h-12',
           appearance.className,
         ],

@@ -8,6 +8,7 @@ import {zSearchTextQuery} from '@/api/generated/zod.gen';
 import {AppTextInput} from '@/components/AppTextInput';
 import {Icon} from '@/components/Icon';
 import {IconButton} from '@/components/IconButton';
+import {useIsLargeText} from '@/theme/useIsLargeText';
 
 type Props = {
   ref?: Ref<TextInputInstance>;
@@ -25,6 +26,7 @@ export function SearchField({
   onClear,
 }: Props) {
   const {t} = useTranslation('search');
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-1 flex-row items-center gap-2.5 rounded-button border-2 border-primary bg-background pl-3.5">
       <Icon icon={Search} color="textSecondary" />
@@ -32,7 +34,7 @@ export function SearchField({
         ref={ref}
         role="searchbox"
         label={t('label')}
-        placeholder={t('placeholder')}
+        placeholder={t(isLargeText ? 'shortPlaceholder' : 'placeholder')}
         value={text}
         onChangeText={onChangeText}
         maxLength={zSearchTextQuery.shape.q.maxLength ?? undefined}

@@ -10,6 +10,7 @@ import {
   formatPlaceSubtitle,
   formatStreetAddress,
 } from '@/i18n/placeText';
+import {useIsLargeText} from '@/theme/useIsLargeText';
 
 /** A longer name, such as a bilingual one, would push the fit below the fold at title size. */
 const MAX_TITLE_LENGTH = 40;
@@ -22,6 +23,7 @@ type Props = {
 
 export function TitleSection({place, detail, openingHours}: Props) {
   const {i18n} = useTranslation();
+  const isLargeText = useIsLargeText();
   const name = formatPlaceName(place, i18n);
   const facts = [
     formatPlaceSubtitle(place, i18n),
@@ -32,7 +34,9 @@ export function TitleSection({place, detail, openingHours}: Props) {
     <View className="gap-0.5">
       <AppText
         role="heading"
-        size={name.length > MAX_TITLE_LENGTH ? 'subtitle' : 'title'}
+        size={
+          isLargeText || name.length > MAX_TITLE_LENGTH ? 'subtitle' : 'title'
+        }
         weight="bold">
         {name}
       </AppText>

@@ -37,6 +37,7 @@ export function HeaderSection({plan, onPlanChange, onEdit}: Props) {
         paddingLeft: insets.left,
       }}>
       <ScrollView
+        persistentScrollbar
         alwaysBounceVertical={false}
         contentContainerClassName="gap-2.5 px-1 pb-3 pt-2">
         <View className="flex-row items-center gap-1">
