@@ -10,7 +10,7 @@ import {type Profile, profileSchema} from '@/domain/profile';
 
 import {createPersistedAtom} from './createPersistedAtom';
 import {i18nAtom} from './i18n';
-import {profileAtom} from './profile';
+import {isDefaultProfileAtom, profileAtom} from './profile';
 import {accountAtom, authenticatedClientAtom} from './session';
 import {showToastAtom} from './toast';
 
@@ -85,6 +85,8 @@ const restoreProfileAtom = atom(null, (get, set, syncedProfile: Profile) => {
     return;
   }
   const profile: Profile = {...previousProfile, ...Object.fromEntries(entries)};
+  // Undoing to a default profile would sync DEFAULT_PROFILE as the user's own values.
+  const canUndo = !get(isDefaultProfileAtom);
   set(recordedProfileAtom, profile);
   set(profileAtom, profile);
 
@@ -93,10 +95,12 @@ const restoreProfileAtom = atom(null, (get, set, syncedProfile: Profile) => {
     kind: 'info',
     title: t('account:profileSync.restored'),
     message: t('account:profileSync.restoredValues', profile),
-    action: {
-      label: t('account:profileSync.undo'),
-      onPress: () => set(profileAtom, previousProfile),
-    },
+    action: canUndo
+      ? {
+          label: t('account:profileSync.undo'),
+          onPress: () => set(profileAtom, previousProfile),
+        }
+      : undefined,
   });
 });
 

@@ -98,6 +98,17 @@ it('uploads the previous profile when the restore is undone', async () => {
   expect(await sendRequest('GET', '/me')).toMatchObject(DEFAULT_PROFILE);
 });
 
+it('offers no undo when the restore replaced a default profile', async () => {
+  services.storage.removeItem('profile');
+
+  const {store} = await launchApp();
+
+  expect(store.get(currentToastAtom)).toMatchObject({
+    title: 'Profile restored from your account',
+    action: undefined,
+  });
+});
+
 it('sends no value after another device disabled sync', async () => {
   const {changeProfile} = await launchApp();
   await sendRequest('DELETE', '/me/profile');

@@ -24,6 +24,10 @@ export const account: Resources['account'] = {
   profileSync: {
     title: 'Mein Profil im Konto speichern',
     hint: 'Speichert deine Maße und wie du unterwegs bist, um beides auf einem neuen Handy wiederherzustellen.',
+    confirmTitle: 'Sind das deine Maße?',
+    confirmMessage:
+      'Prüfe sie zuerst. Jedes Handy, auf dem du dich anmeldest, verwendet sie.',
+    confirm: 'Bestätigen',
     enabled: 'Dein Profil ist in deinem Konto gespeichert',
     disabled: 'Dein Profil ist aus deinem Konto entfernt',
     disabledHint: 'Es bleibt auf diesem Handy.',

@@ -19,6 +19,10 @@ export const account = {
   profileSync: {
     title: 'Keep my profile in my account',
     hint: 'Stores how you get around and your sizes, to restore them on a new phone.',
+    confirmTitle: 'Are these your sizes?',
+    confirmMessage:
+      'Check them first. Every phone that you sign in on will use them.',
+    confirm: 'Confirm',
     enabled: 'Your profile is kept in your account',
     disabled: 'Your profile is removed from your account',
     disabledHint: 'It stays on this phone.',

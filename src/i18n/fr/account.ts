@@ -24,6 +24,10 @@ export const account: Resources['account'] = {
   profileSync: {
     title: 'Garder mon profil dans mon compte',
     hint: 'Conserve votre façon de vous déplacer et vos dimensions, pour les retrouver sur un nouveau téléphone.',
+    confirmTitle: 'Ce sont vos dimensions ?',
+    confirmMessage:
+      'Vérifiez-les d’abord. Chaque téléphone sur lequel vous vous connectez les utilisera.',
+    confirm: 'Confirmer',
     enabled: 'Votre profil est gardé dans votre compte',
     disabled: 'Votre profil est retiré de votre compte',
     disabledHint: 'Il reste sur ce téléphone.',

@@ -24,6 +24,10 @@ export const account: Resources['account'] = {
   profileSync: {
     title: 'Mijn profiel in mijn account opslaan',
     hint: 'Slaat je maten op en hoe je je verplaatst, om ze op een nieuwe telefoon terug te zetten.',
+    confirmTitle: 'Zijn dit je maten?',
+    confirmMessage:
+      'Controleer ze eerst. Elke telefoon waarop je je aanmeldt, gebruikt ze.',
+    confirm: 'Bevestigen',
     enabled: 'Je profiel staat in je account',
     disabled: 'Je profiel is uit je account verwijderd',
     disabledHint: 'Het blijft op deze telefoon.',

@@ -13,8 +13,8 @@ import {PasswordField} from '@/components/auth/PasswordField';
 import {useAuthSubmit} from '@/components/auth/useAuthSubmit';
 import {Card} from '@/components/Card';
 import {Notice} from '@/components/Notice';
+import {ProfileSyncSwitch} from '@/components/profile/ProfileSyncSwitch';
 import {ScreenHeader} from '@/components/ScreenHeader';
-import {SwitchRow} from '@/components/SwitchRow';
 import {signUpFormSchema} from '@/domain/credentials';
 import {useApiClient} from '@/hooks/useApiClient';
 import {useCompleteSignIn} from '@/hooks/useCompleteSignIn';
@@ -67,9 +67,7 @@ export function SignUpScreen({route}: ScreenProps<'SignUp'>) {
           onSubmitEditing={Keyboard.dismiss}
         />
         <Card tone="outlined" padding="rows" className="mt-1 py-1">
-          <SwitchRow
-            title={t('account:profileSync.title')}
-            subtitle={t('account:profileSync.hint')}
+          <ProfileSyncSwitch
             isChecked={syncField.value}
             onChange={syncField.onChange}
           />

@@ -7,7 +7,7 @@ import {deleteSyncedProfile, saveSyncedProfile} from '@/api/generated';
 import {profileAtom} from '@/atoms/profile';
 import {Card} from '@/components/Card';
 import {FieldError} from '@/components/FieldError';
-import {SwitchRow} from '@/components/SwitchRow';
+import {ProfileSyncSwitch} from '@/components/profile/ProfileSyncSwitch';
 import {useAuthenticatedClient} from '@/hooks/useAuthenticatedClient';
 import {useShowToast} from '@/hooks/useShowToast';
 import {useUserProfileQuery} from '@/hooks/useUserProfileQuery';
@@ -46,9 +46,7 @@ export function ProfileSyncSection() {
   return (
     <Card padding="rows" className="py-1">
       {query.data ? (
-        <SwitchRow
-          title={t('profileSync.title')}
-          subtitle={t('profileSync.hint')}
+        <ProfileSyncSwitch
           isChecked={
             update.isPending ? update.variables : query.data.isProfileSynced
           }
