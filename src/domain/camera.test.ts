@@ -8,6 +8,7 @@ import {
   MAX_ZOOM,
   projectPoint,
   unprojectPoint,
+  omitOverlappingPoints,
 } from './camera';
 import {BRUSSELS_CENTER, calculateBbox, calculateDistanceM} from './geometry';
 
@@ -72,4 +73,15 @@ it.each([
   [16.9, 16],
 ])('floors zoom %d to %d', (zoom, expected) => {
   expect(floorZoom(zoom)).toBe(expected);
+});
+
+it('omits the later of two overlapping points', () => {
+  const first = {lat: 50.85, lng: 4.35};
+  const overlapping = {lat: 50.8501, lng: 4.35};
+  const distant = {lat: 50.851, lng: 4.35};
+
+  expect(omitOverlappingPoints([first, overlapping, distant], 17, 36)).toEqual([
+    first,
+    distant,
+  ]);
 });

@@ -101,3 +101,22 @@ export function fitCamera(
   );
   return offsetCamera({center, zoom: clampZoom(Math.log2(scale))}, padding);
 }
+
+/** Omits each point that is within minSpacingPt of an earlier, kept point at zoom. */
+export function omitOverlappingPoints<Point extends LatLng>(
+  points: readonly Point[],
+  zoom: number,
+  minSpacingPt: number,
+): Point[] {
+  const keptPoints: Point[] = [];
+  for (const point of points) {
+    const {x, y} = projectPoint(point, zoom);
+    const isOverlapping = keptPoints
+      .map(keptPoint => projectPoint(keptPoint, zoom))
+      .some(other => Math.hypot(other.x - x, other.y - y) < minSpacingPt);
+    if (!isOverlapping) {
+      keptPoints.push(point);
+    }
+  }
+  return keptPoints;
+}
