@@ -102,6 +102,7 @@ export function createFakeServices() {
     sharing: {
       shareText: jest.fn().mockResolvedValue(undefined),
       shareJsonFile: jest.fn().mockResolvedValue(undefined),
+      deleteSharedFile: jest.fn().mockResolvedValue(undefined),
     },
     links: new FakeLinks(),
     crashReporter: {recordError: jest.fn()},

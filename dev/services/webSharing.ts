@@ -11,4 +11,7 @@ export const webSharing: SharingService = {
     );
     link.click();
   },
+
+  // A download leaves no copy in the page's storage.
+  deleteSharedFile: () => Promise.resolve(),
 };

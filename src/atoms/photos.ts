@@ -1,10 +1,8 @@
 import {atom} from 'jotai';
 
-import {draftPhotoSchema} from '@/domain/photos';
 import {ThumbnailCache} from '@/offline/photos/ThumbnailCache';
 
 import {queuedActionsAtom} from './actionQueue';
-import {createPersistedAtom} from './createPersistedAtom';
 import {servicesAtom} from './services';
 
 export const thumbnailCacheAtom = atom(
@@ -16,9 +14,4 @@ export const queuedPhotoIdsAtom = atom(get =>
   get(queuedActionsAtom)
     .filter(({type}) => type === 'photo.create')
     .map(({payload}) => payload.id),
-);
-
-export const draftPhotosAtom = createPersistedAtom(
-  {key: 'draftPhotos', version: 1, schema: draftPhotoSchema.array()},
-  [],
 );

@@ -8,6 +8,7 @@ import {ActionQueue} from '@/offline/queue/ActionQueue';
 
 import {apiClientAtom} from './apiClient';
 import {createPersistedAtom} from './createPersistedAtom';
+import {deleteAllDraftsAtom} from './drafts';
 import {i18nAtom} from './i18n';
 import {queryClientAtom} from './queryClient';
 import {servicesAtom, storeAtom} from './services';
@@ -15,6 +16,8 @@ import {showToastAtom} from './toast';
 
 /** The first element of the key of every query that is sent with a token. */
 export const ACCOUNT_QUERY_KEY = 'account';
+
+export const EXPORT_FILE_NAME = 'rolvia-export.json';
 
 const sessionAtom = createPersistedAtom(
   {
@@ -79,7 +82,7 @@ export const endSessionAtom = atom(null, async (get, set) => {
   }
 });
 
-/** Ends the session and deletes the queue of an account that the server has deleted. */
+/** Ends the session and deletes the queue, drafts and export file of an account that the server has deleted. */
 export const removeDeletedAccountAtom = atom(null, async (get, set) => {
   const session = get(sessionAtom);
   if (session === null) {
@@ -87,6 +90,8 @@ export const removeDeletedAccountAtom = atom(null, async (get, set) => {
   }
   await set(endSessionAtom);
   new ActionQueue(get(servicesAtom), session.account.id).removeAllActions();
+  set(deleteAllDraftsAtom);
+  get(servicesAtom).sharing.deleteSharedFile(EXPORT_FILE_NAME);
   const title = get(i18nAtom).t('account:deletion.done');
   set(showToastAtom, {kind: 'success', title});
 });

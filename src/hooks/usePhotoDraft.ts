@@ -3,7 +3,7 @@ import {v4 as createUuid} from 'uuid';
 
 import type {PhotoTag} from '@/api/generated';
 import {enqueueActionAtom} from '@/atoms/actionQueue';
-import {draftPhotosAtom} from '@/atoms/photos';
+import {draftPhotosAtom} from '@/atoms/drafts';
 import type {DraftPhoto} from '@/domain/photos';
 import {
   type ActionInput,

@@ -54,6 +54,8 @@ export interface SharingService {
   shareText(content: {title: string; message: string}): Promise<void>;
   /** Shares content as a JSON file. Resolves when the user cancels, too. */
   shareJsonFile(fileName: string, content: unknown): Promise<void>;
+  /** Deletes the app's copy of a file of shareJsonFile, if it has one. */
+  deleteSharedFile(fileName: string): Promise<void>;
 }
 
 export interface LinkService {

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {DRAFT_KEY_PREFIX} from '@/atoms/drafts';
 import {DEFAULT_PROFILE} from '@/domain/profile';
 import {failRoute, listRequestBodies} from '@test/accountSteps';
 import {readStoredQueue} from '@test/contribute';
@@ -43,6 +44,25 @@ describe('profile sync', () => {
       DEFAULT_PROFILE,
     ]);
     expect(await findSyncSwitch()).toBeChecked();
+  });
+
+  it('uploads a default profile only after the user has confirmed it', async () => {
+    const services = createOnboardedServices();
+    services.storage.removeItem('profile');
+    await renderAccount(services);
+
+    await fireEvent.press(await findSyncSwitch());
+    await screen.findByText('Are these your sizes?');
+    await fireEvent.changeText(
+      screen.getByLabelText('Chair width in centimetres'),
+      '82',
+    );
+    await pressButton('Confirm');
+
+    await screen.findByText('Your profile is kept in your account');
+    expect(listRequestBodies(services, 'PUT /me/profile')).toEqual([
+      {...DEFAULT_PROFILE, chairWidthCm: 82},
+    ]);
   });
 
   it('stays disabled when the request fails', async () => {
@@ -161,6 +181,19 @@ describe('deletion', () => {
     await screen.findByText('Your account is deleted');
     expect(services.tokenStore.tokens).toBeNull();
     expect(readStoredQueue(services).listActions()).toEqual([]);
+  });
+
+  it('removes the drafts and the export file', async () => {
+    const {storage, sharing} = await renderAccount();
+    const draftKey = `${DRAFT_KEY_PREFIX}place`;
+    storage.setItem(draftKey, '{}');
+
+    await pressButton('Delete my account');
+    await pressButton('Delete account');
+
+    await screen.findByText('Your account is deleted');
+    expect(storage.getItem(draftKey)).toBeNull();
+    expect(sharing.deleteSharedFile).toHaveBeenCalledWith('rolvia-export.json');
   });
 
   it('removes the queue when an earlier request already deleted the account', async () => {

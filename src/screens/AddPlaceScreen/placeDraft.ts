@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {zCategoryId} from '@/api/generated/zod.gen';
+import {DRAFT_KEY_PREFIX} from '@/atoms/drafts';
 import {weeklyHoursSchema} from '@/domain/weeklyHours';
 
 const placeDraftSchema = z.object({
@@ -26,7 +27,7 @@ const placeDraftSchema = z.object({
 export type PlaceDraft = z.infer<typeof placeDraftSchema>;
 
 export const PLACE_DRAFT_FORMAT = {
-  key: 'placeDraft',
+  key: `${DRAFT_KEY_PREFIX}place`,
   version: 1,
   schema: placeDraftSchema,
 };

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import type {CurrentMeasurement} from '@/api/generated';
+import {DRAFT_KEY_PREFIX} from '@/atoms/drafts';
 import {answersSchema, questionSchema} from '@/domain/measurementAnswers';
 import {type FormStep, listSupersededFields} from '@/domain/measurementForm';
 import {readStoredValue, writeStoredValue} from '@/services/storedValue';
@@ -17,7 +18,11 @@ export type Draft = z.infer<typeof draftSchema> & {isRebased?: true};
 
 /** draftId is the id of the edited measurement, or of the place for a new one. */
 function getDraftFormat(draftId: string) {
-  return {key: `measurementDraft/${draftId}`, version: 1, schema: draftSchema};
+  return {
+    key: `${DRAFT_KEY_PREFIX}measurement/${draftId}`,
+    version: 1,
+    schema: draftSchema,
+  };
 }
 
 export function readDraft(

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {DRAFT_KEY_PREFIX} from '@/atoms/drafts';
 import {
   createContributorServices,
   openContributeTab,
@@ -49,6 +50,31 @@ it('sends the reason and the trimmed note', async () => {
   expect(fakeApi.database.reports).toMatchObject([
     {reason: 'wrong_measurement', note: 'Two steps', photoId: null},
   ]);
+});
+
+it('restores the reason and the note after a restart', async () => {
+  const services = await openReportForm();
+  await selectOption(/^Wrong measurement/);
+  await typeNote('Two steps');
+
+  await screen.unmount();
+  await openPlaceDetail(services.fakeApi.database.places[0]!, services);
+  await pressButton('Report issue');
+
+  expect(await screen.findByDisplayValue('Two steps')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', {name: /^Wrong measurement/})).toBeChecked();
+});
+
+it('deletes the draft of a sent report', async () => {
+  const {storage} = await openReportForm();
+  await selectOption(/^Closed/);
+
+  await pressButton('Send report');
+
+  await screen.findByText('Report sent');
+  expect(storage.listKeys()).not.toContainEqual(
+    expect.stringContaining(DRAFT_KEY_PREFIX),
+  );
 });
 
 it('requires a reason', async () => {

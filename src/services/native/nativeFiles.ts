@@ -18,7 +18,7 @@ function createDirectory(): Promise<void> {
   return FileSystem.mkdir(DIRECTORY_PATH, {NSURLIsExcludedFromBackupKey: true});
 }
 
-async function deletePath(path: string): Promise<void> {
+export async function deletePath(path: string): Promise<void> {
   if (await FileSystem.exists(path)) {
     await FileSystem.unlink(path);
   }

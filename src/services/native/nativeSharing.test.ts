@@ -1,4 +1,4 @@
-import {writeFile} from '@dr.pogodin/react-native-fs';
+import {unlink, writeFile} from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 
 import {nativeSharing} from './nativeSharing';
@@ -6,6 +6,8 @@ import {nativeSharing} from './nativeSharing';
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
+  exists: jest.fn().mockResolvedValue(true),
+  unlink: jest.fn(),
   writeFile: jest.fn(),
 }));
 
@@ -32,4 +34,10 @@ it('shares JSON as a file in the cache directory', async () => {
     type: 'application/json',
     failOnCancel: false,
   });
+});
+
+it('deletes a shared file from the cache directory', async () => {
+  await nativeSharing.deleteSharedFile('export.json');
+
+  expect(unlink).toHaveBeenLastCalledWith('/cache/export.json');
 });

@@ -3,14 +3,13 @@ import Download from 'lucide-react-native/icons/download';
 import {useTranslation} from 'react-i18next';
 
 import {exportAccount} from '@/api/generated';
+import {EXPORT_FILE_NAME} from '@/atoms/session';
 import {ListRow} from '@/components/ListRow';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useAuthenticatedClient} from '@/hooks/useAuthenticatedClient';
 import {useServices} from '@/hooks/useServices';
 import {useShowToast} from '@/hooks/useShowToast';
 import {describeAuthError} from '@/i18n/describeAuthError';
-
-const EXPORT_FILE_NAME = 'rolvia-export.json';
 
 export function ExportRow() {
   const {t} = useTranslation('account');

@@ -1,14 +1,12 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useSetAtom} from 'jotai';
 import {useState} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {v4 as createUuid} from 'uuid';
-import type {z} from 'zod';
 
 import type {PhotoSummary, PlaceSummary, ReportCreate} from '@/api/generated';
-import {zReportCreate, zReportReason} from '@/api/generated/zod.gen';
+import {zReportReason} from '@/api/generated/zod.gen';
 import {enqueueActionAtom} from '@/atoms/actionQueue';
 import {Button} from '@/components/Button';
 import {ConfirmationSheet} from '@/components/ConfirmationSheet';
@@ -24,9 +22,12 @@ import {formatPlaceName} from '@/i18n/placeText';
 
 import {PhotoOptions} from '../components/PhotoOptions';
 import {ReasonOptions} from '../components/ReasonOptions';
+import {
+  MAX_NOTE_LENGTH,
+  type ReportFormValues,
+  useReportForm,
+} from '../useReportForm';
 
-const formSchema = zReportCreate.omit({id: true, placeId: true});
-const MAX_NOTE_LENGTH = formSchema.shape.note.unwrap().unwrap().maxLength;
 const PHOTO_REASONS = ['inappropriate_photo', 'other'] as const;
 
 type Props = {
@@ -43,24 +44,17 @@ export function ReportForm({place, photos, photoId, report, onQueued}: Props) {
   const {t, i18n} = useTranslation('report');
   const enqueueAction = useSetAtom(enqueueActionAtom);
   const [reportId] = useState(() => report?.id ?? createUuid());
-  const {
-    control,
-    handleSubmit,
-    setError,
-    formState: {errors, isDirty},
-  } = useForm({
-    resolver: zodResolver(formSchema),
-    mode: 'onChange',
-    defaultValues: {
-      reason: report?.reason ?? (photoId ? 'inappropriate_photo' : undefined),
-      photoId,
-      note: report?.note ?? '',
-    },
-  });
+  const {form, hasInput, discardDraft} = useReportForm(
+    place.id,
+    photoId,
+    report,
+  );
+  const {control, handleSubmit, setError} = form;
+  const {errors} = form.formState;
   const reasonField = useController({control, name: 'reason'}).field;
   const photoField = useController({control, name: 'photoId'}).field;
   const noteField = useController({control, name: 'note'}).field;
-  const {sheetProps} = useLeaveConfirmation(isDirty);
+  const {sheetProps} = useLeaveConfirmation(hasInput, discardDraft);
 
   const needsPhotoChoice =
     reasonField.value === 'inappropriate_photo' &&
@@ -72,7 +66,7 @@ export function ReportForm({place, photos, photoId, report, onQueued}: Props) {
     maxLength: MAX_NOTE_LENGTH,
   };
 
-  function submitReport(values: z.output<typeof formSchema>) {
+  function submitReport(values: ReportFormValues) {
     if (needsPhotoChoice && !values.photoId) {
       setError('photoId', {type: 'required'});
       return;
@@ -99,6 +93,7 @@ export function ReportForm({place, photos, photoId, report, onQueued}: Props) {
       setError('root', {type: 'storage'});
       return;
     }
+    discardDraft();
     onQueued(payload.id);
   }
 

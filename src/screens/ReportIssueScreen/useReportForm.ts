@@ -1,0 +1,71 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useEffect, useRef, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {z} from 'zod';
+
+import type {ReportCreate} from '@/api/generated';
+import {zReportCreate} from '@/api/generated/zod.gen';
+import {DRAFT_KEY_PREFIX} from '@/atoms/drafts';
+import {useServices} from '@/hooks/useServices';
+import {readStoredValue, writeStoredValue} from '@/services/storedValue';
+
+const formSchema = zReportCreate.omit({id: true, placeId: true});
+// A note over the length limit is restored too.
+const draftSchema = formSchema.extend({note: z.string().nullable()}).partial();
+
+export type ReportFormValues = z.output<typeof formSchema>;
+
+export const MAX_NOTE_LENGTH = formSchema.shape.note
+  .unwrap()
+  .unwrap().maxLength;
+
+/** Holds the form, and stores it from the first input until discardDraft is called. */
+export function useReportForm(
+  placeId: string,
+  photoId: string | null,
+  report: ReportCreate | undefined,
+) {
+  const {storage} = useServices();
+  const [draftFormat] = useState({
+    key: `${DRAFT_KEY_PREFIX}report/${report?.id ?? photoId ?? placeId}`,
+    version: 1,
+    schema: draftSchema,
+  });
+  const [restoredDraft] = useState(() => readStoredValue(storage, draftFormat));
+  const isDiscardedRef = useRef(false);
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    mode: 'onChange',
+    defaultValues: {
+      reason: report?.reason ?? (photoId ? 'inappropriate_photo' : undefined),
+      photoId,
+      note: report?.note ?? '',
+      ...restoredDraft,
+    },
+  });
+  const {getValues, subscribe} = form;
+  const hasInput = form.formState.isDirty || restoredDraft !== undefined;
+
+  useEffect(() => {
+    function writeDraft() {
+      if (!hasInput || isDiscardedRef.current) {
+        storage.removeItem(draftFormat.key);
+        return;
+      }
+      try {
+        writeStoredValue(storage, draftFormat, getValues());
+      } catch {
+        // With storage full the form continues in memory, and sending reports the error.
+      }
+    }
+    writeDraft();
+    return subscribe({formState: {values: true}, callback: writeDraft});
+  }, [draftFormat, getValues, hasInput, storage, subscribe]);
+
+  function discardDraft() {
+    isDiscardedRef.current = true;
+    storage.removeItem(draftFormat.key);
+  }
+
+  return {form, hasInput, discardDraft};
+}
