@@ -41,7 +41,7 @@ it.each<[Fields, string]>([
 });
 
 it.each<[Fields[], string]>([
-  [[{cause: 'side_street'}], '1 crossing with unknown kerbs'],
+  [[{cause: 'side_street'}], '1 crossing with unknown kerb height'],
   [[{kind: 'kerb', heightCm: 12}], 'Kerb 12 cm'],
   [[{kind: 'kerb'}, {kind: 'kerb'}], '2 high kerbs'],
   [[cobbles, cobbles], '240 m of cobbles'],

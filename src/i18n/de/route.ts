@@ -124,7 +124,8 @@ export const route: Resources['route'] = {
     impassable_other: '{{count, number}} unpassierbare Abschnitte',
     obstacle_one: '{{count, number}} Hindernis',
     obstacle_other: '{{count, number}} Hindernisse',
-    unknown_kerb_one: '{{count, number}} Übergang mit unbekannten Bordsteinen',
+    unknown_kerb_one:
+      '{{count, number}} Übergang mit unbekannter Bordsteinhöhe',
     unknown_kerb_other:
       '{{count, number}} Übergänge mit unbekannten Bordsteinen',
     elevator_one: '{{count, number}} Aufzug nötig',

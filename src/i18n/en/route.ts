@@ -121,7 +121,7 @@ export const route = {
     impassable_other: '{{count, number}} impassable stretches',
     obstacle_one: '{{count, number}} obstacle',
     obstacle_other: '{{count, number}} obstacles',
-    unknown_kerb_one: '{{count, number}} crossing with unknown kerbs',
+    unknown_kerb_one: '{{count, number}} crossing with unknown kerb height',
     unknown_kerb_other: '{{count, number}} crossings with unknown kerbs',
     elevator_one: 'Depends on {{count, number}} lift',
     elevator_other: 'Depends on {{count, number}} lifts',

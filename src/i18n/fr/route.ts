@@ -125,7 +125,8 @@ export const route: Resources['route'] = {
     impassable_other: '{{count, number}} tronçons impraticables',
     obstacle_one: '{{count, number}} obstacle',
     obstacle_other: '{{count, number}} obstacles',
-    unknown_kerb_one: '{{count, number}} traversée aux bordures inconnues',
+    unknown_kerb_one:
+      '{{count, number}} traversée à hauteur de bordure inconnue',
     unknown_kerb_other: '{{count, number}} traversées aux bordures inconnues',
     elevator_one: '{{count, number}} ascenseur nécessaire',
     elevator_other: '{{count, number}} ascenseurs nécessaires',

@@ -126,7 +126,7 @@ export const route: Resources['route'] = {
     obstacle_one: '{{count, number}} obstakel',
     obstacle_other: '{{count, number}} obstakels',
     unknown_kerb_one:
-      '{{count, number}} oversteekplaats met onbekende stoepranden',
+      '{{count, number}} oversteekplaats met onbekende stoeprandhoogte',
     unknown_kerb_other:
       '{{count, number}} oversteekplaatsen met onbekende stoepranden',
     elevator_one: '{{count, number}} lift nodig',
