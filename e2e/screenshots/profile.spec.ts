@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 
 import {captureState, expect, openApp, test} from '../support';
+import {openPlaceDetail} from '../support/places';
 
 async function openProfile(page: Page, storedValues = {}) {
   await openApp(page, {
@@ -30,6 +31,14 @@ test('profile-signed-out', async ({page}) => {
   await openProfile(page);
   await page.getByRole('button', {name: 'Increase: Chair width'}).click();
   await captureState(page, 'profile-signed-out');
+});
+
+test('sizes-default', async ({page}) => {
+  await openApp(page);
+  await openPlaceDetail(page, 'Bay Avenue des Tilleuls');
+  await page.getByRole('button', {name: /^Set your parking/}).click();
+  await expect(page.getByRole('heading', {name: 'Your sizes'})).toBeVisible();
+  await captureState(page, 'sizes-default');
 });
 
 test('profile-invalid', async ({page}) => {

@@ -29,6 +29,7 @@ import {RoutePlannerScreen} from '@/screens/RoutePlannerScreen';
 import {SearchScreen} from '@/screens/SearchScreen';
 import {SignInScreen} from '@/screens/SignInScreen';
 import {SignUpScreen} from '@/screens/SignUpScreen';
+import {SizesScreen} from '@/screens/SizesScreen';
 import {ToiletListScreen} from '@/screens/ToiletListScreen';
 import {defaultColors} from '@/theme/tokens';
 
@@ -66,6 +67,7 @@ export function RootNavigator() {
         <Stack.Screen name="CategoryFilter" component={CategoryFilterScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
+        <Stack.Screen name="Sizes" component={SizesScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -24,6 +24,7 @@ export type StackParamList = {
   CategoryFilter: undefined;
   Search: undefined;
   PlaceDetail: {placeId: string};
+  Sizes: undefined;
   About: undefined;
   Licenses: undefined;
   SignIn: undefined;

@@ -11,7 +11,7 @@ import {ListRow} from '@/components/ListRow';
 import {getCategory} from '@/domain/categories';
 import {hasParkingProfile} from '@/domain/fit';
 
-/** Links to Profile while the values that judge this place are not the user's own. */
+/** Links to Sizes while the values that judge this place are not the user's own. */
 export function ProfilePrompt({place}: {place: PlaceSummary}) {
   const {t} = useTranslation('fit');
   const navigation = useNavigation();
@@ -33,9 +33,7 @@ export function ProfilePrompt({place}: {place: PlaceSummary}) {
         color="primary"
         title={t(`${key}.title`)}
         subtitle={t(`${key}.body`, profile)}
-        onPress={() =>
-          navigation.navigate('Tabs', {screen: 'Profile'}, {pop: true})
-        }
+        onPress={() => navigation.navigate('Sizes')}
       />
     </Card>
   );

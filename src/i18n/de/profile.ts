@@ -3,6 +3,7 @@ import type {Resources} from '../en';
 export const profile: Resources['profile'] = {
   title: 'Profil',
   saved: 'Gespeichert',
+  sizesTitle: 'Deine Maße',
   mobilityType: 'Wie du unterwegs bist',
   mobilityTypes: {
     wheelchair: 'Rollstuhl',

@@ -1,6 +1,7 @@
 export const profile = {
   title: 'Profile',
   saved: 'Saved',
+  sizesTitle: 'Your sizes',
   mobilityType: 'How you get around',
   mobilityTypes: {
     wheelchair: 'Wheelchair',

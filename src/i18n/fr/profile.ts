@@ -3,6 +3,7 @@ import type {Resources} from '../en';
 export const profile: Resources['profile'] = {
   title: 'Profil',
   saved: 'Enregistré',
+  sizesTitle: 'Vos dimensions',
   mobilityType: 'Comment vous vous déplacez',
   mobilityTypes: {
     wheelchair: 'Fauteuil roulant',

@@ -3,6 +3,7 @@ import type {Resources} from '../en';
 export const profile: Resources['profile'] = {
   title: 'Profiel',
   saved: 'Opgeslagen',
+  sizesTitle: 'Je maten',
   mobilityType: 'Hoe je je verplaatst',
   mobilityTypes: {
     wheelchair: 'Rolstoel',

@@ -93,7 +93,7 @@ it('compares a bay with the parking profile', async () => {
   ).toBeOnTheScreen();
 });
 
-it('links a bay to Profile without a parking profile', async () => {
+it('links a bay to Sizes without a parking profile', async () => {
   await openPlaceDetail(parkingPlace);
 
   await pressButton(/^Set your parking space/);

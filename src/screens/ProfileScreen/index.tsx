@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 
+import {MobilityCard} from '@/components/profile/MobilityCard';
+import {ParkingCard} from '@/components/profile/ParkingCard';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {ScreenTitle} from '@/components/ScreenTitle';
 
 import {SavedIndicator} from './components/SavedIndicator';
 import {AboutSection} from './sections/AboutSection';
 import {AccountSection} from './sections/AccountSection';
-import {MobilitySection} from './sections/MobilitySection';
-import {ParkingSection} from './sections/ParkingSection';
 import {PreferencesSection} from './sections/PreferencesSection';
 
 export function ProfileScreen() {
@@ -15,8 +15,8 @@ export function ProfileScreen() {
   return (
     <ScreenLayout background="surface" contentClassName="gap-3">
       <ScreenTitle title={t('title')} trailing={<SavedIndicator />} />
-      <MobilitySection />
-      <ParkingSection />
+      <MobilityCard />
+      <ParkingCard />
       <AccountSection />
       <PreferencesSection />
       <AboutSection />

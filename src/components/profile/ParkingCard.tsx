@@ -12,7 +12,7 @@ import {ParkingGuide} from '@/components/visit/ParkingGuide';
 import {INITIAL_PARKING_PROFILE} from '@/domain/profile';
 import {useShowToast} from '@/hooks/useShowToast';
 
-export function ParkingSection() {
+export function ParkingCard() {
   const {t} = useTranslation('profile');
   const [{parkWidthCm, parkLengthCm}, updateProfile] = useAtom(profileAtom);
   const showToast = useShowToast();

@@ -7,7 +7,7 @@ import {Notice} from '@/components/Notice';
 import {MobilityFields} from '@/components/profile/MobilityFields';
 import {calculateRequiredWidthCm} from '@/domain/fit';
 
-export function MobilitySection() {
+export function MobilityCard() {
   const {t} = useTranslation('profile');
   const [profile, updateProfile] = useAtom(profileAtom);
   const isDefaultProfile = useAtomValue(isDefaultProfileAtom);

@@ -1,0 +1,24 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {fixturePlaces} from '@test/fixtures/places';
+import {openPlaceDetail} from '@test/openPlace';
+import {pressButton} from '@test/pressButton';
+import {createOnboardedServices} from '@test/renderApp';
+
+jest.useFakeTimers();
+
+it('returns to the place, which is judged with the entered width', async () => {
+  const services = createOnboardedServices();
+  services.storage.removeItem('profile');
+  await openPlaceDetail(fixturePlaces.accessible, services);
+  await pressButton(/^Set your own/);
+
+  await fireEvent.changeText(
+    await screen.findByLabelText('Chair width in centimetres'),
+    '110',
+  );
+  await pressButton('Done');
+
+  expect(await screen.findByText('Your whole visit')).toBeVisible();
+  expect(screen.getByText(/^Too narrow at/)).toBeVisible();
+});
