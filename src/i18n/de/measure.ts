@@ -141,6 +141,8 @@ export const measure: Resources['measure'] = {
     editTitle: 'Änderungen gespeichert',
     thanks:
       'Danke. Jetzt wissen andere schon vor dem Besuch mehr über {{name}}.',
+    thanksUnnamed:
+      'Danke. Jetzt wissen andere schon vor dem Besuch mehr über diesen Ort.',
     published: 'Für alle veröffentlicht',
     sending: 'Wird gesendet',
     offline: 'Bleibt auf deinem Handy, bis du wieder online bist',

@@ -40,8 +40,10 @@ export const visit: Resources['visit'] = {
   parking: {
     rowTitle: 'Parken',
     title: 'Parken in der Nähe',
-    count_one: '{{count}} Parkplatz nahe {{name}}',
-    count_other: '{{count}} Parkplätze nahe {{name}}',
+    count_one: '{{count}} Parkplatz',
+    count_other: '{{count}} Parkplätze',
+    countNear_one: '{{count}} Parkplatz nahe {{name}}',
+    countNear_other: '{{count}} Parkplätze nahe {{name}}',
     order:
       'Erst nach Eignung, dann nach kürzestem Weg zur Tür. Die meisten Steigungen sind nicht geprüft.',
     bayName: 'Behindertenstellplatz',

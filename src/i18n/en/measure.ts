@@ -134,6 +134,8 @@ export const measure = {
     title: 'Measurement saved',
     editTitle: 'Changes saved',
     thanks: 'Thank you. Now others know more about {{name}} before they go.',
+    thanksUnnamed:
+      'Thank you. Now others know more about this place before they go.',
     published: 'Published for everyone',
     sending: 'Sending',
     offline: 'Kept on your phone until you’re back online',

@@ -34,8 +34,10 @@ export const visit = {
   parking: {
     rowTitle: 'Parking',
     title: 'Parking nearby',
-    count_one: '{{count}} place to park near {{name}}',
-    count_other: '{{count}} places to park near {{name}}',
+    count_one: '{{count}} place to park',
+    count_other: '{{count}} places to park',
+    countNear_one: '{{count}} place to park near {{name}}',
+    countNear_other: '{{count}} places to park near {{name}}',
     order:
       'Best fit first, then the shortest route to the door. Most slopes are not checked.',
     bayName: 'Disabled bay',

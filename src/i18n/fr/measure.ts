@@ -142,6 +142,8 @@ export const measure: Resources['measure'] = {
     editTitle: 'Modifications enregistrées',
     thanks:
       'Merci. Les autres en sauront plus sur « {{name}} » avant de s’y rendre.',
+    thanksUnnamed:
+      'Merci. Les autres en sauront plus sur ce lieu avant de s’y rendre.',
     published: 'Publiée pour tout le monde',
     sending: 'Envoi en cours',
     offline: 'Gardée sur votre téléphone jusqu’au retour du réseau',

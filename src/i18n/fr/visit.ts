@@ -40,8 +40,10 @@ export const visit: Resources['visit'] = {
   parking: {
     rowTitle: 'Parking',
     title: 'Parking à proximité',
-    count_one: '{{count}} endroit où se garer près de « {{name}} »',
-    count_other: '{{count}} endroits où se garer près de « {{name}} »',
+    count_one: '{{count}} endroit où se garer',
+    count_other: '{{count}} endroits où se garer',
+    countNear_one: '{{count}} endroit où se garer près de « {{name}} »',
+    countNear_other: '{{count}} endroits où se garer près de « {{name}} »',
     order:
       'D’abord ce qui convient le mieux, puis le trajet le plus court jusqu’à la porte. La plupart des pentes ne sont pas vérifiées.',
     bayName: 'Place PMR',

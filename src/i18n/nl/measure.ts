@@ -139,6 +139,8 @@ export const measure: Resources['measure'] = {
     title: 'Meting opgeslagen',
     editTitle: 'Wijzigingen opgeslagen',
     thanks: 'Bedankt. Nu weten anderen meer over {{name}} voor ze vertrekken.',
+    thanksUnnamed:
+      'Bedankt. Nu weten anderen meer over deze plaats voor ze vertrekken.',
     published: 'Gepubliceerd voor iedereen',
     sending: 'Wordt verzonden',
     offline: 'Blijft op je telefoon tot je weer online bent',

@@ -40,8 +40,10 @@ export const visit: Resources['visit'] = {
   parking: {
     rowTitle: 'Parking',
     title: 'Parking in de buurt',
-    count_one: '{{count}} parkeerplaats bij {{name}}',
-    count_other: '{{count}} parkeerplaatsen bij {{name}}',
+    count_one: '{{count}} parkeerplaats',
+    count_other: '{{count}} parkeerplaatsen',
+    countNear_one: '{{count}} parkeerplaats bij {{name}}',
+    countNear_other: '{{count}} parkeerplaatsen bij {{name}}',
     order:
       'Eerst wat het best past, dan de kortste route naar de deur. De meeste hellingen zijn niet nagekeken.',
     bayName: 'Voorbehouden parkeervak',

@@ -57,7 +57,9 @@ export function SuccessSection({place, measurement, isEdit, onEdit}: Props) {
           {title}
         </AppText>
         <AppText color="textSecondary" className="text-center">
-          {t('success.thanks', {name: formatPlaceName(place, i18n)})}
+          {place.name
+            ? t('success.thanks', {name: formatPlaceName(place, i18n)})
+            : t('success.thanksUnnamed')}
         </AppText>
       </View>
       <NewFitSection place={place} measurement={measurement} />

@@ -26,7 +26,10 @@ export function BayList({destination}: {destination: PlaceSummary}) {
     <NearbyListLayout
       title={t('parking.title')}
       list={list}
-      countText={t('parking.count', {count: list.items.length, name})}
+      countText={t(destination.name ? 'parking.countNear' : 'parking.count', {
+        count: list.items.length,
+        name,
+      })}
       orderText={t('parking.order')}
       intro={
         firstBay && (

@@ -27,7 +27,7 @@ export function ToiletList({place}: {place?: PlaceSummary}) {
       origin={place ? undefined : origin}
       list={list}
       countText={
-        place
+        place?.name
           ? t('toilets.countNear', {count, name: formatPlaceName(place, i18n)})
           : t('toilets.count', {count})
       }
