@@ -42,7 +42,7 @@ class TextQuery:
     full_location_name: str
     full_name: str
     all_words: str
-    # For distant entries: "rue" as a prefix would read half of the whole index.
+    # For distant entries: "rue" or a final "s" as a prefix would read much of the whole index.
     last_prefix: str
     all_prefixes: str
     any_prefix: str
@@ -95,14 +95,12 @@ def build_text_query(text: str, corrections: Mapping[str, set[str]]) -> TextQuer
     """text must hold at least one word. corrections maps a word to further spellings of it."""
     compounds = split_compounds(text)
     has_street_word = not all(is_house_number(words[0]) for words in compounds)
-    *inner_words, last_word = split_words(text)
-    prefix_words = {
-        last_word,
-        *(word for word in inner_words if len(word) >= MIN_INNER_PREFIX_LENGTH),
-    }
+    all_words = split_words(text)
+    last_word = all_words[-1]
+    long_words = {word for word in all_words if len(word) >= MIN_INNER_PREFIX_LENGTH}
     word_builder = _ExpressionBuilder(corrections, has_street_word, prefix_words=())
-    last_prefix_builder = _ExpressionBuilder(corrections, has_street_word, {last_word})
-    prefix_builder = _ExpressionBuilder(corrections, has_street_word, prefix_words)
+    last_prefix_builder = _ExpressionBuilder(corrections, has_street_word, long_words & {last_word})
+    prefix_builder = _ExpressionBuilder(corrections, has_street_word, long_words | {last_word})
     prefixes = [prefix_builder.build_for_compound(words) for words in compounds]
 
     # The text as a whole can be a term of several words, or a name that is spaced differently.
