@@ -62,6 +62,13 @@ class Place(PointMixin, Base):
             postgresql_using="gist",
             postgresql_where=text("current_measurement IS NOT NULL"),
         ),
+        Index(
+            "ix_places_measured_category_id_geom",
+            "category_id",
+            "geom",
+            postgresql_using="gist",
+            postgresql_where=text("current_measurement IS NOT NULL"),
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
