@@ -6,7 +6,7 @@ import {connectivityAtom} from '@/atoms/connectivity';
 import {createPersistedAtom} from '@/atoms/createPersistedAtom';
 import type {Camera} from '@/domain/camera';
 
-const lastCameraAtom = createPersistedAtom<Camera | null>(
+export const lastCameraAtom = createPersistedAtom<Camera | null>(
   {
     key: 'lastCamera',
     version: 1,

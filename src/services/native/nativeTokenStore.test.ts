@@ -1,4 +1,4 @@
-import {getGenericPassword} from 'react-native-keychain';
+import {getGenericPassword, setGenericPassword} from 'react-native-keychain';
 
 import {FakeStorage} from '@test/FakeStorage';
 
@@ -24,6 +24,17 @@ const TOKENS = {accessToken: 'access', refreshToken: 'refresh'};
 it('returns the tokens after a restart', async () => {
   const storage = new FakeStorage();
   await createNativeTokenStore(storage).writeTokens(TOKENS);
+
+  expect(await createNativeTokenStore(storage).readTokens()).toEqual(TOKENS);
+});
+
+it('returns the tokens that release 1.0.0 stored', async () => {
+  const storage = new FakeStorage();
+  storage.setItem('hasKeychainTokens', 'true');
+  await setGenericPassword(
+    'tokens',
+    '{"accessToken":"access","refreshToken":"refresh"}',
+  );
 
   expect(await createNativeTokenStore(storage).readTokens()).toEqual(TOKENS);
 });
