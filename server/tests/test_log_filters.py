@@ -1,6 +1,6 @@
 import logging
 
-from rolvia.log_filters import redact_access_record
+from rolvia.log_filters import install_log_filters, redact_access_record
 
 
 def test_redact_access_record_removes_client_address_and_query_string():
@@ -14,3 +14,14 @@ def test_redact_access_record_removes_client_address_and_query_string():
     redact_access_record(record)
 
     assert record.getMessage() == '- - "GET /route HTTP/1.1" 200'
+
+
+def test_websocket_handshake_is_logged_without_client_address_and_query_string():
+    record = logging.makeLogRecord(
+        {"msg": '%s - "WebSocket %s" %d', "args": ("127.0.0.1:0", "/ws?bbox=4,50,5,51", 403)}
+    )
+    install_log_filters()
+
+    logging.getLogger("uvicorn.error").filter(record)
+
+    assert record.getMessage() == '- - "WebSocket /ws" 403'
