@@ -1,13 +1,14 @@
 import {BRUSSELS_CENTER} from '@/domain/geometry';
 
 import {captureState, expect, openApp, test} from '../support';
+import {isLayoutMode} from '../support/captureLayouts';
 import {waitForMarkers} from '../support/map';
 import {getVisibleText} from '../support/places';
 
-for (const [language, listLabel] of [
-  ['nl', /^Lijst · \d+ toegankelijk/],
-  ['fr', /^Liste · \d+ accessibles/],
-  ['de', /^Liste · \d+ zugänglich/],
+for (const [language, largeTextLabel, listLabel] of [
+  ['nl', 'Lijst', /^Lijst · \d+ toegankelijk/],
+  ['fr', 'Liste', /^Liste · \d+ accessibles/],
+  ['de', 'Liste', /^Liste · \d+ zugänglich/],
 ] as const) {
   test.describe(() => {
     test.use({locale: `${language}-BE`});
@@ -15,7 +16,8 @@ for (const [language, listLabel] of [
     test(`map-${language}`, async ({page}) => {
       await openApp(page, {position: BRUSSELS_CENTER});
       await waitForMarkers(page);
-      await expect(page.getByRole('button', {name: listLabel})).toBeVisible();
+      const name = isLayoutMode() ? largeTextLabel : listLabel;
+      await expect(page.getByRole('button', {name})).toBeVisible();
       await captureState(page, `map-${language}`);
     });
   });

@@ -20,7 +20,7 @@ export function listClippedTexts(page: Page): Promise<string[]> {
       const ranges: Range[] = [];
       const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
       for (let node = walker.nextNode(); node; node = walker.nextNode()) {
-        for (const match of (node.textContent ?? '').matchAll(/[^\s/–-]+/g)) {
+        for (const match of (node.textContent ?? '').matchAll(/[^\s–-]+/g)) {
           const range = new Range();
           range.setStart(node, match.index);
           range.setEnd(node, match.index + match[0].length);

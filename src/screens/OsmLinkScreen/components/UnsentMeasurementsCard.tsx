@@ -1,8 +1,10 @@
 import {useMutation} from '@tanstack/react-query';
+import clsx from 'clsx';
 import {useAtomValue, useSetAtom} from 'jotai';
 import Ruler from 'lucide-react-native/icons/ruler';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {type OsmLinkRead, pushUnsentMeasurements} from '@/api/generated';
 import {isOfflineAtom} from '@/atoms/connectivity';
@@ -13,10 +15,12 @@ import {ListRow} from '@/components/ListRow';
 import {OsmPushSheet} from '@/components/osm/OsmPushSheet';
 import {useAuthenticatedClient} from '@/hooks/useAuthenticatedClient';
 import {useShowToast} from '@/hooks/useShowToast';
+import {useIsLargeText} from '@/theme/useIsLargeText';
 
 export function UnsentMeasurementsCard({link}: {link: OsmLinkRead}) {
   const {t} = useTranslation('osm');
   const client = useAuthenticatedClient();
+  const isLargeText = useIsLargeText();
   const showToast = useShowToast();
   const isOffline = useAtomValue(isOfflineAtom);
   const setLink = useSetAtom(osmLinkAtom);
@@ -49,12 +53,14 @@ export function UnsentMeasurementsCard({link}: {link: OsmLinkRead}) {
         title={t('unsent.title', {count: link.unsentMeasurementCount})}
         subtitle={t('unsent.message')}
       />
-      <Button
-        size="small"
-        label={t('push.action')}
-        isDisabled={isOffline}
-        onPress={openSheet}
-      />
+      <View className={clsx(isLargeText && '-mx-2')}>
+        <Button
+          size="small"
+          label={t('push.action')}
+          isDisabled={isOffline}
+          onPress={openSheet}
+        />
+      </View>
       {isConfirming && (
         <OsmPushSheet
           measurementCount={link.unsentMeasurementCount}
