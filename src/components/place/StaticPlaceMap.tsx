@@ -13,7 +13,7 @@ import {ratePlace} from '@/domain/placeFilter';
 const MAP_HEIGHT_PT = 192;
 const MIN_MARKER_SPACING_PT = 40;
 // The horizontal padding includes the screen's margins.
-const PADDING_PT = {top: 36, right: 56, bottom: 52, left: 56};
+const PADDING_PT = {top: 42, right: 56, bottom: 52, left: 56};
 
 type Props = {
   place: PlaceSummary;

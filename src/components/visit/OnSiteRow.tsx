@@ -33,12 +33,16 @@ type Props = {
 
 /** The place's own entrance or toilet. It opens the group's values in a sheet. */
 export function OnSiteRow({place, group, fit, ...rowProps}: Props) {
-  const {t, i18n} = useTranslation('measure');
+  const {t, i18n} = useTranslation(['measure', 'visit']);
   const profile = useAtomValue(profileAtom);
   const openMeasure = useOpenMeasure();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const provenance = place.currentMeasurement[group];
   const reasonText = formatFitReason(fit.reason, place, profile, i18n);
+  const toiletSummary =
+    fit.reason.kind === 'toiletUnmeasured'
+      ? t('visit:entrance.unmeasured')
+      : reasonText;
 
   function measureGroup() {
     setIsSheetVisible(false);
@@ -53,7 +57,7 @@ export function OnSiteRow({place, group, fit, ...rowProps}: Props) {
         lines={[
           group === 'entrance'
             ? formatEntranceSummary(fit.reason, profile, i18n)
-            : reasonText,
+            : toiletSummary,
         ]}
         onPress={() => setIsSheetVisible(true)}
         onMeasure={measureGroup}

@@ -130,7 +130,7 @@ export const route = {
     immediate: 'Straight away',
     one: 'After {{distance}}',
     two: 'After {{distance}} and {{secondDistance}}',
-    firstImmediate: 'The first straight away',
+    firstImmediate: 'The first at the start',
     first: 'The first after {{distance}}',
   },
   blocking: 'Barrier',
