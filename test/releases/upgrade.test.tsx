@@ -22,6 +22,7 @@ import {PlaceCache} from '@/offline/PlaceCache';
 import {PLACE_DRAFT_FORMAT} from '@/screens/AddPlaceScreen/placeDraft';
 import {lastCameraAtom} from '@/screens/MapScreen/useLastCamera';
 import {readDraft} from '@/screens/MeasureScreen/draftStorage';
+import {getReportDraftFormat} from '@/screens/ReportIssueScreen/useReportForm';
 import * as storedValue from '@/services/storedValue';
 import {openContributeTab, readStoredQueue} from '@test/contribute';
 import {createFakeServices, type FakeServices} from '@test/fakeServices';
@@ -75,6 +76,10 @@ function readAllKeys(services: FakeServices) {
   for (const placeId of cache.listDetailIds()) {
     cache.readDetail(placeId);
     readDraft(services.storage, placeId);
+    storedValue.readStoredValue(
+      services.storage,
+      getReportDraftFormat(placeId),
+    );
   }
   storedValue.readStoredValue(services.storage, PLACE_DRAFT_FORMAT);
   readStoredQueue(services);

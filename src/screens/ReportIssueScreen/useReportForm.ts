@@ -19,6 +19,15 @@ export const MAX_NOTE_LENGTH = formSchema.shape.note
   .unwrap()
   .unwrap().maxLength;
 
+/** draftId is the id of the edited report, or of the reported photo or place. */
+export function getReportDraftFormat(draftId: string) {
+  return {
+    key: `${DRAFT_KEY_PREFIX}report/${draftId}`,
+    version: 1,
+    schema: draftSchema,
+  };
+}
+
 /** Holds the form, and stores it from the first input until discardDraft is called. */
 export function useReportForm(
   placeId: string,
@@ -26,11 +35,9 @@ export function useReportForm(
   report: ReportCreate | undefined,
 ) {
   const {storage} = useServices();
-  const [draftFormat] = useState({
-    key: `${DRAFT_KEY_PREFIX}report/${report?.id ?? photoId ?? placeId}`,
-    version: 1,
-    schema: draftSchema,
-  });
+  const [draftFormat] = useState(() =>
+    getReportDraftFormat(report?.id ?? photoId ?? placeId),
+  );
   const [restoredDraft] = useState(() => readStoredValue(storage, draftFormat));
   const isDiscardedRef = useRef(false);
   const form = useForm({
