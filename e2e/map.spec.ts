@@ -2,19 +2,19 @@ import {BRUSSELS_CENTER} from '@/domain/geometry';
 
 import {expect, findSeedPlace, openApp, test} from './support';
 import {locateMarkers, searchFor, waitForMarkers} from './support/map';
+import {getVisibleText, openPlaceDetail} from './support/places';
 
 test('acceptance check 4: an unmeasured place is amber and "Unknown"', async ({
   page,
 }) => {
-  await openApp(page, {position: await findSeedPlace(page, 'Linden Pharmacy')});
-  await page.getByRole('button', {name: 'Zoom in'}).click();
+  await openApp(page);
 
-  await page.getByRole('button', {name: /^Linden Pharmacy, Unknown/}).click();
+  await openPlaceDetail(page, 'Linden Pharmacy');
 
   await expect(
     page.getByRole('heading', {name: 'Linden Pharmacy'}),
   ).toBeVisible();
-  await expect(page.getByText('Unknown', {exact: true}).first()).toHaveCSS(
+  await expect(getVisibleText(page, 'Unknown')).toHaveCSS(
     'color',
     'rgb(113, 70, 0)',
   );
