@@ -62,7 +62,11 @@ it('hides both actions after a 403', async () => {
   await pressButton('Delete');
   await flushRequests();
 
-  await fireEvent.press(await screen.findByLabelText('Maison Orla, Unknown'));
+  await fireEvent.press(
+    await screen.findByLabelText('Maison Orla, Unknown', {
+      includeHiddenElements: true,
+    }),
+  );
   await pressButton('Details');
   await flushRequests();
 
