@@ -1,3 +1,4 @@
+import {NavigationContainer} from '@react-navigation/native';
 import {QueryClientProvider} from '@tanstack/react-query';
 import {renderHook, waitFor} from '@testing-library/react-native';
 import {Provider} from 'jotai';
@@ -29,7 +30,7 @@ function renderPlaceQuery(store: AppStore, placeId: string) {
       wrapper: ({children}) => (
         <Provider store={store}>
           <QueryClientProvider client={store.get(queryClientAtom)}>
-            {children}
+            <NavigationContainer>{children}</NavigationContainer>
           </QueryClientProvider>
         </Provider>
       ),
