@@ -6,7 +6,7 @@ import {contributorTest as test} from './support/contributorTest';
 import {chooseThreePhotos, interruptUpload} from './support/photos';
 import {createPlaceAs, openPlaceDetail} from './support/places';
 
-test('a photo whose upload is cut off fails alone, and Retry sends it', async ({
+test('acceptance check 7: an interrupted upload fails alone, and Retry sends it', async ({
   page,
   session,
 }) => {
@@ -37,7 +37,7 @@ test('a photo whose upload is cut off fails alone, and Retry sends it', async ({
   expect(await listPhotos()).toContain('toilet 1600 px');
 });
 
-test("a contributor cannot delete another user's place", async ({
+test("acceptance check 8: a contributor cannot delete another user's place", async ({
   page,
   session,
 }) => {
