@@ -48,6 +48,9 @@ export const refreshReports: RefreshPlace = (database, place) => {
 
 /** The idempotency and ownership rules that all four kinds of record share. */
 export class RecordTable<Row extends StoredRecord> {
+  /** As on the server, a create that arrives after its delete is refused. */
+  private readonly deletedIds = new Set<string>();
+
   constructor(
     private readonly database: FakeDatabase,
     private readonly listRows: () => Row[],
@@ -59,6 +62,9 @@ export class RecordTable<Row extends StoredRecord> {
     const existingRow = this.findRow(row.id);
     if (existingRow) {
       return existingRow;
+    }
+    if (this.deletedIds.has(row.id)) {
+      throw new FakeApiError(409, 'contribution_deleted');
     }
     if (row.placeId && !this.findPlace(row)) {
       throw new FakeApiError(404, 'place_not_found');
@@ -79,6 +85,7 @@ export class RecordTable<Row extends StoredRecord> {
 
   deleteRow({path, accessToken}: RecordRequest): void {
     this.checkOwnership(path.id, accessToken);
+    this.deletedIds.add(path.id);
     const row = this.findRow(path.id);
     if (row) {
       this.listRows().splice(this.listRows().indexOf(row), 1);
