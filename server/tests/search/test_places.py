@@ -161,3 +161,16 @@ def test_search_returns_422_for_text_over_the_limit(client, text):
 @given(st.text(max_size=5) | st.text("ab1 '-&|!:*()\\\x00", max_size=20))
 def test_search_treats_any_input_as_text(client, text):
     assert client.get("/search", params={"q": text}).json() == {"items": []}
+
+
+def test_search_forgives_a_typo_in_a_two_letter_word(client, session):
+    create_indexed_place(session, name="Maison du Roi")
+
+    assert search_labels(client, "maison di roi") == ["Maison du Roi"]
+
+
+def test_search_omits_location_matches_when_a_place_has_the_name(client, session):
+    create_indexed_place(session, name="Flagey")
+    create_indexed_place(session, address="Place Flagey 1")
+
+    assert search_labels(client, "flagey") == ["Flagey"]

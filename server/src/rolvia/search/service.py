@@ -8,10 +8,10 @@ from rolvia.places.schemas import PlaceRecord
 from rolvia.search.addresses import create_address_result, find_addresses_by_street_id
 from rolvia.search.lexemes import split_words
 from rolvia.search.models import Address, SearchResultType
-from rolvia.search.query import build_text_query
+from rolvia.search.query import build_text_query, is_house_number
 from rolvia.search.ranking import MAX_RESULT_COUNT, Match, list_matches
 from rolvia.search.schemas import SearchResult
-from rolvia.search.typos import find_corrections
+from rolvia.search.typos import find_corrections, list_likely_typos
 
 MIN_CHARACTER_COUNT = 2
 MAX_CHARACTER_COUNT = 200
@@ -24,18 +24,32 @@ def _needs_typo_correction(matches: list[Match]) -> bool:
     return not any(match.is_whole_word_match for match in matches)
 
 
+def _needs_location_matches(matches: list[Match]) -> bool:
+    """The places in a street are listed, but not those in a postal code or around a named place."""
+    if not matches:
+        return False
+    best_match = matches[0]
+    return not best_match.is_whole_word_match or best_match.entry.type is SearchResultType.ADDRESS
+
+
 def _find_matches(session: Session, text: str, proximity: Point | None) -> list[Match]:
     """Return name matches, then typo matches if no name holds every word, then location matches."""
+    words = split_words(text)
+    # A house number leaves so few candidates that one query can rank names and locations together.
+    requires_name = len(words) == 1 or not any(map(is_house_number, words))
     query = build_text_query(text, corrections={})
-    matches = list_matches(session, query, proximity, requires_name=True)
+    matches = list_matches(session, query, proximity, requires_name=requires_name)
+    needs_location_matches = requires_name and _needs_location_matches(matches)
     if _needs_typo_correction(matches):
-        corrected_query = build_text_query(text, find_corrections(session, split_words(text)))
+        corrections = find_corrections(session, list_likely_typos(session, words))
+        corrected_query = build_text_query(text, corrections)
         matches += list_matches(session, corrected_query, proximity, requires_name=True)
-    if len(matches) < MAX_RESULT_COUNT:
+    if needs_location_matches and len(matches) < MAX_RESULT_COUNT:
         matches += list_matches(session, query, proximity, requires_name=False)
-    if not matches and query.last_prefix != query.all_prefixes:
-        prefix_query = replace(query, last_prefix=query.all_prefixes)
-        matches = list_matches(session, prefix_query, proximity, requires_name=True)
+    if not matches:
+        loosest_query = build_text_query(text, find_corrections(session, words))
+        loosest_query = replace(loosest_query, last_prefix=loosest_query.all_prefixes)
+        matches = list_matches(session, loosest_query, proximity, requires_name=False)
     return list({match.entry.id: match for match in matches}.values())[:MAX_RESULT_COUNT]
 
 

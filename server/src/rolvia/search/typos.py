@@ -1,12 +1,15 @@
 """Finds the indexed words that are one typo away from a query's words."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from string import ascii_lowercase
 
 from sqlalchemy import any_, func, select
 from sqlalchemy.orm import Session
 
 from rolvia.search.models import SearchWord
+
+# A shorter word has dozens of corrections, which make a query slow.
+MIN_LIKELY_TYPO_LENGTH = 3
 
 
 def list_single_edits(word: str) -> set[str]:
@@ -20,6 +23,13 @@ def list_single_edits(word: str) -> set[str]:
             edits.add(prefix + letter + suffix[1:])
             edits.add(prefix + letter + suffix)
     return edits - {word}
+
+
+def list_likely_typos(session: Session, words: Sequence[str]) -> list[str]:
+    """Return the words that are not indexed, or the long words when all are indexed."""
+    indexed_words = set(session.scalars(select(SearchWord.word).where(SearchWord.word.in_(words))))
+    unknown_words = [word for word in words if word not in indexed_words and word[0].isalpha()]
+    return unknown_words or [word for word in words if len(word) >= MIN_LIKELY_TYPO_LENGTH]
 
 
 def find_corrections(session: Session, words: Iterable[str]) -> dict[str, set[str]]:
