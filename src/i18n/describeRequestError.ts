@@ -1,14 +1,8 @@
 import {parseRequestFailure, type RequestFailure} from '@/api/requestFailure';
 
 import {errors} from './en/errors';
+import {isKeyOf} from './isKeyOf';
 import type {Translate} from './translate';
-
-function isKeyOf<Table extends object>(
-  table: Table,
-  key: string,
-): key is keyof Table & string {
-  return Object.keys(table).includes(key);
-}
 
 /** Returns the message for the failure's code, or else for its HTTP status. */
 export function describeRequestFailure(

@@ -5,6 +5,7 @@ import {getCategory} from '@/domain/categories';
 
 import {placeTypes} from './en/placeTypes';
 import {capitalizeText, formatRelativeDate} from './format';
+import {isKeyOf} from './isKeyOf';
 
 type AddressFields = Pick<
   PlaceDetail,
@@ -19,13 +20,6 @@ export function joinParts(
   separator = PART_SEPARATOR,
 ): string {
   return [...new Set(parts)].filter(Boolean).join(separator);
-}
-
-function isKeyOf<Table extends object>(
-  table: Table,
-  key: PropertyKey,
-): key is keyof Table {
-  return Object.hasOwn(table, key);
 }
 
 function formatOsmValue(value: string): string {
