@@ -77,6 +77,7 @@ def api():
 def client(api, context):
     """A client whose writes are rolled back. It does not run the lifespan."""
     api.state.context = context
+    api.state.read_session_factory = context.session_factory
     return TestClient(api)
 
 
@@ -89,6 +90,7 @@ def committing_client(settings, services):
         with TestClient(app) as client:
             yield client
         app.state.context.session_factory.kw["bind"].dispose()
+        app.state.read_session_factory.kw["bind"].dispose()
 
 
 @pytest.fixture

@@ -12,7 +12,7 @@ from rolvia.adapters.production import create_production_services
 from rolvia.auth.router import router as auth_router
 from rolvia.body_limit import BodyLimitMiddleware
 from rolvia.contributions.router import router as contributions_router
-from rolvia.database import create_database_engine, create_session_factory
+from rolvia.database import create_database_engine, create_read_engine, create_session_factory
 from rolvia.errors import register_error_handlers
 from rolvia.health.router import router as health_router
 from rolvia.live_updates.router import router as live_updates_router
@@ -80,6 +80,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app = create_api()
     session_factory = create_session_factory(create_database_engine(settings.database_url))
     app.state.context = AppContext(settings, services, session_factory)
+    read_engine = create_read_engine(settings.database_url)
+    app.state.read_session_factory = create_session_factory(read_engine)
     return app
 
 

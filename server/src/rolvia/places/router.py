@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request, Response
 
 from rolvia.auth.dependencies import AuthenticatedUser, WriteRateLimit
-from rolvia.database import RequestSession
+from rolvia.database import ReadSession, RequestSession
 from rolvia.geometry import parse_bbox
 from rolvia.http_cache import create_conditional_response
 from rolvia.places import deletion, editing, listing, permissions, service
@@ -24,14 +24,14 @@ router = APIRouter(tags=["places"])
 
 
 @router.get("/categories")
-def list_categories(session: RequestSession) -> CategoryList:
+def list_categories(session: ReadSession) -> CategoryList:
     return CategoryList(items=service.list_categories(session))
 
 
 @router.get("/places", response_model=PlaceList)
 def list_places(
     request: Request,
-    session: RequestSession,
+    session: ReadSession,
     bbox: Annotated[
         str, Query(description="minLng,minLat,maxLng,maxLat", examples=["4.35,50.84,4.36,50.85"])
     ],
@@ -42,7 +42,7 @@ def list_places(
 
 
 @router.get("/places/{id}")
-def get_place(id: UUID, session: RequestSession) -> PlaceDetail:
+def get_place(id: UUID, session: ReadSession) -> PlaceDetail:
     return service.build_place_detail(session, service.get_visible_place(session, id))
 
 
