@@ -5,7 +5,19 @@ from collections.abc import Sequence
 from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, Text, bindparam, cast, exists, func, literal, select
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    Text,
+    bindparam,
+    cast,
+    exists,
+    func,
+    literal,
+    select,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import JSON
 from sqlalchemy.orm import Session
 
@@ -29,38 +41,35 @@ COVERAGE_RADIUS_M = 5000
 STATEMENT_CACHE_SIZE = 128
 
 
-def _build_summary_column(field_name: str) -> ColumnElement[Any]:
-    if field_name == "current_measurement":
-        unmeasured = literal(CurrentMeasurement().model_dump_json(by_alias=True), Text)
-        return func.coalesce(cast(Place.current_measurement, JSON), cast(unmeasured, JSON))
-    return Place.__table__.columns[field_name]
+_UNMEASURED_JSON = cast(literal(CurrentMeasurement().model_dump_json(by_alias=True), Text), JSON)
 
 
-_SUMMARY_COLUMNS = [
-    _build_summary_column(name).label(field.alias)
-    for name, field in PlaceSummary.model_fields.items()
-]
-
-
-@lru_cache(STATEMENT_CACHE_SIZE)
-def _build_json_statement(category_ids: frozenset[CategoryId], *, is_measured: bool) -> Select[str]:
-    """Cached, because building it takes more CPU time than executing it."""
-    has_measurement = Place.current_measurement.is_not(None)
-    filters = [
-        Place.status == PlaceStatus.ACTIVE,
-        build_bbox_filter(Place.geom, BBOX_PARAMETERS),
-        has_measurement if is_measured else ~has_measurement,
-    ]
-    if category_ids:
-        filters.append(Place.category_id.in_(category_ids))
+def _select_nearest_items(current_measurement: Any, *filters: ColumnElement[bool]) -> Select[str]:
+    columns = {**Place.__table__.columns, "current_measurement": current_measurement}
     rows = (
-        select(*_SUMMARY_COLUMNS)
+        select(
+            *(columns[name].label(field.alias) for name, field in PlaceSummary.model_fields.items())
+        )
         .where(*filters)
         .order_by(build_proximity_order(Place.geom, POINT_PARAMETERS))
         .limit(bindparam("limit"))
         .subquery()
     )
     return select(cast(func.row_to_json(rows.table_valued()), Text))
+
+
+@lru_cache(STATEMENT_CACHE_SIZE)
+def _build_items_statement(category_ids: frozenset[CategoryId]) -> CompoundSelect[str]:
+    """Cached, because building it takes more CPU time than executing it."""
+    filters = [Place.status == PlaceStatus.ACTIVE, build_bbox_filter(Place.geom, BBOX_PARAMETERS)]
+    if category_ids:
+        filters.append(Place.category_id.in_(category_ids))
+    is_measured = Place.current_measurement.is_not(None)
+    # Without parallel workers, PostgreSQL reads the parts of a UNION ALL in order.
+    return union_all(
+        _select_nearest_items(Place.current_measurement, is_measured, *filters),
+        _select_nearest_items(_UNMEASURED_JSON, ~is_measured, *filters),
+    ).limit(bindparam("limit"))
 
 
 def is_area_covered(session: Session, center: Point) -> bool:
@@ -73,13 +82,10 @@ def render_place_list(
     session: Session, bbox: BoundingBox, category_ids: Sequence[CategoryId]
 ) -> bytes:
     """Return a PlaceList as JSON: measured places first, then by distance from bbox.center."""
-    items: list[str] = []
-    for is_measured in (True, False):
-        statement = _build_json_statement(frozenset(category_ids), is_measured=is_measured)
-        # One item over the limit shows that the list is truncated.
-        limit = MAX_ITEM_COUNT + 1 - len(items)
-        parameters = {**bbox._asdict(), **bbox.center._asdict(), "limit": limit}
-        items += session.connection().scalars(statement, parameters).all()
+    statement = _build_items_statement(frozenset(category_ids))
+    # One item over the limit shows that the list is truncated.
+    parameters = {**bbox._asdict(), **bbox.center._asdict(), "limit": MAX_ITEM_COUNT + 1}
+    items = session.connection().scalars(statement, parameters).all()
 
     radius_m = calculate_distance_m(bbox.center, Point(bbox.min_lat, bbox.min_lng))
     has_nearby_item = bool(items) and radius_m <= COVERAGE_RADIUS_M

@@ -63,7 +63,8 @@ def get_visible_place(session: Session, place_id: UUID, *, for_update: bool = Fa
 def build_place_detail(session: Session, place: Place) -> PlaceDetail:
     parameters = {"place_id": place.id}
     contributor_count, last_verified_at = session.execute(_VERIFICATION_STATEMENT, parameters).one()
-    photos = session.scalars(_PHOTOS_STATEMENT, parameters).all()
+    has_photos = place.thumbnail_photo_id is not None
+    photos = session.scalars(_PHOTOS_STATEMENT, parameters).all() if has_photos else []
     return PlaceDetail(
         **dict(PlaceRecord.model_validate(place)),
         photos=photos,
