@@ -44,6 +44,28 @@ def test_values_of_one_group_are_not_mixed(client, auth_headers, place):
     assert fetch_current_values(client, place, "doorWidthCm", "stepHeightCm") == [90, None]
 
 
+@pytest.mark.parametrize(
+    ("values", "expected"), [({"doorWidthCm": 90}, None), ({"toiletDoorCm": 90}, "Side door")]
+)
+def test_only_entrance_values_replace_the_note(client, auth_headers, place, values, expected):
+    post_measurement(client, auth_headers, place, doorWidthCm=78, entranceNote="Side door")
+    post_measurement(client, auth_headers, place, **values)
+
+    assert fetch_current_values(client, place, "entranceNote") == [expected]
+
+
+@pytest.mark.parametrize(
+    ("values", "expected"), [({"doorWidthCm": 90}, False), ({"toiletDoorCm": 90}, True)]
+)
+def test_only_entrance_values_replace_the_portable_ramp(
+    client, auth_headers, place, values, expected
+):
+    post_measurement(client, auth_headers, place, hasPortableRamp=True)
+    post_measurement(client, auth_headers, place, **values)
+
+    assert fetch_current_values(client, place, "hasPortableRamp") == [expected]
+
+
 def test_delayed_measurement_does_not_override_later_one(client, auth_headers, place):
     post_measurement(client, auth_headers, place, doorWidthCm=78)
     last_week = get_current_time() - timedelta(days=7)

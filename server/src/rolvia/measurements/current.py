@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Iterable
+from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
@@ -23,22 +24,20 @@ def list_measured_groups(measurement: Measurement) -> list[str]:
     ]
 
 
-def sort_chronologically(measurements: Iterable[Measurement]) -> list[Measurement]:
-    return sorted(measurements, key=lambda row: (row.measured_at, row.created_at))
-
-
 def calculate_current_measurement(measurements: Iterable[Measurement]) -> CurrentMeasurement:
     values: dict[str, Any] = {}
-    for measurement in sort_chronologically(measurements):
+    latest_by_group: dict[str, Measurement] = {}
+    for measurement in sorted(measurements, key=attrgetter("measured_at", "created_at")):
         groups = list_measured_groups(measurement)
-        for group in groups:
-            values |= {field: getattr(measurement, field) for field in FIELDS_BY_GROUP[group]}
-            values[group] = GroupProvenance.model_validate(measurement)
+        latest_by_group |= dict.fromkeys(groups, measurement)
         if "entrance" in groups:
             values["has_portable_ramp"] = measurement.has_portable_ramp
         # A note describes the entrance that was measured, so newer entrance values replace it.
         if "entrance" in groups or measurement.entrance_note:
             values["entrance_note"] = measurement.entrance_note
+    for group, measurement in latest_by_group.items():
+        values |= {field: getattr(measurement, field) for field in FIELDS_BY_GROUP[group]}
+        values[group] = GroupProvenance.model_validate(measurement)
     return CurrentMeasurement(**values)
 
 
