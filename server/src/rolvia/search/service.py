@@ -32,25 +32,36 @@ def _needs_location_matches(matches: list[Match]) -> bool:
     return not best_match.is_whole_word_match or best_match.entry.type is SearchResultType.ADDRESS
 
 
-def _find_matches(session: Session, text: str, proximity: Point | None) -> list[Match]:
+def _list_typo_matches(session: Session, text: str, proximity: Point | None) -> list[Match]:
+    corrections = find_corrections(session, list_likely_typos(session, split_words(text)))
+    return list_matches(session, build_text_query(text, corrections), proximity, requires_name=True)
+
+
+def _list_fallback_matches(session: Session, text: str, proximity: Point | None) -> list[Match]:
+    """The slowest search: any word can be a typo or a prefix, of a name or of a location."""
+    query = build_text_query(text, find_corrections(session, split_words(text)))
+    query = replace(query, last_prefix=query.all_prefixes)
+    return list_matches(session, query, proximity, requires_name=False)
+
+
+def _list_best_matches(session: Session, text: str, proximity: Point | None) -> list[Match]:
     """Return name matches, then typo matches if no name holds every word, then location matches."""
     words = split_words(text)
     # A house number leaves so few candidates that one query can rank names and locations together.
-    requires_name = len(words) == 1 or not any(map(is_house_number, words))
+    has_house_number = len(words) > 1 and any(map(is_house_number, words))
     query = build_text_query(text, corrections={})
-    matches = list_matches(session, query, proximity, requires_name=requires_name)
-    needs_location_matches = requires_name and _needs_location_matches(matches)
-    if _needs_typo_correction(matches):
-        corrections = find_corrections(session, list_likely_typos(session, words))
-        corrected_query = build_text_query(text, corrections)
-        matches += list_matches(session, corrected_query, proximity, requires_name=True)
-    if needs_location_matches and len(matches) < MAX_RESULT_COUNT:
+    name_matches = list_matches(session, query, proximity, requires_name=not has_house_number)
+
+    matches = list(name_matches)
+    if _needs_typo_correction(name_matches):
+        matches += _list_typo_matches(session, text, proximity)
+    is_full = len(matches) >= MAX_RESULT_COUNT
+    if not is_full and not has_house_number and _needs_location_matches(name_matches):
         matches += list_matches(session, query, proximity, requires_name=False)
     if not matches:
-        loosest_query = build_text_query(text, find_corrections(session, words))
-        loosest_query = replace(loosest_query, last_prefix=loosest_query.all_prefixes)
-        matches = list_matches(session, loosest_query, proximity, requires_name=False)
-    return list({match.entry.id: match for match in matches}.values())[:MAX_RESULT_COUNT]
+        return _list_fallback_matches(session, text, proximity)
+    matches_by_entry_id = {match.entry.id: match for match in matches}
+    return list(matches_by_entry_id.values())[:MAX_RESULT_COUNT]
 
 
 def _create_result(match: Match, address: Address | None) -> SearchResult:
@@ -72,7 +83,7 @@ def search_text(session: Session, text: str, proximity: Point | None) -> list[Se
     if character_count < MIN_CHARACTER_COUNT:
         return []
 
-    matches = _find_matches(session, text, proximity)
+    matches = _list_best_matches(session, text, proximity)
     streets = [match.entry for match in matches if match.entry.type is SearchResultType.ADDRESS]
     addresses = find_addresses_by_street_id(session, streets, words)
     # Streets share names: prefer the given postal code, then the street that has the number.
