@@ -20,13 +20,16 @@ def patch_place(client, session, user, auth_headers):
     return send_patch
 
 
-def test_created_place_is_public_and_names_no_author(client, user, auth_headers):
+def test_created_place_is_public(client, auth_headers):
     place_id = post_place(client, auth_headers).json()["id"]
 
-    response = client.get(f"/places/{place_id}")
+    assert client.get(f"/places/{place_id}").json()["name"] == "Café Lumen"
 
-    assert response.json()["name"] == "Café Lumen"
-    assert str(user.id) not in response.text
+
+def test_get_place_omits_the_author(client, user, auth_headers):
+    place_id = post_place(client, auth_headers).json()["id"]
+
+    assert str(user.id) not in client.get(f"/places/{place_id}").raise_for_status().text
 
 
 @pytest.mark.parametrize(

@@ -40,11 +40,14 @@ def test_export_omits_inactive_place(session, status):
     assert json.loads(export_text(session))["features"] == []
 
 
-def test_export_links_licence_and_credits_openstreetmap(session):
+def test_export_links_the_licence(session):
     collection = json.loads(export_text(session))
 
     assert collection["licenseUrl"] == "https://opendatacommons.org/licenses/odbl/1-0/"
-    assert "© OpenStreetMap contributors" in collection["attribution"]
+
+
+def test_export_credits_openstreetmap(session):
+    assert "© OpenStreetMap contributors" in json.loads(export_text(session))["attribution"]
 
 
 def test_export_omits_author(session):

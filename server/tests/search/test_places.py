@@ -163,6 +163,22 @@ def test_search_treats_any_input_as_text(client, text):
     assert client.get("/search", params={"q": text}).json() == {"items": []}
 
 
+@settings(suppress_health_check=[HealthCheck.function_scoped_fixture], max_examples=40)
+@given(
+    st.text(st.characters(codec="utf-8", min_codepoint=1), max_size=4)
+    | st.text("abst12 '-&.", max_size=20)
+)
+def test_search_finds_any_name_by_its_own_text(client, session, suffix):
+    name = f"St{suffix}"
+    place = create_indexed_place(session, name=name)
+
+    labels = search_labels(client, name)
+    session.delete(place)
+    session.commit()
+
+    assert labels == [name]
+
+
 def test_search_forgives_a_typo_in_a_two_letter_word(client, session):
     create_indexed_place(session, name="Maison du Roi")
 
