@@ -11,7 +11,11 @@ import {type Profile, profileSchema} from '@/domain/profile';
 import {createPersistedAtom} from './createPersistedAtom';
 import {i18nAtom} from './i18n';
 import {isDefaultProfileAtom, profileAtom} from './profile';
-import {accountAtom, authenticatedClientAtom} from './session';
+import {
+  accountAtom,
+  authenticatedClientAtom,
+  lastAccountIdAtom,
+} from './session';
 import {showToastAtom} from './toast';
 
 const fieldSchema = profileSchema.keyof();
@@ -23,12 +27,6 @@ type ChangeTimes = z.infer<typeof changeTimesSchema>;
 const changeTimesAtom = createPersistedAtom(
   {key: 'profileChangeTimes', version: 1, schema: changeTimesSchema},
   {},
-);
-
-/** The account that changeTimesAtom belongs to. A sign-out keeps it. */
-const lastAccountIdAtom = createPersistedAtom(
-  {key: 'lastAccountId', version: 1, schema: z.string().nullable()},
-  null,
 );
 
 /** The profile as last recorded or restored. A difference from it is the user's change. */

@@ -42,13 +42,19 @@ export const accountAtom = atom(
   },
 );
 
-/** The account whose tokens the server refused. Its queue waits for a sign-in. */
+/** The account whose tokens the server rejected. Its queue waits for a sign-in. */
 export const expiredAccountAtom = atom(get => {
   const session = get(sessionAtom);
   return session?.isExpired ? session.account : null;
 });
 
 export const accountIdAtom = atom(get => get(accountAtom)?.id ?? null);
+
+/** The account that owns the drafts and the unsent profile changes. A sign-out keeps it. */
+export const lastAccountIdAtom = createPersistedAtom(
+  {key: 'lastAccountId', version: 1, schema: z.string().nullable()},
+  null,
+);
 
 const expireSessionAtom = atom(null, (get, set) => {
   const account = get(accountAtom);
@@ -64,15 +70,20 @@ export const startSessionAtom = atom(
   null,
   async (get, set, {user, ...tokens}: TokenResponse) => {
     set(clearSessionAtom);
+    const lastAccountId = get(lastAccountIdAtom);
+    if (lastAccountId !== null && lastAccountId !== user.id) {
+      set(deleteAllDraftsAtom);
+    }
     await get(servicesAtom).tokenStore.writeTokens(tokens);
     set(sessionAtom, {account: user, isExpired: false});
   },
 );
 
-/** The account's queue stays in storage, and continues at its next sign-in. */
+/** The account's queue and drafts stay in storage, and continue at its next sign-in. */
 export const endSessionAtom = atom(null, async (get, set) => {
-  const {tokenStore} = get(servicesAtom);
+  const {sharing, tokenStore} = get(servicesAtom);
   set(clearSessionAtom);
+  sharing.deleteSharedFile(EXPORT_FILE_NAME);
   const tokens = await tokenStore.readTokens();
   await tokenStore.deleteTokens();
   if (tokens) {
@@ -82,7 +93,7 @@ export const endSessionAtom = atom(null, async (get, set) => {
   }
 });
 
-/** Ends the session and deletes the queue, drafts and export file of an account that the server has deleted. */
+/** Ends the session and deletes the queue and drafts of an account that the server has deleted. */
 export const removeDeletedAccountAtom = atom(null, async (get, set) => {
   const session = get(sessionAtom);
   if (session === null) {
@@ -91,7 +102,6 @@ export const removeDeletedAccountAtom = atom(null, async (get, set) => {
   await set(endSessionAtom);
   new ActionQueue(get(servicesAtom), session.account.id).removeAllActions();
   set(deleteAllDraftsAtom);
-  get(servicesAtom).sharing.deleteSharedFile(EXPORT_FILE_NAME);
   const title = get(i18nAtom).t('account:deletion.done');
   set(showToastAtom, {kind: 'success', title});
 });
