@@ -9,7 +9,7 @@ jest.mock('react-native-keychain', () => {
   return {
     ACCESSIBLE: {},
     STORAGE_TYPE: {},
-    getGenericPassword: async () => item,
+    getGenericPassword: jest.fn(async () => item),
     setGenericPassword: async (_username: string, password: string) => {
       item = {password};
     },
@@ -37,6 +37,24 @@ it('returns the tokens that release 1.0.0 stored', async () => {
   );
 
   expect(await createNativeTokenStore(storage).readTokens()).toEqual(TOKENS);
+});
+
+it('writes no token to storage', async () => {
+  const storage = new FakeStorage();
+
+  await createNativeTokenStore(storage).writeTokens(TOKENS);
+
+  expect(storage.listKeys().map(key => storage.getItem(key))).toEqual(['true']);
+});
+
+it('returns null when the keychain item cannot be decrypted', async () => {
+  const tokenStore = createNativeTokenStore(new FakeStorage());
+  await tokenStore.writeTokens(TOKENS);
+  jest
+    .mocked(getGenericPassword)
+    .mockRejectedValueOnce(new Error('decryption failed'));
+
+  expect(await tokenStore.readTokens()).toBeNull();
 });
 
 it('removes deleted tokens from the keychain', async () => {

@@ -27,7 +27,11 @@ export function createNativeTokenStore(storage: KeyValueStorage): TokenStore {
         await deleteTokens();
         return null;
       }
-      const item = await getGenericPassword({service: KEYCHAIN_SERVICE});
+      // Android rejects every read after it has lost the Keystore key, with no distinct
+      // error code. null expires the session, and the next sign-in replaces the item.
+      const item = await getGenericPassword({service: KEYCHAIN_SERVICE}).catch(
+        () => null,
+      );
       return item ? JSON.parse(item.password) : null;
     },
 
