@@ -12,13 +12,7 @@ export function AppErrorBoundary({children}: PropsWithChildren) {
   return (
     <ErrorBoundary
       FallbackComponent={CrashFallback}
-      onError={error =>
-        crashReporter.recordError(
-          error instanceof Error
-            ? error
-            : new Error('a component threw a non-Error value'),
-        )
-      }
+      onError={error => crashReporter.recordError(error)}
       // A cached response may have caused the error.
       onReset={() => queryClient.clear()}>
       {children}

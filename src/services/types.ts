@@ -73,7 +73,7 @@ export interface LinkService {
 }
 
 export interface CrashReporter {
-  recordError(error: Error): void;
+  recordError(error: unknown): void;
 }
 
 /** Everything that differs between the phone, the preview and the tests. */

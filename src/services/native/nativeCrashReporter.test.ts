@@ -1,7 +1,8 @@
 import {createNativeCrashReporter} from './nativeCrashReporter';
 
 const MODULE_NAME = '@react-native-firebase/crashlytics';
-const error = new Error('render failed');
+const error = new Error('invalid width 82');
+const redactedError = new Error('invalid width <redacted>');
 
 function throwMissingConfiguration() {
   throw new Error("No Firebase App '[DEFAULT]' has been created");
@@ -9,7 +10,7 @@ function throwMissingConfiguration() {
 
 beforeEach(() => jest.resetModules());
 
-it('records an error in Crashlytics', () => {
+it('records a redacted error in Crashlytics', () => {
   const recordError = jest.fn();
   jest.doMock(MODULE_NAME, () => ({
     getCrashlytics: () => 'instance',
@@ -17,7 +18,22 @@ it('records an error in Crashlytics', () => {
   }));
   createNativeCrashReporter().recordError(error);
 
-  expect(recordError).toHaveBeenCalledWith('instance', error);
+  expect(recordError).toHaveBeenCalledWith('instance', redactedError);
+});
+
+it('redacts an uncaught error before the Crashlytics handler gets it', () => {
+  const crashlyticsHandler = jest.fn();
+  jest.doMock(MODULE_NAME, () => ({
+    getCrashlytics() {
+      ErrorUtils.setGlobalHandler(crashlyticsHandler);
+      return {isCrashlyticsCollectionEnabled: true};
+    },
+  }));
+  createNativeCrashReporter();
+
+  ErrorUtils.getGlobalHandler()(error, true);
+
+  expect(crashlyticsHandler).toHaveBeenCalledWith(redactedError, true);
 });
 
 it('drops a report when Firebase has no default app', () => {

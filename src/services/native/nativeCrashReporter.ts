@@ -1,6 +1,15 @@
 import type {CrashReporter} from '../types';
+import {redactError} from './redactError';
 
 type CrashlyticsModule = typeof import('@react-native-firebase/crashlytics');
+
+/** Wraps the global handler that getCrashlytics has installed. */
+function redactUncaughtErrors() {
+  const reportError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) =>
+    reportError(redactError(error), isFatal),
+  );
+}
 
 /**
  * Installs the Crashlytics handlers for uncaught errors. In a build without
@@ -16,7 +25,11 @@ export function createNativeCrashReporter(): CrashReporter {
       recordError,
     }: CrashlyticsModule = require('@react-native-firebase/crashlytics');
     const crashlytics = getCrashlytics();
-    return {recordError: error => recordError(crashlytics, error)};
+    // False in a debug build, whose error overlay needs the whole message.
+    if (crashlytics.isCrashlyticsCollectionEnabled) {
+      redactUncaughtErrors();
+    }
+    return {recordError: error => recordError(crashlytics, redactError(error))};
   } catch {
     return {recordError: () => {}};
   }
