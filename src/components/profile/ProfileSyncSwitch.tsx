@@ -1,14 +1,13 @@
 import {useAtom, useAtomValue} from 'jotai';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 
 import {isDefaultProfileAtom, profileAtom} from '@/atoms/profile';
-import {invalidProfileInputCountAtom} from '@/atoms/profileInput';
 
 import {ConfirmationSheet} from '../ConfirmationSheet';
 import {SwitchRow} from '../SwitchRow';
 import {MobilityFields} from './MobilityFields';
+import {useValidateProfileInputs} from './useValidateProfileInputs';
 
 type Props = {isChecked: boolean; onChange: (isChecked: boolean) => void};
 
@@ -17,7 +16,7 @@ export function ProfileSyncSwitch({isChecked, onChange}: Props) {
   const {t} = useTranslation(['account', 'onboarding']);
   const [profile, updateProfile] = useAtom(profileAtom);
   const isDefaultProfile = useAtomValue(isDefaultProfileAtom);
-  const invalidInputCount = useAtomValue(invalidProfileInputCountAtom);
+  const validateInputs = useValidateProfileInputs();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function requestChange(isEnabled: boolean) {
@@ -29,9 +28,7 @@ export function ProfileSyncSwitch({isChecked, onChange}: Props) {
   }
 
   function confirmProfile() {
-    // Blurring an incomplete input shows its error.
-    Keyboard.dismiss();
-    if (invalidInputCount === 0) {
+    if (validateInputs()) {
       updateProfile(profile);
       setIsConfirming(false);
       onChange(true);

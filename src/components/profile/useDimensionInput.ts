@@ -1,5 +1,6 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {useSetAtom} from 'jotai';
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 
 import {profileAtom} from '@/atoms/profile';
 import {invalidProfileInputCountAtom} from '@/atoms/profileInput';
@@ -37,6 +38,9 @@ export function useDimensionInput(
       return () => setInvalidCount(count => count - 1);
     }
   }, [isValid, setInvalidCount]);
+
+  // Invalid text on an unfocused screen would block the next screen, with no visible error.
+  useFocusEffect(useCallback(() => () => setDraft(null), []));
 
   function changeText(text: string) {
     const initialCm = draft?.initialCm ?? valueCm;

@@ -3,17 +3,14 @@ import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {isDefaultProfileAtom, profileAtom} from '@/atoms/profile';
 import {createAppStore} from '@/atoms/services';
 import {createFakeServices} from '@test/fakeServices';
+import {pressButton} from '@test/pressButton';
 import {renderApp} from '@test/renderApp';
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', {name}));
-}
 
 function findMapTab() {
   return screen.findByRole('button', {name: 'Map', selected: true});
 }
 
-it('saves the entered profile and opens the map', async () => {
+it('opens the map with the entered profile', async () => {
   const services = await renderApp(createFakeServices());
 
   await userEvent.press(screen.getByRole('radio', {name: 'Pram'}));

@@ -1,15 +1,15 @@
-import {useAtom, useAtomValue, useSetAtom} from 'jotai';
+import {useAtom, useSetAtom} from 'jotai';
 import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {View} from 'react-native';
 
 import {hasSeenOnboardingAtom} from '@/atoms/preferences';
 import {profileAtom} from '@/atoms/profile';
-import {invalidProfileInputCountAtom} from '@/atoms/profileInput';
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {Icon} from '@/components/Icon';
 import {MobilityFields} from '@/components/profile/MobilityFields';
+import {useValidateProfileInputs} from '@/components/profile/useValidateProfileInputs';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import type {ScreenProps} from '@/navigation/routeParams';
 
@@ -19,7 +19,7 @@ import {WidthIllustration} from './components/WidthIllustration';
 export function OnboardingScreen({navigation}: ScreenProps<'Onboarding'>) {
   const {t} = useTranslation(['onboarding', 'common']);
   const [profile, updateProfile] = useAtom(profileAtom);
-  const invalidInputCount = useAtomValue(invalidProfileInputCountAtom);
+  const validateInputs = useValidateProfileInputs();
   const setHasSeenOnboarding = useSetAtom(hasSeenOnboardingAtom);
 
   function openMap() {
@@ -28,9 +28,7 @@ export function OnboardingScreen({navigation}: ScreenProps<'Onboarding'>) {
   }
 
   function confirmProfile() {
-    // Blurring an incomplete input shows its error.
-    Keyboard.dismiss();
-    if (invalidInputCount === 0) {
+    if (validateInputs()) {
       // Unchanged default values become the user's own.
       updateProfile(profile);
       openMap();

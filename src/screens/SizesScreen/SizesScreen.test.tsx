@@ -7,7 +7,7 @@ import {createOnboardedServices} from '@test/renderApp';
 
 jest.useFakeTimers();
 
-it('returns to the place, which is judged with the entered width', async () => {
+it('returns to the place, whose fit uses the entered width', async () => {
   const services = createOnboardedServices();
   services.storage.removeItem('profile');
   await openPlaceDetail(fixturePlaces.accessible, services);

@@ -1,11 +1,9 @@
-import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 
-import {invalidProfileInputCountAtom} from '@/atoms/profileInput';
 import {Button} from '@/components/Button';
 import {MobilityCard} from '@/components/profile/MobilityCard';
 import {ParkingCard} from '@/components/profile/ParkingCard';
+import {useValidateProfileInputs} from '@/components/profile/useValidateProfileInputs';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import type {ScreenProps} from '@/navigation/routeParams';
@@ -13,12 +11,10 @@ import type {ScreenProps} from '@/navigation/routeParams';
 /** Profile's dimensions on top of the stack, so that the screen that needs them stays open. */
 export function SizesScreen({navigation}: ScreenProps<'Sizes'>) {
   const {t} = useTranslation(['profile', 'common']);
-  const invalidInputCount = useAtomValue(invalidProfileInputCountAtom);
+  const validateInputs = useValidateProfileInputs();
 
   function closeScreen() {
-    // Blurring an incomplete input shows its error.
-    Keyboard.dismiss();
-    if (invalidInputCount === 0) {
+    if (validateInputs()) {
       navigation.goBack();
     }
   }
