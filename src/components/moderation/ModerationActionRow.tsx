@@ -1,11 +1,13 @@
+import {useAtomValue} from 'jotai';
 import History from 'lucide-react-native/icons/history';
 import {useTranslation} from 'react-i18next';
 
 import type {ModerationActionRead} from '@/api/generated';
+import {accountIdAtom} from '@/atoms/session';
 import {IconTile} from '@/components/IconTile';
 import {ListRow} from '@/components/ListRow';
 import {formatDateTime} from '@/i18n/format';
-import {formatAuthor} from '@/i18n/formatAuthor';
+import {formatActor, formatAuthor} from '@/i18n/formatAuthor';
 import {formatPlaceName, joinParts} from '@/i18n/placeText';
 
 import {ModerationButton} from './ModerationButton';
@@ -14,7 +16,10 @@ type Props = {action: ModerationActionRead; onPress?: () => void};
 
 export function ModerationActionRow({action, onPress}: Props) {
   const {t, i18n} = useTranslation('moderation');
+  const ownAccountId = useAtomValue(accountIdAtom);
   const {kind, targetId} = action;
+  // The only remaining name of a deleted place, or the one that an edit replaced.
+  const previousName = action.previousValues.name;
   const accountLabel =
     kind === 'suspend_user' || kind === 'reinstate_user'
       ? formatAuthor({id: targetId, role: 'contributor'}, i18n)
@@ -28,6 +33,8 @@ export function ModerationActionRow({action, onPress}: Props) {
       subtitle={joinParts([
         accountLabel,
         action.place && formatPlaceName(action.place, i18n),
+        previousName ? t('previousName', {name: previousName}) : null,
+        formatActor(action.actorId, ownAccountId, i18n),
         formatDateTime(action.createdAt, t),
       ])}
       trailing={

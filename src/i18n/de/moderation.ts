@@ -45,6 +45,8 @@ export const moderation: Resources['moderation'] = {
     deleted: 'Gelöschtes Konto',
     isCreator: 'Hat diesen Ort hinzugefügt',
   },
+  actor: {self: 'Von dir', other: 'Von Konto {{code}}'},
+  previousName: 'Vorher „{{name}}“',
   measuredValue: '{{label}}: {{value}}',
   quote: '„{{text}}“',
   photo: 'Foto von {{author}}',

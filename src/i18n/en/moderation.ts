@@ -36,6 +36,8 @@ export const moderation = {
     deleted: 'Deleted account',
     isCreator: 'Added this place',
   },
+  actor: {self: 'By you', other: 'By account {{code}}'},
+  previousName: 'Was “{{name}}”',
   measuredValue: '{{label}}: {{value}}',
   quote: '“{{text}}”',
   photo: 'Photo by {{author}}',

@@ -45,6 +45,8 @@ export const moderation: Resources['moderation'] = {
     deleted: 'Compte supprimé',
     isCreator: 'A ajouté ce lieu',
   },
+  actor: {self: 'Par vous', other: 'Par le compte {{code}}'},
+  previousName: 'Auparavant « {{name}} »',
   measuredValue: '{{label}} : {{value}}',
   quote: '« {{text}} »',
   photo: 'Photo : {{author}}',

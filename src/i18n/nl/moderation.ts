@@ -45,6 +45,8 @@ export const moderation: Resources['moderation'] = {
     deleted: 'Verwijderd account',
     isCreator: 'Voegde deze plaats toe',
   },
+  actor: {self: 'Door jou', other: 'Door account {{code}}'},
+  previousName: 'Was “{{name}}”',
   measuredValue: '{{label}}: {{value}}',
   quote: '“{{text}}”',
   photo: 'Foto van {{author}}',
