@@ -109,6 +109,15 @@ it('offers no undo when the restore replaced a default profile', async () => {
   });
 });
 
+it('sends no request for a visitor', async () => {
+  services = createOnboardedServices();
+  const {changeProfile} = await launchApp();
+
+  await changeProfile({chairWidthCm: 90});
+
+  expect(services.fakeApi.requests).toEqual([]);
+});
+
 it('sends no value after another device disabled sync', async () => {
   const {changeProfile} = await launchApp();
   await sendRequest('DELETE', '/me/profile');
