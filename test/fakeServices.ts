@@ -22,7 +22,7 @@ import {
 import {FakeStorage} from './FakeStorage';
 import {FakeWebSockets} from './fakeWebSockets';
 
-export class FakeNetwork implements NetworkService {
+class FakeNetwork implements NetworkService {
   private connectivity: Connectivity = 'online';
   private readonly listeners = new Set<(connectivity: Connectivity) => void>();
 
@@ -44,7 +44,7 @@ export class FakeNetwork implements NetworkService {
 }
 
 /** Behaves as Android does: only a request reports `blocked`. */
-export class FakePermissions implements PermissionService {
+class FakePermissions implements PermissionService {
   /** What the user answers to the system prompt. */
   readonly answers: Record<PermissionName, PermissionStatus> = {
     location: 'granted',
@@ -65,7 +65,7 @@ export class FakePermissions implements PermissionService {
   }
 }
 
-export class FakeLinks implements LinkService {
+class FakeLinks implements LinkService {
   readonly openUrl = jest.fn().mockResolvedValue(undefined);
   readonly openDirections = jest.fn().mockResolvedValue(undefined);
   readonly getLaunchUrl = jest.fn().mockResolvedValue(null);

@@ -1,11 +1,11 @@
 import type {
-  PasskeyRefusal,
+  PasskeyFailureStatus,
   PasskeyResult,
   PasskeyService,
 } from '@/services/credentials';
 
 // A browser reports a missing credential as a cancellation, for privacy.
-const REFUSAL_BY_ERROR_NAME: Record<string, PasskeyRefusal> = {
+const STATUS_BY_ERROR_NAME: Record<string, PasskeyFailureStatus> = {
   NotAllowedError: 'cancelled',
   InvalidStateError: 'alreadyRegistered',
 };
@@ -17,11 +17,11 @@ async function convertResult(
     const credential = (await ceremony) as PublicKeyCredential;
     return {status: 'success', credential: {...credential.toJSON()}};
   } catch (error) {
-    const refusal = REFUSAL_BY_ERROR_NAME[(error as Error).name];
-    if (refusal === undefined) {
+    const status = STATUS_BY_ERROR_NAME[(error as Error).name];
+    if (status === undefined) {
       throw error;
     }
-    return {status: refusal};
+    return {status};
   }
 }
 

@@ -9,7 +9,7 @@ import {defaultColors as colors} from '@/theme/tokens';
 
 // Every shape is drawn in pt around the origin.
 
-type DecidedStatus = 'accessible' | 'notAccessible';
+type KnownStatus = 'accessible' | 'notAccessible';
 
 function Offset({x, y, children}: PropsWithChildren<{x: number; y: number}>) {
   return <g transform={`translate(${x} ${y})`}>{children}</g>;
@@ -43,12 +43,12 @@ function Label({text, size}: {text: string; size: number}) {
   );
 }
 
-function Plate({
+function StatusShape({
   status,
   radius,
   fill,
 }: {
-  status: DecidedStatus;
+  status: KnownStatus;
   radius: number;
   fill: string;
 }) {
@@ -64,10 +64,10 @@ function Plate({
   );
 }
 
-function FitBadge({status}: {status: DecidedStatus}) {
+function FitBadge({status}: {status: KnownStatus}) {
   return (
     <Offset x={15} y={-15}>
-      <Plate status={status} radius={7.5} fill={colors.background} />
+      <StatusShape status={status} radius={7.5} fill={colors.background} />
       <Offset x={-7} y={-7}>
         <FitShape status={status} size={14} colors={colors} />
       </Offset>
@@ -75,19 +75,19 @@ function FitBadge({status}: {status: DecidedStatus}) {
   );
 }
 
-function DecidedMarker({
+function KnownMarker({
   status,
   icon,
 }: {
-  status: DecidedStatus;
+  status: KnownStatus;
   icon: IconComponent;
 }) {
   return (
     <>
       <g filter="url(#shadow)">
-        <Plate status={status} radius={17} fill={colors.background} />
+        <StatusShape status={status} radius={17} fill={colors.background} />
       </g>
-      <Plate status={status} radius={15} fill={colors[status]} />
+      <StatusShape status={status} radius={15} fill={colors[status]} />
       <Glyph icon={icon} size={17} color={colors.textInverse} />
       <FitBadge status={status} />
     </>
@@ -130,8 +130,8 @@ export function PlaceMarker({
   icon: IconComponent;
 }) {
   return {
-    accessible: <DecidedMarker status="accessible" icon={icon} />,
-    not_accessible: <DecidedMarker status="notAccessible" icon={icon} />,
+    accessible: <KnownMarker status="accessible" icon={icon} />,
+    not_accessible: <KnownMarker status="notAccessible" icon={icon} />,
     unknown: (
       <UnknownMarker icon={icon} scale={0.8}>
         <Label text="?" size={11.5} />

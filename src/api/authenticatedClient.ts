@@ -84,7 +84,7 @@ export function createAuthenticatedClient({
     return sendWithToken(config, await readTokens());
   }
 
-  function handleRefusal(error: unknown) {
+  function handleUnauthorized(error: unknown) {
     if (parseRequestFailure(error).code === 'account_deleted') {
       onAccountDeleted();
     } else {
@@ -97,7 +97,7 @@ export function createAuthenticatedClient({
     adapter: config =>
       sendWithRefresh(config).catch(error => {
         if (isUnauthorized(error) && isSessionActive()) {
-          handleRefusal(error);
+          handleUnauthorized(error);
         }
         throw error;
       }),

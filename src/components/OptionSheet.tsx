@@ -9,7 +9,7 @@ import {BottomSheet} from './BottomSheet';
 import {Icon, type IconComponent} from './Icon';
 import {ROW_CLASSES, RowContent} from './RowContent';
 
-export type SheetOption<Value> = {
+type SheetOption<Value> = {
   value: Value;
   label: string;
   description?: string;

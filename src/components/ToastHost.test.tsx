@@ -43,13 +43,20 @@ it('keeps a toast with an action for 15 s', async () => {
   expect(screen.getByText('Saved')).toBeOnTheScreen();
 });
 
-it('runs the pressed action and closes', async () => {
+it('runs the pressed action', async () => {
   const onPress = jest.fn();
   await showToast({action: {label: 'View', onPress}});
 
   await fireEvent.press(screen.getByRole('button', {name: 'View'}));
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it('closes when its action is pressed', async () => {
+  await showToast({action: {label: 'View', onPress: jest.fn()}});
+
+  await fireEvent.press(screen.getByRole('button', {name: 'View'}));
+
   expect(screen.queryByText('Saved')).toBeNull();
 });
 

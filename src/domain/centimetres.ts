@@ -1,6 +1,6 @@
 /**
- * The direction that cannot turn a miss into a fit: `up` for the user's width and a
- * measured step, `down` for the user's step limit and a measured width.
+ * The direction that cannot make a FitStatus `accessible`: `up` for the user's width
+ * and a measured step, `down` for the user's step limit and a measured width.
  */
 export type RoundingDirection = 'up' | 'down';
 

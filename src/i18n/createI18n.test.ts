@@ -60,7 +60,7 @@ it.each([
 it('returns a group of texts through the post-processor', () => {
   const {t} = createI18n('nl');
 
-  expect(t('place:functionTypes', {returnObjects: true})).toHaveProperty(
+  expect(t('placeTypes:functionTypes', {returnObjects: true})).toHaveProperty(
     'bakery',
     'Bakkerij',
   );

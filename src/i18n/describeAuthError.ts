@@ -2,13 +2,10 @@ import {parseRequestFailure} from '@/api/requestFailure';
 
 import {describeRequestFailure} from './describeRequestError';
 import {auth} from './en/auth';
+import {isKeyOf} from './isKeyOf';
 import type {Translate} from './translate';
 
 const ns = 'auth';
-
-function isAuthErrorCode(code: string): code is keyof typeof auth.errors {
-  return Object.keys(auth.errors).includes(code);
-}
 
 /** Extends describeRequestError with the codes of the account routes and Retry-After. */
 export function describeAuthError(error: unknown, t: Translate): string {
@@ -17,7 +14,7 @@ export function describeAuthError(error: unknown, t: Translate): string {
     const count = Math.ceil(failure.retryAfterMs / 60_000);
     return t('rateLimited', {ns, count});
   }
-  return isAuthErrorCode(failure.code)
+  return isKeyOf(auth.errors, failure.code)
     ? t(`errors.${failure.code}`, {ns})
     : describeRequestFailure(failure, t);
 }

@@ -36,7 +36,7 @@ export function formatDuration(durationS: number, t: Translate): string {
 }
 
 /** Returns "4 Jan" or "le 4 janv.", with the year unless it is the current one. */
-export function formatDate(date: DateInput, t: Translate): string {
+function formatDate(date: DateInput, t: Translate): string {
   const day = dayjs(date).locale(t('dates.locale', {ns}));
   const isCurrentYear = day.isSame(dayjs(), 'year');
   return day.format(

@@ -9,13 +9,14 @@ export interface TokenStore {
 /** WebAuthn options or a credential, with binary values in base64url. */
 export type WebAuthnJson = Record<string, unknown>;
 
-export type PasskeyRefusal =
+export type PasskeyFailureStatus =
   'cancelled' | 'noCredentials' | 'alreadyRegistered';
 
 export type PasskeyResult =
-  {status: 'success'; credential: WebAuthnJson} | {status: PasskeyRefusal};
+  | {status: 'success'; credential: WebAuthnJson}
+  | {status: PasskeyFailureStatus};
 
-/** Both ceremonies reject on a failure that is not a PasskeyRefusal. */
+/** Both ceremonies reject on an error that has no PasskeyFailureStatus. */
 export interface PasskeyService {
   isSupported(): boolean;
   createCredential(options: WebAuthnJson): Promise<PasskeyResult>;

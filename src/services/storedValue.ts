@@ -9,7 +9,7 @@ export type StoredValueFormat<Value> = {
   schema: ZodType<Value>;
 };
 
-/** Returns undefined when the key is missing, damaged or of another version. */
+/** Returns undefined when the key is missing, corrupt or of another version. */
 export function readStoredValue<Value>(
   storage: KeyValueStorage,
   {key, version, schema}: StoredValueFormat<Value>,

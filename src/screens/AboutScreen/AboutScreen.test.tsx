@@ -1,10 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
+import {pressButton} from '@test/pressButton';
 import {renderApp} from '@test/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function openAbout() {
   const services = await renderApp();

@@ -22,7 +22,7 @@ async function renderSignIn() {
 
 jest.useFakeTimers();
 
-it('signs in with an address that has outer spaces, and returns to Profile', async () => {
+it('signs in with an address that has outer spaces', async () => {
   const {tokenStore} = await renderSignIn();
 
   await submitSignInForm(` ${email} `);

@@ -6,12 +6,12 @@ import {
 } from 'react-native-passkey';
 
 import type {
-  PasskeyRefusal,
+  PasskeyFailureStatus,
   PasskeyResult,
   PasskeyService,
 } from '../credentials';
 
-const REFUSAL_BY_ERROR_CODE: Record<string, PasskeyRefusal> = {
+const STATUS_BY_ERROR_CODE: Record<string, PasskeyFailureStatus> = {
   UserCancelled: 'cancelled',
   NoCredentials: 'noCredentials',
   CredentialAlreadyExists: 'alreadyRegistered',
@@ -27,11 +27,11 @@ async function convertResult(
   } catch (rejection) {
     // The library rejects with a plain object.
     const {error: errorCode, message} = rejection as PasskeyError;
-    const refusal = REFUSAL_BY_ERROR_CODE[errorCode];
-    if (refusal === undefined) {
+    const status = STATUS_BY_ERROR_CODE[errorCode];
+    if (status === undefined) {
       throw new Error(`passkey ceremony failed with ${errorCode}: ${message}`);
     }
-    return {status: refusal};
+    return {status};
   }
 }
 
