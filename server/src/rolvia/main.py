@@ -9,6 +9,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from rolvia.adapters.production import create_production_services
+from rolvia.allocator import limit_malloc_arenas
 from rolvia.auth.router import router as auth_router
 from rolvia.body_limit import BodyLimitMiddleware
 from rolvia.contributions.router import router as contributions_router
@@ -76,6 +77,7 @@ def create_api() -> FastAPI:
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
+    limit_malloc_arenas()
     install_log_filters()
     app = create_api()
     session_factory = create_session_factory(create_database_engine(settings.database_url))
