@@ -24,15 +24,29 @@ export class FakePhotoPicker implements PhotoPicker {
 /** Treats each source as a 4:3 image whose size is proportional to quality. */
 export class FakeImageResizer implements ImageResizer {
   sizeBytesAtFullQuality = 1_000_000;
+  private readonly blockersByUri = new Map<string, Promise<void>>();
 
   readonly resizeImage = jest.fn(
-    async (uri: string, {maxEdgePx, quality}: ResizeOptions) => ({
-      uri: `${uri}.q${quality}.jpg`,
-      sizeBytes: Math.round((this.sizeBytesAtFullQuality * quality) / 100),
-      width: maxEdgePx,
-      height: Math.round((maxEdgePx * 3) / 4),
-    }),
+    async (uri: string, {maxEdgePx, quality}: ResizeOptions) => {
+      await this.blockersByUri.get(uri);
+      return {
+        uri: `${uri}.q${quality}.jpg`,
+        sizeBytes: Math.round((this.sizeBytesAtFullQuality * quality) / 100),
+        width: maxEdgePx,
+        height: Math.round((maxEdgePx * 3) / 4),
+      };
+    },
   );
+
+  /** Keeps resizeImage pending for uri until the result is called. */
+  blockResizing(uri: string): () => void {
+    let unblockResizing = () => {};
+    this.blockersByUri.set(
+      uri,
+      new Promise(resolve => (unblockResizing = resolve)),
+    );
+    return unblockResizing;
+  }
 }
 
 export class FakeFileStore implements FileStore {

@@ -1,4 +1,5 @@
 import {useAtomValue, useStore} from 'jotai';
+import {useRef} from 'react';
 import {v4 as createUuid} from 'uuid';
 
 import type {PhotoTag} from '@/api/generated';
@@ -11,14 +12,17 @@ import {
 } from '@/offline/queue/pendingAction';
 import type {ResizedImage} from '@/services/media';
 
+import {type PhotoPickerState, usePhotoPicker} from './usePhotoPicker';
 import {useServices} from './useServices';
 
 export type PhotoDraft = {
   photos: DraftPhoto[];
-  /** Rejects when storage is full. */
-  addPhoto: (image: ResizedImage, tag: PhotoTag) => Promise<void>;
+  picker: PhotoPickerState;
+  /** True while more photos can still arrive, which enqueuePhotos would omit. */
+  isImporting: boolean;
   changeTag: (photoId: string, tag: PhotoTag) => void;
   discardPhoto: (photoId: string) => void;
+  /** Also discards the photos that arrive later. */
   discardPhotos: () => void;
   /** Moves the photos to the queue. When it throws, the remaining ones stay in the draft. */
   enqueuePhotos: (place: ActionInput['place']) => void;
@@ -31,6 +35,8 @@ export function usePhotoDraft(placeId: string): PhotoDraft {
   const photos = useAtomValue(draftPhotosAtom).filter(
     photo => photo.placeId === placeId,
   );
+  const picker = usePhotoPicker(addPhoto);
+  const isDiscardedRef = useRef(false);
 
   function updatePhotos(update: (current: DraftPhoto[]) => DraftPhoto[]) {
     store.set(draftPhotosAtom, update(store.get(draftPhotosAtom)));
@@ -45,19 +51,29 @@ export function usePhotoDraft(placeId: string): PhotoDraft {
     files.deleteFile(getPhotoFileName(photoId));
   }
 
+  async function addPhoto({uri, width, height}: ResizedImage, tag: PhotoTag) {
+    const id = createUuid();
+    await files.copyFile(uri, getPhotoFileName(id));
+    if (isDiscardedRef.current) {
+      discardPhoto(id);
+    } else {
+      updatePhotos(current => [...current, {id, placeId, tag, width, height}]);
+    }
+  }
+
   return {
     photos,
-    async addPhoto({uri, width, height}, tag) {
-      const id = createUuid();
-      await files.copyFile(uri, getPhotoFileName(id));
-      updatePhotos(current => [...current, {id, placeId, tag, width, height}]);
-    },
+    picker,
+    isImporting: picker.activeSource !== null,
     changeTag: (photoId, tag) =>
       updatePhotos(current =>
         current.map(photo => (photo.id === photoId ? {...photo, tag} : photo)),
       ),
     discardPhoto,
-    discardPhotos: () => photos.forEach(({id}) => discardPhoto(id)),
+    discardPhotos() {
+      isDiscardedRef.current = true;
+      photos.forEach(({id}) => discardPhoto(id));
+    },
     enqueuePhotos(place) {
       for (const payload of photos) {
         store.set(enqueueActionAtom, {type: 'photo.create', payload, place});

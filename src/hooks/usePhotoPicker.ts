@@ -1,20 +1,25 @@
 import {useState} from 'react';
 
+import type {PhotoTag} from '@/api/generated';
 import {compressPhoto} from '@/offline/photos/compressPhoto';
 import type {ResizedImage} from '@/services/media';
 
 import {useServices} from './useServices';
 
-export type PhotoSource = 'camera' | 'library';
-export type PickerFailure =
+type PhotoSource = 'camera' | 'library';
+type PickerFailure =
   | 'cameraDenied'
   | 'cameraBlocked'
   | 'pickerFailed'
   | 'unreadable'
   | 'notStored';
 
-type PhotoPickerState = {
-  pickPhotos: (source: PhotoSource, maxCount: number) => Promise<void>;
+export type PhotoPickerState = {
+  pickPhotos: (
+    source: PhotoSource,
+    maxCount: number,
+    tag: PhotoTag,
+  ) => Promise<void>;
   /** The source whose photos are being picked or compressed. */
   activeSource: PhotoSource | null;
   failure: PickerFailure | null;
@@ -22,7 +27,7 @@ type PhotoPickerState = {
 
 /** pickPhotos never rejects: it passes each readable photo, compressed, to storePhoto and sets failure. */
 export function usePhotoPicker(
-  storePhoto: (image: ResizedImage) => Promise<void>,
+  storePhoto: (image: ResizedImage, tag: PhotoTag) => Promise<void>,
 ): PhotoPickerState {
   const {photoPicker, imageResizer, permissions} = useServices();
   const [activeSource, setActiveSource] = useState<PhotoSource | null>(null);
@@ -38,16 +43,20 @@ export function usePhotoPicker(
     return uri ? [uri] : [];
   }
 
-  async function importPhoto(uri: string) {
+  async function importPhoto(uri: string, tag: PhotoTag) {
     const image = await compressPhoto(imageResizer, uri).catch(() => null);
     if (image) {
-      await storePhoto(image).catch(() => setFailure('notStored'));
+      await storePhoto(image, tag).catch(() => setFailure('notStored'));
     } else {
       setFailure('unreadable');
     }
   }
 
-  async function pickPhotos(source: PhotoSource, maxCount: number) {
+  async function pickPhotos(
+    source: PhotoSource,
+    maxCount: number,
+    tag: PhotoTag,
+  ) {
     setFailure(null);
     setActiveSource(source);
     try {
@@ -56,7 +65,7 @@ export function usePhotoPicker(
         : photoPicker.pickPhotos(maxCount));
       // One at a time: a decoded 48-megapixel photo takes 190 MB.
       for (const uri of uris) {
-        await importPhoto(uri);
+        await importPhoto(uri, tag);
       }
     } catch {
       setFailure('pickerFailed');

@@ -11,7 +11,6 @@ import {Notice} from '@/components/Notice';
 import {MAX_PHOTO_COUNT} from '@/domain/photos';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import type {PhotoDraft} from '@/hooks/usePhotoDraft';
-import {usePhotoPicker} from '@/hooks/usePhotoPicker';
 import {useServices} from '@/hooks/useServices';
 
 import {DraftPhotoRow} from './DraftPhotoRow';
@@ -31,9 +30,7 @@ export function PhotosField({draft, defaultTag = 'entrance'}: Props) {
   const {t} = useTranslation('photos');
   const {permissions} = useServices();
   const {photos} = draft;
-  const {pickPhotos, activeSource, failure} = usePhotoPicker(image =>
-    draft.addPhoto(image, defaultTag),
-  );
+  const {pickPhotos, activeSource, failure} = draft.picker;
   const remainingCount = MAX_PHOTO_COUNT - photos.length;
   const countText = t(
     remainingCount > 0 ? 'field.count' : 'field.limitReached',
@@ -78,7 +75,9 @@ export function PhotosField({draft, defaultTag = 'entrance'}: Props) {
               label={t(`field.${source}`)}
               isLoading={activeSource === source}
               isDisabled={activeSource !== null && activeSource !== source}
-              onPress={() => pickPhotos(source, remainingCount)}
+              onPress={() => {
+                pickPhotos(source, remainingCount, defaultTag);
+              }}
             />
           ))}
         </ButtonRow>

@@ -107,6 +107,29 @@ it('deletes the files of the chosen photos on Discard', async () => {
   expect(files.sourceByFileName.size).toBe(0);
 });
 
+it('disables Upload while a chosen photo is being compressed', async () => {
+  const {imageResizer} = await openAddPhotos(2);
+  imageResizer.blockResizing('file:///cache/1.jpg');
+
+  await pressButton('Choose photos');
+
+  expect(
+    await screen.findByRole('button', {name: 'Upload 1 photo'}),
+  ).toBeDisabled();
+});
+
+it('deletes the file of a photo that is compressed after Discard', async () => {
+  const {files, imageResizer} = await openAddPhotos();
+  const unblockResizing = imageResizer.blockResizing('file:///cache/0.jpg');
+  await pressButton('Choose photos');
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  await act(async () => unblockResizing());
+
+  expect(files.sourceByFileName.size).toBe(0);
+});
+
 it('uploads a failed photo on Retry', async () => {
   const {fakeApi} = await openAddPhotos();
   await pressButton('Choose photos');

@@ -257,6 +257,20 @@ it('creates one place when a photo is queued only at the second submit', async (
   expect(listRequestBodies(services, 'POST', '/places')).toHaveLength(1);
 });
 
+it('disables saving while a chosen photo is being compressed', async () => {
+  const {imageResizer, photoPicker} = await openPicker();
+  imageResizer.blockResizing(photoPicker.libraryUris[0]!);
+  await fillForm();
+  const button = await screen.findByRole('button', {
+    name: 'Save and measure',
+    busy: false,
+  });
+
+  await pressControl('button', 'Choose photos');
+
+  expect(button).toBeDisabled();
+});
+
 it('keeps the form when the user declines to leave', async () => {
   await openPicker();
   await fillForm('Restaurant', 'Chez Test');

@@ -44,6 +44,18 @@ it('sends the pin, the fields and the photo that were entered before a restart',
   expect(database.places).toMatchObject([{name: 'Chez Test', ...POSITION}]);
 });
 
+it('restores the pin when the app is killed while the camera is open', async () => {
+  const services = await openContributeTab(await createContributorServices());
+  services.photoPicker.takePhoto.mockReturnValue(new Promise(() => {}));
+  await pressButton('Add a place');
+  await pressButton('Use this spot');
+  await pressButton('Take photo');
+
+  await reopenAfterRestart(services);
+
+  expect(await screen.findByText('Pin on the map')).toBeOnTheScreen();
+});
+
 it('starts at the pin after a save', async () => {
   const services = await fillFormWithPhoto();
   await pressButton('Save and measure');

@@ -34,6 +34,8 @@ export function usePlaceDraft(
   const hasInput =
     form.formState.isDirty ||
     photoDraft.photos.length > 0 ||
+    // Android can kill the app while the camera is open, with only the pin set.
+    photoDraft.isImporting ||
     restoredDraft !== undefined;
 
   useEffect(() => {

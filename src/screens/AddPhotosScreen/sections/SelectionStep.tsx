@@ -22,9 +22,12 @@ export function SelectionStep({place, onQueued}: Props) {
   const {t, i18n} = useTranslation('photos');
   const draft = usePhotoDraft(place.id);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
-  const {photos} = draft;
+  const {photos, isImporting} = draft;
   const hasPhotos = photos.length > 0;
-  const {sheetProps} = useLeaveConfirmation(hasPhotos, draft.discardPhotos);
+  const {sheetProps} = useLeaveConfirmation(
+    hasPhotos || isImporting,
+    draft.discardPhotos,
+  );
 
   function submitPhotos() {
     try {
@@ -41,6 +44,7 @@ export function SelectionStep({place, onQueued}: Props) {
       {hasSaveFailed && <Notice tone="danger" message={t('add.saveFailed')} />}
       <Button
         label={t('add.submit', {count: photos.length})}
+        isLoading={isImporting}
         onPress={submitPhotos}
       />
     </>

@@ -119,7 +119,7 @@ export function DetailsStep({
             <Button
               icon={Ruler}
               label={t('add')}
-              isLoading={isLoading || isPending}
+              isLoading={isLoading || isPending || photoDraft.isImporting}
               onPress={submitForm}
             />
           </>
