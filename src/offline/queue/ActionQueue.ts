@@ -12,6 +12,7 @@ import {
 import {
   type ActionInput,
   type ActionOfType,
+  type DeliveryState,
   getPhotoFileName,
   isOperation,
   type PendingAction,
@@ -24,11 +25,6 @@ const READY_TO_SEND = {
   attempts: 0,
   lastError: null,
 } as const;
-
-type DeliveryState = Pick<
-  PendingAction,
-  'status' | 'attempts' | 'mayBeApplied' | 'lastError'
->;
 
 function createDeletion(
   creation: ActionOfType<Extract<PendingAction['type'], `${string}.create`>>,

@@ -32,7 +32,7 @@ function defineAction<Type extends string, Payload extends z.ZodType>(
 }
 
 /** payload.id is the id of the record. An update holds the changed fields only. */
-export const actionInputSchema = z.discriminatedUnion('type', [
+const actionInputSchema = z.discriminatedUnion('type', [
   defineAction('place.create', zPlaceCreate),
   defineAction('place.update', zPlaceUpdate.extend(recordId)),
   defineAction('place.delete', z.object(recordId)),
@@ -73,10 +73,15 @@ export const pendingActionSchema = actionInputSchema.and(
 
 export type ActionInput = z.input<typeof actionInputSchema>;
 export type PendingAction = z.output<typeof pendingActionSchema>;
-export type ActionType = PendingAction['type'];
+type ActionType = PendingAction['type'];
 export type ActionOfType<Type extends ActionType> = Extract<
   PendingAction,
   {type: Type}
+>;
+
+export type DeliveryState = Pick<
+  PendingAction,
+  'status' | 'attempts' | 'mayBeApplied' | 'lastError'
 >;
 
 export function isOperation<

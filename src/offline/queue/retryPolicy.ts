@@ -1,23 +1,20 @@
 import {parseRequestFailure} from '@/api/requestFailure';
 
-import type {PendingAction} from './pendingAction';
+import type {DeliveryState, PendingAction} from './pendingAction';
 import {InterruptedUploadError, MissingPhotoFileError} from './sendAction';
 
-export const MAX_ATTEMPT_COUNT = 5;
+const MAX_ATTEMPT_COUNT = 5;
 const FIRST_BACKOFF_MS = 2000;
 const BACKOFF_FACTOR = 3;
 const DEFAULT_DELAY_MS = 10_000;
 
-export type FailureDecision = Pick<
-  PendingAction,
-  'status' | 'attempts' | 'mayBeApplied' | 'lastError'
-> & {
+type FailureDecision = DeliveryState & {
   /** The time until the action can be sent again. */
   delayMs: number;
 };
 
 /** action is the state before the request that failed with error. */
-export function decideAfterFailure(
+export function applyRetryPolicy(
   action: PendingAction,
   error: unknown,
   isOffline: boolean,

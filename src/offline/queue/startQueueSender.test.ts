@@ -65,6 +65,33 @@ it('deletes the file of an uploaded photo', async () => {
   expect(await services.files.listFileNames()).toEqual([]);
 });
 
+it.each([
+  ['401', new FakeApiError(401, 'invalid_token')],
+  ['413', new FakeApiError(413, 'body_too_large')],
+  ['503', new FakeApiError(503, 'storage_unavailable')],
+  ['no response', new AxiosError('Network Error', AxiosError.ERR_NETWORK)],
+])('keeps the file of a photo whose upload gets %s', async (_name, error) => {
+  failRequests('/photos', error);
+
+  app.queue.enqueueAction(createPhotoInput(services, place));
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(await services.files.listFileNames()).toHaveLength(1);
+});
+
+it('sends an action once storage is no longer full', async () => {
+  services.network.setConnectivity('offline');
+  app.queue.enqueueAction(createReportInput(place));
+  jest.spyOn(services.storage, 'setItem').mockImplementationOnce(() => {
+    throw new Error('storage is full');
+  });
+
+  services.network.setConnectivity('online');
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(services.fakeApi.database.reports).toHaveLength(1);
+});
+
 it('does not count an unreachable server as an attempt', async () => {
   failRequests(
     '/reports',
@@ -93,7 +120,7 @@ it.each([
   expect(app.onActionFailed.mock.calls).toEqual([app.queue.listActions()]);
 });
 
-it('holds back later actions during a backoff', async () => {
+it('blocks later actions during a backoff', async () => {
   failRequests('/reports', new FakeApiError(503, 'database_unavailable'));
 
   app.queue.enqueueAction(createReportInput(place));

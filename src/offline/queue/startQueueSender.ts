@@ -3,10 +3,12 @@ import type {NetworkService, Unsubscribe} from '@/services/types';
 import type {ActionQueue} from './ActionQueue';
 import {dependsOnAction} from './dependencies';
 import type {PendingAction} from './pendingAction';
-import {decideAfterFailure} from './retryPolicy';
+import {applyRetryPolicy} from './retryPolicy';
 import {sendAction, type SendContext} from './sendAction';
 
-export type QueueSenderOptions = SendContext & {
+const STORAGE_RETRY_DELAY_MS = 10_000;
+
+type QueueSenderOptions = SendContext & {
   queue: ActionQueue;
   network: NetworkService;
   /** Called just before the action leaves the queue. */
@@ -26,7 +28,7 @@ export function startQueueSender(options: QueueSenderOptions): Unsubscribe {
     queue.listActions().some(({id}) => id === action.id);
 
   function findNextAction(): PendingAction | undefined {
-    // A delayed photo holds back only the actions that depend on it.
+    // A delayed photo blocks only the actions that depend on it.
     const delayedPhotos = queue
       .listActions()
       .filter(({id, type}) => type === 'photo.create' && delayTimers.has(id));
@@ -51,11 +53,11 @@ export function startQueueSender(options: QueueSenderOptions): Unsubscribe {
   }
 
   function handleFailure(action: PendingAction, error: unknown) {
-    const {delayMs, ...state} = decideAfterFailure(action, error, isOffline());
+    const {delayMs, ...state} = applyRetryPolicy(action, error, isOffline());
+    queue.updateDeliveryState(action.id, state);
     if (delayMs > 0) {
       delayAction(action.id, delayMs);
     }
-    queue.updateDeliveryState(action.id, state);
     if (state.status === 'failed') {
       onActionFailed({...action, ...state});
     }
@@ -88,9 +90,11 @@ export function startQueueSender(options: QueueSenderOptions): Unsubscribe {
     isSending = true;
     try {
       await deliverAction(action);
-    } finally {
-      isSending = false;
+    } catch {
+      // updateDeliveryState throws while storage is full.
+      delayAction(action.id, STORAGE_RETRY_DELAY_MS);
     }
+    isSending = false;
     sendNextAction();
   }
 
