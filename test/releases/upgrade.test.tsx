@@ -21,7 +21,7 @@ import {createAppStore} from '@/atoms/services';
 import {PlaceCache} from '@/offline/PlaceCache';
 import {PLACE_DRAFT_FORMAT} from '@/screens/AddPlaceScreen/placeDraft';
 import {lastCameraAtom} from '@/screens/MapScreen/useLastCamera';
-import {readDraft} from '@/screens/MeasureScreen/draftStorage';
+import {getMeasurementDraftFormat} from '@/screens/MeasureScreen/measurementDraft';
 import {getReportDraftFormat} from '@/screens/ReportIssueScreen/useReportForm';
 import * as storedValue from '@/services/storedValue';
 import {openContributeTab, readStoredQueue} from '@test/contribute';
@@ -75,7 +75,10 @@ function readAllKeys(services: FakeServices) {
   cache.listTiles().forEach(tile => cache.readTile(tile));
   for (const placeId of cache.listDetailIds()) {
     cache.readDetail(placeId);
-    readDraft(services.storage, placeId);
+    storedValue.readStoredValue(
+      services.storage,
+      getMeasurementDraftFormat(placeId),
+    );
     storedValue.readStoredValue(
       services.storage,
       getReportDraftFormat(placeId),

@@ -1,14 +1,13 @@
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 
 import {usePlaceForm} from '@/components/placeForm/usePlaceForm';
-import type {PickedPosition} from '@/domain/placeForm';
+import type {PickedPosition, PlaceFormValues} from '@/domain/placeForm';
 import {usePhotoDraft} from '@/hooks/usePhotoDraft';
-import {useServices} from '@/hooks/useServices';
 import {useShowToast} from '@/hooks/useShowToast';
+import {useStoredDraft} from '@/hooks/useStoredDraft';
 import {formatDateTime} from '@/i18n/format';
-import {writeStoredValue} from '@/services/storedValue';
 
 import {PLACE_DRAFT_FORMAT, type PlaceDraft} from './placeDraft';
 
@@ -18,7 +17,6 @@ export function usePlaceDraft(
   restoredDraft: PlaceDraft | undefined,
 ) {
   const {t} = useTranslation('measure');
-  const {storage} = useServices();
   const showToast = useShowToast();
   const [{placeId, createdAt}] = useState(
     () =>
@@ -29,8 +27,6 @@ export function usePlaceDraft(
   );
   const form = usePlaceForm(undefined, restoredDraft?.values);
   const photoDraft = usePhotoDraft(placeId);
-  const isDiscardedRef = useRef(false);
-  const {getValues, subscribe} = form;
   const hasInput =
     form.formState.isDirty ||
     photoDraft.photos.length > 0 ||
@@ -38,22 +34,12 @@ export function usePlaceDraft(
     photoDraft.isImporting ||
     restoredDraft !== undefined;
 
-  useEffect(() => {
-    function writeDraft() {
-      if (!hasInput || isDiscardedRef.current) {
-        storage.removeItem(PLACE_DRAFT_FORMAT.key);
-        return;
-      }
-      const draft = {placeId, position, values: getValues(), createdAt};
-      try {
-        writeStoredValue(storage, PLACE_DRAFT_FORMAT, draft);
-      } catch {
-        // With storage full the form continues in memory, and saving reports the error.
-      }
-    }
-    writeDraft();
-    return subscribe({formState: {values: true}, callback: writeDraft});
-  }, [createdAt, getValues, hasInput, placeId, position, storage, subscribe]);
+  const createDraft = useCallback(
+    (values: PlaceFormValues) =>
+      hasInput ? {placeId, position, values, createdAt} : null,
+    [createdAt, hasInput, placeId, position],
+  );
+  const discardDraft = useStoredDraft(form, PLACE_DRAFT_FORMAT, createDraft);
 
   useEffect(() => {
     if (restoredDraft) {
@@ -61,11 +47,6 @@ export function usePlaceDraft(
       showToast({kind: 'info', title: t('draftRestored', {time})});
     }
   }, [restoredDraft, showToast, t]);
-
-  function discardDraft() {
-    isDiscardedRef.current = true;
-    storage.removeItem(PLACE_DRAFT_FORMAT.key);
-  }
 
   return {placeId, form, photoDraft, hasInput, discardDraft};
 }

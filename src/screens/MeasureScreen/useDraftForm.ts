@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
@@ -11,9 +11,11 @@ import {
 import type {FormStep} from '@/domain/measurementForm';
 import {useServices} from '@/hooks/useServices';
 import {useShowToast} from '@/hooks/useShowToast';
+import {useStoredDraft} from '@/hooks/useStoredDraft';
 import {formatDateTime} from '@/i18n/format';
+import {readStoredValue} from '@/services/storedValue';
 
-import {deleteDraft, readDraft, rebaseDraft, writeDraft} from './draftStorage';
+import {getMeasurementDraftFormat, rebaseDraft} from './measurementDraft';
 
 const ANSWER_FIELDS = answersSchema.keyof().options;
 
@@ -28,8 +30,9 @@ export function useDraftForm(
   const {t} = useTranslation('measure');
   const {storage} = useServices();
   const showToast = useShowToast();
+  const [draftFormat] = useState(() => getMeasurementDraftFormat(draftId));
   const [restoredDraft] = useState(() => {
-    const draft = readDraft(storage, draftId);
+    const draft = readStoredValue(storage, draftFormat);
     return draft && currentMeasurement
       ? rebaseDraft(draft, currentMeasurement, initialStep)
       : draft;
@@ -38,24 +41,23 @@ export function useDraftForm(
   const [answeredAt, setAnsweredAt] = useState(
     restoredDraft?.answeredAt ?? new Date().toISOString(),
   );
-  const {control, setValue} = useForm<Answers>({
+  const form = useForm<Answers>({
     defaultValues: restoredDraft?.answers ?? initialAnswers,
   });
   const answers = useWatch({
-    control,
+    control: form.control,
     compute: (values: Answers) => ({...values}),
   });
   const hasChanges = ANSWER_FIELDS.some(
     field => answers[field] !== initialAnswers[field],
   );
 
-  useEffect(() => {
-    if (hasChanges) {
-      writeDraft(storage, draftId, {answers, step, answeredAt});
-    } else {
-      deleteDraft(storage, draftId);
-    }
-  }, [answeredAt, answers, draftId, hasChanges, step, storage]);
+  const createDraft = useCallback(
+    (values: Answers) =>
+      hasChanges ? {answers: values, step, answeredAt} : null,
+    [answeredAt, hasChanges, step],
+  );
+  const discardDraft = useStoredDraft(form, draftFormat, createDraft);
 
   useEffect(() => {
     if (restoredDraft?.isRebased) {
@@ -70,7 +72,7 @@ export function useDraftForm(
     if (!hasChanges) {
       setAnsweredAt(new Date().toISOString());
     }
-    setValue(field, answer);
+    form.setValue(field, answer);
   }
 
   return {
@@ -80,6 +82,6 @@ export function useDraftForm(
     hasChanges,
     step,
     setStep,
-    discardDraft: () => deleteDraft(storage, draftId),
+    discardDraft,
   };
 }

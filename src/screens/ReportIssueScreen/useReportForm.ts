@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 
@@ -7,7 +7,8 @@ import type {ReportCreate} from '@/api/generated';
 import {zReportCreate} from '@/api/generated/zod.gen';
 import {DRAFT_KEY_PREFIX} from '@/atoms/drafts';
 import {useServices} from '@/hooks/useServices';
-import {readStoredValue, writeStoredValue} from '@/services/storedValue';
+import {useStoredDraft} from '@/hooks/useStoredDraft';
+import {readStoredValue} from '@/services/storedValue';
 
 const formSchema = zReportCreate.omit({id: true, placeId: true});
 // A note over the length limit is restored too.
@@ -39,7 +40,6 @@ export function useReportForm(
     getReportDraftFormat(report?.id ?? photoId ?? placeId),
   );
   const [restoredDraft] = useState(() => readStoredValue(storage, draftFormat));
-  const isDiscardedRef = useRef(false);
   const form = useForm({
     resolver: zodResolver(formSchema),
     mode: 'onChange',
@@ -50,29 +50,13 @@ export function useReportForm(
       ...restoredDraft,
     },
   });
-  const {getValues, subscribe} = form;
   const hasInput = form.formState.isDirty || restoredDraft !== undefined;
 
-  useEffect(() => {
-    function writeDraft() {
-      if (!hasInput || isDiscardedRef.current) {
-        storage.removeItem(draftFormat.key);
-        return;
-      }
-      try {
-        writeStoredValue(storage, draftFormat, getValues());
-      } catch {
-        // With storage full the form continues in memory, and sending reports the error.
-      }
-    }
-    writeDraft();
-    return subscribe({formState: {values: true}, callback: writeDraft});
-  }, [draftFormat, getValues, hasInput, storage, subscribe]);
-
-  function discardDraft() {
-    isDiscardedRef.current = true;
-    storage.removeItem(draftFormat.key);
-  }
+  const createDraft = useCallback(
+    (values: ReportFormValues) => (hasInput ? values : null),
+    [hasInput],
+  );
+  const discardDraft = useStoredDraft(form, draftFormat, createDraft);
 
   return {form, hasInput, discardDraft};
 }

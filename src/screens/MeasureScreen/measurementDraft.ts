@@ -4,8 +4,7 @@ import type {CurrentMeasurement} from '@/api/generated';
 import {DRAFT_KEY_PREFIX} from '@/atoms/drafts';
 import {answersSchema, questionSchema} from '@/domain/measurementAnswers';
 import {type FormStep, listSupersededFields} from '@/domain/measurementForm';
-import {readStoredValue, writeStoredValue} from '@/services/storedValue';
-import type {KeyValueStorage} from '@/services/types';
+import type {StoredValueFormat} from '@/services/storedValue';
 
 const draftSchema = z.object({
   answers: answersSchema,
@@ -14,22 +13,17 @@ const draftSchema = z.object({
   answeredAt: z.iso.datetime(),
 });
 
-export type Draft = z.infer<typeof draftSchema> & {isRebased?: true};
+type Draft = z.infer<typeof draftSchema> & {isRebased?: true};
 
 /** draftId is the id of the edited measurement, or of the place for a new one. */
-function getDraftFormat(draftId: string) {
+export function getMeasurementDraftFormat(
+  draftId: string,
+): StoredValueFormat<Draft> {
   return {
     key: `${DRAFT_KEY_PREFIX}measurement/${draftId}`,
     version: 1,
     schema: draftSchema,
   };
-}
-
-export function readDraft(
-  storage: KeyValueStorage,
-  draftId: string,
-): Draft | undefined {
-  return readStoredValue(storage, getDraftFormat(draftId));
 }
 
 /**
@@ -52,20 +46,4 @@ export function rebaseDraft(
     answeredAt: new Date().toISOString(),
     isRebased: true,
   };
-}
-
-export function writeDraft(
-  storage: KeyValueStorage,
-  draftId: string,
-  draft: Draft,
-): void {
-  try {
-    writeStoredValue(storage, getDraftFormat(draftId), draft);
-  } catch {
-    // With storage full the form continues in memory, and saving reports the error.
-  }
-}
-
-export function deleteDraft(storage: KeyValueStorage, draftId: string): void {
-  storage.removeItem(getDraftFormat(draftId).key);
 }
