@@ -1,26 +1,19 @@
 import {createFakeServices} from '@test/fakeServices';
 import {
   createMeasurementInput,
+  createPendingActions,
   createPhotoInput,
   createPlaceInput,
   createRenameInput,
 } from '@test/fixtures/actions';
 import {createPlace, fixturePlaces} from '@test/fixtures/places';
 
-import {ActionQueue} from './ActionQueue';
 import {applyActionsToPlace, applyActionsToPlaces} from './applyActions';
 import {applyMeasurement} from './applyMeasurement';
-import type {ActionInput} from './pendingAction';
 
 const place = fixturePlaces.accessible;
 const current = place.currentMeasurement;
 const LATER_TIME = '2030-01-01T00:00:00Z';
-
-function createActions(...inputs: ActionInput[]) {
-  const queue = new ActionQueue(createFakeServices(), 'account');
-  inputs.forEach(input => queue.enqueueAction(input));
-  return queue.listActions();
-}
 
 describe('applyMeasurement', () => {
   it('keeps the entrance when only the toilet is measured', () => {
@@ -51,7 +44,10 @@ describe('applyMeasurement', () => {
 describe('applyActionsToPlaces', () => {
   it('adds a pending place with its pending measurement', () => {
     const input = createPlaceInput();
-    const actions = createActions(input, createMeasurementInput(input.place));
+    const actions = createPendingActions(
+      input,
+      createMeasurementInput(input.place),
+    );
 
     expect(applyActionsToPlaces([], actions)).toMatchObject([
       {name: 'Café Lumen', currentMeasurement: {doorWidthCm: 78}},
@@ -62,12 +58,15 @@ describe('applyActionsToPlaces', () => {
     const input = createPlaceInput();
 
     expect(
-      applyActionsToPlaces([createPlace(input.payload)], createActions(input)),
+      applyActionsToPlaces(
+        [createPlace(input.payload)],
+        createPendingActions(input),
+      ),
     ).toHaveLength(1);
   });
 
   it('removes a place with a pending delete', () => {
-    const actions = createActions({
+    const actions = createPendingActions({
       type: 'place.delete',
       payload: place,
       place,
@@ -79,7 +78,7 @@ describe('applyActionsToPlaces', () => {
 
 describe('applyActionsToPlace', () => {
   it('drops the translations of a changed name', () => {
-    const actions = createActions(createRenameInput(place, 'Lumen'));
+    const actions = createPendingActions(createRenameInput(place, 'Lumen'));
 
     expect(
       applyActionsToPlace({...place, localizedNames: {en: 'Orla'}}, actions)
@@ -88,7 +87,7 @@ describe('applyActionsToPlace', () => {
   });
 
   it('adds a pending photo once when it is applied twice', () => {
-    const actions = createActions(
+    const actions = createPendingActions(
       createPhotoInput(createFakeServices(), place),
     );
 
@@ -98,7 +97,7 @@ describe('applyActionsToPlace', () => {
   });
 
   it('ignores a failed action', () => {
-    const [action] = createActions(createRenameInput(place, 'Lumen'));
+    const [action] = createPendingActions(createRenameInput(place, 'Lumen'));
 
     expect(
       applyActionsToPlace(place, [{...action!, status: 'failed'}]),

@@ -10,7 +10,7 @@ import type {
   PlaceUpdate,
   ReportCreate,
 } from '@/api/generated';
-import {isPushRequested, type OsmSync} from '@/domain/osmLink';
+import type {OsmSync} from '@/domain/osmLink';
 import {isOperation, type PendingAction} from '@/offline/queue/pendingAction';
 
 type ServerContribution = ContributionList['items'][number];
@@ -157,48 +157,4 @@ export function findOsmSync(
   const {osmSyncState: state, osmSyncReason: reason = null} = item.record;
   const isIrrelevant = state === 'not_requested' && linkState === 'unavailable';
   return !state || state === 'synced' || isIrrelevant ? null : {state, reason};
-}
-
-export type MenuAction =
-  'view' | 'edit' | 'retag' | 'pushToOsm' | 'discard' | 'delete';
-
-/** The server refuses changes to a record with one of these statuses. */
-const READ_ONLY_STATUSES: (ContributionStatus | null)[] = [
-  'hidden',
-  'removed',
-  'resolved',
-  'rejected',
-];
-
-export function listMenuActions(
-  item: ContributionItem,
-  linkState: OsmLinkState | undefined,
-): MenuAction[] {
-  const {kind, queuedActions, serverStatus} = item;
-  if (queuedActions.some(action => isOperation(action, 'delete'))) {
-    return ['discard'];
-  }
-  const failedAction = findFailedAction(item);
-  const isBlocked = failedAction?.lastError?.code === 'dependency_failed';
-  const isIncomplete = item.kind === 'report' && !item.record.reason;
-  const isEditable =
-    !isBlocked && !isIncomplete && !READ_ONLY_STATUSES.includes(serverStatus);
-  const osmSync = findOsmSync(item, linkState);
-  const availability: Record<MenuAction, boolean> = {
-    view:
-      !isBlocked &&
-      serverStatus !== 'hidden' &&
-      failedAction?.type !== 'place.create',
-    edit: isEditable && kind !== 'photo',
-    retag: isEditable && kind === 'photo',
-    pushToOsm:
-      linkState === 'linked' &&
-      osmSync !== null &&
-      !isPushRequested(osmSync.state),
-    discard: queuedActions.length > 0,
-    delete: !isUnsentRecord(item),
-  };
-  return (Object.keys(availability) as MenuAction[]).filter(
-    action => availability[action],
-  );
 }

@@ -1,6 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
+import {useAtomValue} from 'jotai';
 import {useState} from 'react';
 
+import {accountIdAtom} from '@/atoms/session';
 import {ScreenLayout} from '@/components/ScreenLayout';
 
 import {ContributionRow} from './components/ContributionRow';
@@ -13,7 +15,11 @@ import {ListStatusSection} from './sections/ListStatusSection';
 import {type ContributionFilter, useContributions} from './useContributions';
 
 export function ContributeScreen() {
-  const [filter, setFilter] = useState<ContributionFilter>('all');
+  const isSignedIn = useAtomValue(accountIdAtom) !== null;
+  const [selectedFilter, setSelectedFilter] =
+    useState<ContributionFilter>('all');
+  // An expired session shows its queue without the filter chips.
+  const filter = isSignedIn ? selectedFilter : 'all';
   const [selection, setSelection] = useState<{
     id: string;
     sheetName: SheetName;
@@ -46,7 +52,7 @@ export function ContributeScreen() {
           />
         )}
         ListHeaderComponent={
-          <HeaderSection filter={filter} onFilterChange={setFilter} />
+          <HeaderSection filter={filter} onFilterChange={setSelectedFilter} />
         }
         ListFooterComponent={
           <ListStatusSection filter={filter} contributions={contributions} />

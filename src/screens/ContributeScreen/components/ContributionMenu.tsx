@@ -13,11 +13,8 @@ import {OptionSheet} from '@/components/OptionSheet';
 import {isPushRequested} from '@/domain/osmLink';
 import {formatPlaceName} from '@/i18n/placeText';
 
-import {
-  type ContributionItem,
-  listMenuActions,
-  type MenuAction,
-} from '../contributionItems';
+import type {ContributionItem} from '../contributionItems';
+import {listMenuActions, type MenuAction} from '../menuActions';
 
 const ICONS = {
   view: MapPin,
