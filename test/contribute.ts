@@ -1,10 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-
 import type {PlaceDetail} from '@/api/generated';
 import {ActionQueue} from '@/offline/queue/ActionQueue';
 
 import type {FakeServices} from './fakeServices';
 import {fixtureAccounts} from './fixtures/accounts';
+import {pressButton} from './pressButton';
 import {createOnboardedServices, renderApp} from './renderApp';
 import {storeSession} from './storeSession';
 
@@ -24,16 +23,9 @@ export function readStoredQueue(services: FakeServices) {
   return new ActionQueue(services, fixtureAccounts.contributor.id);
 }
 
-export async function pressControl(
-  role: 'button' | 'radio' | 'checkbox',
-  name: string | RegExp,
-) {
-  await fireEvent.press(await screen.findByRole(role, {name}));
-}
-
 export async function openContributeTab(services: FakeServices) {
   await renderApp(services);
-  await pressControl('button', 'Contribute');
+  await pressButton('Contribute');
   return services;
 }
 

@@ -25,7 +25,7 @@ const PENALTIES_M: Partial<Record<CategoryKey, number>> = {
   bench: 500,
 };
 
-export type MeasureReason =
+type MeasureReason =
   'disputed' | 'questioned' | 'unmeasured' | 'incomplete' | 'outdated';
 
 export type MeasureCandidate = {

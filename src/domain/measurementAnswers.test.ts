@@ -31,6 +31,20 @@ it.each([
   expect(results).toEqual([null, min, max, null]);
 });
 
+it('parses every unanswered question as null', () => {
+  expect(parseAnswers(createAnswers())).toEqual({
+    doorWidthCm: null,
+    stepHeightCm: null,
+    hasRamp: null,
+    hasPortableRamp: false,
+    toiletAccessible: null,
+    toiletDoorCm: null,
+    bayWidthCm: null,
+    bayLengthCm: null,
+    entranceNote: null,
+  });
+});
+
 it('stores a portable ramp with hasRamp false', () => {
   expect(parseAnswers({...createAnswers(), hasRamp: 'portable'})).toMatchObject(
     {

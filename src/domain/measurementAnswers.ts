@@ -23,7 +23,7 @@ export const questionSchema = answersSchema.keyof().exclude(['entranceNote']);
 export type Answers = z.infer<typeof answersSchema>;
 export type AnswerField = keyof Answers;
 export type Question = z.infer<typeof questionSchema>;
-export type ChoiceQuestion = 'hasRamp' | 'toiletAccessible';
+type ChoiceQuestion = 'hasRamp' | 'toiletAccessible';
 export type LengthQuestion = Exclude<Question, ChoiceQuestion>;
 
 export const MAX_NOTE_LENGTH =

@@ -15,7 +15,7 @@ export const weeklyHoursSchema = z.object({
   periods: z.array(hoursPeriodSchema),
 });
 
-export type HoursPeriod = z.infer<typeof hoursPeriodSchema>;
+type HoursPeriod = z.infer<typeof hoursPeriodSchema>;
 export type WeeklyHours = z.infer<typeof weeklyHoursSchema>;
 
 const WEEKDAY_CODES = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];

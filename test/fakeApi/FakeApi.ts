@@ -50,6 +50,15 @@ export class FakeApi {
     createHandlers => createHandlers(this.database),
   );
 
+  /** Sets interceptRequest, so that each matching request fails with error. */
+  failRequests(method: string, pathname: string, error: Error): void {
+    this.interceptRequest = request => {
+      if (request.method === method && request.url.pathname === pathname) {
+        throw error;
+      }
+    };
+  }
+
   async handleRequest(request: FakeRequest): Promise<FakeResponse> {
     this.requests.push(request);
     try {

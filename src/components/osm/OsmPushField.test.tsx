@@ -3,14 +3,10 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import type {OsmLinkRead} from '@/api/generated';
 import {isOsmPushEnabledAtom, osmLinkAtom} from '@/atoms/osmLink';
 import {createAppStore} from '@/atoms/services';
+import {enterText, pressButtons} from '@test/controls';
 import type {FakeServices} from '@test/fakeServices';
 import {createPlace} from '@test/fixtures/places';
-import {
-  enterText,
-  openMeasure,
-  pressButtons,
-  saveMeasurement,
-} from '@test/measure';
+import {openMeasure, saveMeasurement} from '@test/measure';
 import {createServicesWithLink, setLinkState} from '@test/osm';
 
 const SWITCH_NAME = /^Also save to OpenStreetMap/;

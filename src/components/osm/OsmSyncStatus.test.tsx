@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import type {OsmLinkState, OsmSyncReason, OsmSyncState} from '@/api/generated';
 import {openContributeTab} from '@test/contribute';
-import {pressButtons} from '@test/measure';
+import {pressButtons} from '@test/controls';
 import {
   createServicesWithLink,
   insertMeasurement,
@@ -11,7 +11,7 @@ import {
 
 const POLL_TIMEOUT_MS = 15_000;
 
-async function openWithMeasurement(
+async function openTabWithMeasurement(
   linkState: OsmLinkState,
   state: OsmSyncState,
   reason?: OsmSyncReason,
@@ -23,7 +23,7 @@ async function openWithMeasurement(
 }
 
 it('polls a pending measurement until it is synced', async () => {
-  const {measurement} = await openWithMeasurement('linked', 'pending');
+  const {measurement} = await openTabWithMeasurement('linked', 'pending');
   await screen.findByText('On its way to OpenStreetMap');
 
   measurement.osmSyncState = 'synced';
@@ -38,7 +38,7 @@ it('polls a pending measurement until it is synced', async () => {
 });
 
 it('explains an excluded measurement without a failure or Retry', async () => {
-  await openWithMeasurement('linked', 'excluded', 'superseded');
+  await openTabWithMeasurement('linked', 'excluded', 'superseded');
 
   await screen.findByText('A newer measurement has replaced this one.');
 
@@ -46,7 +46,7 @@ it('explains an excluded measurement without a failure or Retry', async () => {
 });
 
 it('retries a failed push', async () => {
-  await openWithMeasurement('linked', 'failed', 'osm_unavailable');
+  await openTabWithMeasurement('linked', 'failed', 'osm_unavailable');
   await screen.findByText('We couldn’t reach OpenStreetMap.');
 
   await pressButtons(/^Retry sending to OpenStreetMap/);
@@ -57,7 +57,7 @@ it('retries a failed push', async () => {
 });
 
 it('opens the link screen for a push that failed with link_revoked', async () => {
-  await openWithMeasurement('revoked', 'failed', 'link_revoked');
+  await openTabWithMeasurement('revoked', 'failed', 'link_revoked');
 
   await pressButtons(/^Link again to send/);
 
@@ -67,7 +67,11 @@ it('opens the link screen for a push that failed with link_revoked', async () =>
 });
 
 it('offers to link again when Retry is refused with osm_not_linked', async () => {
-  const {services} = await openWithMeasurement('linked', 'failed', 'rejected');
+  const {services} = await openTabWithMeasurement(
+    'linked',
+    'failed',
+    'rejected',
+  );
   services.fakeApi.interceptRequest = ({url}) => {
     if (url.pathname.endsWith('/push')) {
       setLinkState(services, 'revoked');
@@ -80,7 +84,7 @@ it('offers to link again when Retry is refused with osm_not_linked', async () =>
 });
 
 it('sends a declined measurement from its menu', async () => {
-  await openWithMeasurement('linked', 'declined');
+  await openTabWithMeasurement('linked', 'declined');
 
   await pressButtons(/Rolvia only/, 'Send to OpenStreetMap', 'Send');
 
@@ -90,7 +94,7 @@ it('sends a declined measurement from its menu', async () => {
 });
 
 it('says that the edit of a synced measurement is public', async () => {
-  await openWithMeasurement('linked', 'synced');
+  await openTabWithMeasurement('linked', 'synced');
 
   await pressButtons(/also on OpenStreetMap/, 'Edit');
 
@@ -98,7 +102,7 @@ it('says that the edit of a synced measurement is public', async () => {
 });
 
 it('does not mention OSM while linking is unavailable', async () => {
-  await openWithMeasurement('unavailable', 'not_requested');
+  await openTabWithMeasurement('unavailable', 'not_requested');
 
   await screen.findByText('Published');
 

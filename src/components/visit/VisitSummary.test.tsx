@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import type {PlaceDetail} from '@/api/generated';
+import {enterText, pressButtons} from '@test/controls';
 import {setRouteFactory} from '@test/fakeApi/routeHandlers';
 import {createRoute, createWarning} from '@test/fixtures/routes';
 import {
@@ -11,7 +12,6 @@ import {
   PARKING_PROFILE,
   SUITABLE_BAY,
 } from '@test/fixtures/visit';
-import {enterText, pressButtons} from '@test/measure';
 import {createOnboardedServices, renderApp} from '@test/renderApp';
 import {storeSession} from '@test/storeSession';
 

@@ -45,6 +45,17 @@ it('restores the actions in order, whatever the order of the storage keys', () =
   );
 });
 
+it('restores the delivery state of an action', () => {
+  const {services, queue, actionId} = createQueueWithNewPlace();
+  const state = {status: 'failed', mayBeApplied: true} as const;
+
+  queue.updateDeliveryState(actionId, state);
+
+  expect(new ActionQueue(services, 'account').listActions()).toMatchObject([
+    state,
+  ]);
+});
+
 it('restores no action of another account', () => {
   const {services} = createQueueWithNewPlace();
 

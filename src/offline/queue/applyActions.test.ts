@@ -1,7 +1,7 @@
+import {createPendingActions} from '@test/createPendingActions';
 import {createFakeServices} from '@test/fakeServices';
 import {
   createMeasurementInput,
-  createPendingActions,
   createPhotoInput,
   createPlaceInput,
   createRenameInput,
@@ -9,37 +9,8 @@ import {
 import {createPlace, fixturePlaces} from '@test/fixtures/places';
 
 import {applyActionsToPlace, applyActionsToPlaces} from './applyActions';
-import {applyMeasurement} from './applyMeasurement';
 
 const place = fixturePlaces.accessible;
-const current = place.currentMeasurement;
-const LATER_TIME = '2030-01-01T00:00:00Z';
-
-describe('applyMeasurement', () => {
-  it('keeps the entrance when only the toilet is measured', () => {
-    expect(
-      applyMeasurement(current, LATER_TIME, {toiletAccessible: false}),
-    ).toMatchObject({doorWidthCm: 78, toiletAccessible: false});
-  });
-
-  it('does not mix the values of one group', () => {
-    expect(
-      applyMeasurement(current, LATER_TIME, {stepHeightCm: 0}),
-    ).toMatchObject({doorWidthCm: null, stepHeightCm: 0});
-  });
-
-  it('ignores a measurement that is older than the current one', () => {
-    expect(
-      applyMeasurement(current, '2020-01-01T00:00:00Z', {doorWidthCm: 60}),
-    ).toEqual(current);
-  });
-
-  it('makes a group unknown when its current measurement is deleted', () => {
-    expect(
-      applyMeasurement(current, current.entrance!.measuredAt, {}),
-    ).toMatchObject({doorWidthCm: null, entrance: null});
-  });
-});
 
 describe('applyActionsToPlaces', () => {
   it('adds a pending place with its pending measurement', () => {

@@ -27,14 +27,6 @@ beforeEach(async () => {
 
 afterEach(() => app.stopSender());
 
-function failRequests(pathname: string, error: Error) {
-  services.fakeApi.interceptRequest = ({url}) => {
-    if (url.pathname === pathname) {
-      throw error;
-    }
-  };
-}
-
 function listRequestPaths() {
   return services.fakeApi.requests.map(({url}) => url.pathname);
 }
@@ -71,7 +63,7 @@ it.each([
   ['503', new FakeApiError(503, 'storage_unavailable')],
   ['no response', new AxiosError('Network Error', AxiosError.ERR_NETWORK)],
 ])('keeps the file of a photo whose upload gets %s', async (_name, error) => {
-  failRequests('/photos', error);
+  services.fakeApi.failRequests('POST', '/photos', error);
 
   app.queue.enqueueAction(createPhotoInput(services, place));
   await jest.advanceTimersByTimeAsync(HOUR_MS);
@@ -93,7 +85,8 @@ it('sends an action once storage is no longer full', async () => {
 });
 
 it('does not count an unreachable server as an attempt', async () => {
-  failRequests(
+  services.fakeApi.failRequests(
+    'POST',
     '/reports',
     new AxiosError('Network Error', AxiosError.ERR_NETWORK),
   );
@@ -111,7 +104,7 @@ it.each([
   ['a timeout', new AxiosError('timeout', AxiosError.ECONNABORTED), 5],
   ['422', new FakeApiError(422, 'validation_error'), 1],
 ])('fails an action after %s', async (_name, error, expectedRequestCount) => {
-  failRequests('/reports', error);
+  services.fakeApi.failRequests('POST', '/reports', error);
 
   app.queue.enqueueAction(createReportInput(place));
   await jest.advanceTimersByTimeAsync(HOUR_MS);
@@ -121,7 +114,11 @@ it.each([
 });
 
 it('blocks later actions during a backoff', async () => {
-  failRequests('/reports', new FakeApiError(503, 'database_unavailable'));
+  services.fakeApi.failRequests(
+    'POST',
+    '/reports',
+    new FakeApiError(503, 'database_unavailable'),
+  );
 
   app.queue.enqueueAction(createReportInput(place));
   app.queue.enqueueAction(createMeasurementInput(place));
@@ -131,7 +128,8 @@ it('blocks later actions during a backoff', async () => {
 });
 
 it('waits for Retry-After on 429', async () => {
-  failRequests(
+  services.fakeApi.failRequests(
+    'POST',
     '/reports',
     new FakeApiError(429, 'rate_limited', {'retry-after': '600'}),
   );
@@ -143,7 +141,11 @@ it('waits for Retry-After on 429', async () => {
 });
 
 it('keeps an action pending on 401', async () => {
-  failRequests('/reports', new FakeApiError(401, 'invalid_token'));
+  services.fakeApi.failRequests(
+    'POST',
+    '/reports',
+    new FakeApiError(401, 'invalid_token'),
+  );
 
   app.queue.enqueueAction(createReportInput(place));
   await jest.advanceTimersByTimeAsync(HOUR_MS);
@@ -167,7 +169,7 @@ it.each([
 ])(
   'sends the action behind %s at once',
   async (_name, error, expectedStatus) => {
-    failRequests('/photos', error);
+    services.fakeApi.failRequests('POST', '/photos', error);
 
     app.queue.enqueueAction(createPhotoInput(services, place));
     app.queue.enqueueAction(createMeasurementInput(place));

@@ -1,5 +1,6 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
+import {selectOption} from '@test/controls';
 import {FakeApiError} from '@test/fakeApi/handler';
 import {createPlace} from '@test/fixtures/places';
 import {openPlaceDetail} from '@test/openPlace';
@@ -25,7 +26,7 @@ async function openAddPhotos(libraryCount = 1) {
 it('uploads a camera photo with the chosen tag', async () => {
   const {fakeApi} = await openAddPhotos();
   await pressButton('Take photo');
-  await fireEvent.press(await screen.findByRole('radio', {name: 'Toilet'}));
+  await selectOption('Toilet');
 
   await pressButton('Upload 1 photo');
 
@@ -85,7 +86,7 @@ it('names the cause when a file cannot be copied', async () => {
 it('uploads a photo that was chosen and tagged before a restart', async () => {
   const services = await openAddPhotos();
   await pressButton('Take photo');
-  await fireEvent.press(await screen.findByRole('radio', {name: 'Toilet'}));
+  await selectOption('Toilet');
   await screen.unmount();
   await openPlaceDetail(structuredClone(place), services);
   await pressButton('Add photos');

@@ -1,10 +1,7 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
-import {
-  createContributorServices,
-  openContributeTab,
-  pressControl,
-} from '@test/contribute';
+import {createContributorServices, openContributeTab} from '@test/contribute';
+import {enterText, selectOption} from '@test/controls';
 import {moveMap} from '@test/FakeMapView';
 import type {FakeServices} from '@test/fakeServices';
 import {pressButton} from '@test/pressButton';
@@ -17,14 +14,14 @@ async function fillFormWithPhoto() {
   await moveMap({center: POSITION});
   await pressButton('Use this spot');
   await pressButton('Take photo');
-  await pressControl('radio', 'Interior');
+  await selectOption('Interior');
   await pressButton(/^Category/);
-  await pressControl('radio', 'Restaurant');
-  await fireEvent.changeText(screen.getByLabelText('Name'), 'Chez Test');
+  await selectOption('Restaurant');
+  await enterText('Name', 'Chez Test');
   return services;
 }
 
-async function reopenAfterRestart(services: FakeServices) {
+async function reopenFormAfterRestart(services: FakeServices) {
   await screen.unmount();
   await openContributeTab(services);
   await pressButton('Add a place');
@@ -33,7 +30,7 @@ async function reopenAfterRestart(services: FakeServices) {
 it('sends the pin, the fields and the photo that were entered before a restart', async () => {
   const services = await fillFormWithPhoto();
   const {database} = services.fakeApi;
-  await reopenAfterRestart(services);
+  await reopenFormAfterRestart(services);
   await screen.findByRole('button', {name: 'Save and measure', busy: false});
 
   await pressButton('Save and measure');
@@ -51,7 +48,7 @@ it('restores the pin when the app is killed while the camera is open', async () 
   await pressButton('Use this spot');
   await pressButton('Take photo');
 
-  await reopenAfterRestart(services);
+  await reopenFormAfterRestart(services);
 
   expect(await screen.findByText('Pin on the map')).toBeOnTheScreen();
 });
@@ -61,7 +58,7 @@ it('starts at the pin after a save', async () => {
   await pressButton('Save and measure');
   await screen.findByText('How wide is the door?');
 
-  await reopenAfterRestart(services);
+  await reopenFormAfterRestart(services);
 
   expect(await screen.findByText('Use this spot')).toBeOnTheScreen();
 });

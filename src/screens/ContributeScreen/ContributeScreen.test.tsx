@@ -1,12 +1,12 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import type {ActionInput} from '@/offline/queue/pendingAction';
 import {
   createContributorServices,
   openContributeTab,
-  pressControl,
   readStoredQueue,
 } from '@test/contribute';
+import {enterText, selectOption} from '@test/controls';
 import {FAKE_PAGE_SIZE} from '@test/fakeApi/contributionHandlers';
 import {FakeApiError} from '@test/fakeApi/handler';
 import type {FakeServices} from '@test/fakeServices';
@@ -18,6 +18,7 @@ import {
   createReportInput,
 } from '@test/fixtures/actions';
 import {createPlace} from '@test/fixtures/places';
+import {pressButton} from '@test/pressButton';
 import {createOnboardedServices} from '@test/renderApp';
 import {storeSession} from '@test/storeSession';
 
@@ -28,7 +29,7 @@ beforeEach(async () => {
   services = await createContributorServices(ownPlace);
 });
 
-async function openWithActions(...inputs: ActionInput[]) {
+async function openTabWithActions(...inputs: ActionInput[]) {
   const queue = readStoredQueue(services);
   inputs.forEach(input => queue.enqueueAction(input));
   await openContributeTab(services);
@@ -38,23 +39,14 @@ function findRow(name: RegExp) {
   return screen.findByRole('button', {name});
 }
 
-function failRequests(
-  method: string,
-  path: string,
-  status: number,
-  code: string,
-) {
-  services.fakeApi.interceptRequest = request => {
-    if (request.method === method && request.url.pathname === path) {
-      throw new FakeApiError(status, code);
-    }
-  };
-}
-
-async function openWithFailedPlace() {
+async function openTabWithFailedPlace() {
   const input = createPlaceInput();
-  failRequests('POST', '/places', 403, 'account_suspended');
-  await openWithActions(input, createMeasurementInput(input.place));
+  services.fakeApi.failRequests(
+    'POST',
+    '/places',
+    new FakeApiError(403, 'account_suspended'),
+  );
+  await openTabWithActions(input, createMeasurementInput(input.place));
   await findRow(/New place.*Not sent/);
   services.fakeApi.interceptRequest = null;
 }
@@ -62,7 +54,7 @@ async function openWithFailedPlace() {
 it('offers a visitor the sign-in', async () => {
   await openContributeTab(createOnboardedServices());
 
-  await pressControl('button', 'Sign in');
+  await pressButton('Sign in');
 
   expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
 });
@@ -85,13 +77,13 @@ it.each([
 );
 
 it('filters by kind, with a count on each chip', async () => {
-  await openWithActions(
+  await openTabWithActions(
     createMeasurementInput(ownPlace),
     createReportInput(ownPlace),
   );
   await findRow(/With a moderator/);
 
-  await pressControl('radio', 'Measurements 1');
+  await selectOption('Measurements 1');
 
   expect(
     await findRow(/Door 78 cm, step 2 cm · today, Published/),
@@ -110,20 +102,28 @@ it('loads the next page at the end of the list', async () => {
 });
 
 it('loads the list on Retry', async () => {
-  failRequests('GET', '/contributions', 500, 'internal_error');
-  await openWithActions();
+  services.fakeApi.failRequests(
+    'GET',
+    '/contributions',
+    new FakeApiError(500, 'internal_error'),
+  );
+  await openTabWithActions();
   await screen.findByText('This didn’t load');
   services.fakeApi.interceptRequest = null;
 
-  await pressControl('button', 'Retry');
+  await pressButton('Retry');
 
   expect(await findRow(/^Maison Orla, New place/)).toBeOnTheScreen();
 });
 
 it('keeps a sent row while the list cannot be fetched', async () => {
   services.network.setConnectivity('offline');
-  failRequests('GET', '/contributions', 500, 'internal_error');
-  await openWithActions(createPlaceInput());
+  services.fakeApi.failRequests(
+    'GET',
+    '/contributions',
+    new FakeApiError(500, 'internal_error'),
+  );
+  await openTabWithActions(createPlaceInput());
   await findRow(/^Café Lumen.*Waiting for a connection/);
 
   await act(async () => services.network.setConnectivity('online'));
@@ -131,17 +131,17 @@ it('keeps a sent row while the list cannot be fetched', async () => {
   expect(await findRow(/^Café Lumen.*Published/)).toBeOnTheScreen();
 });
 
-it('gives the reason for a failed item and for its dependant', async () => {
-  await openWithFailedPlace();
+it('gives the reason for a failed item and for its dependent', async () => {
+  await openTabWithFailedPlace();
 
   expect(screen.getByText(/suspended this account/)).toBeOnTheScreen();
   expect(screen.getByText(/has to be sent first/)).toBeOnTheScreen();
 });
 
 it('sends a failed place and its measurement on Retry', async () => {
-  await openWithFailedPlace();
+  await openTabWithFailedPlace();
 
-  await pressControl('button', /^Retry: Café Lumen, New place/);
+  await pressButton(/^Retry: Café Lumen, New place/);
 
   await waitFor(() =>
     expect(services.fakeApi.database.measurements).toHaveLength(1),
@@ -149,21 +149,21 @@ it('sends a failed place and its measurement on Retry', async () => {
 });
 
 it('discards a failed place with its measurement after a confirmation', async () => {
-  await openWithFailedPlace();
+  await openTabWithFailedPlace();
 
-  await pressControl('button', /^Discard: Café Lumen, New place/);
-  await pressControl('button', 'Discard');
+  await pressButton(/^Discard: Café Lumen, New place/);
+  await pressButton('Discard');
 
   expect(readStoredQueue(services).listActions()).toEqual([]);
 });
 
 it('sends a failed place again once it is edited', async () => {
-  await openWithFailedPlace();
-  await pressControl('button', /New place.*Not sent/);
-  await pressControl('button', 'Edit');
+  await openTabWithFailedPlace();
+  await pressButton(/New place.*Not sent/);
+  await pressButton('Edit');
 
-  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Lumen');
-  await pressControl('button', 'Save changes');
+  await enterText('Name', 'Lumen');
+  await pressButton('Save changes');
 
   await waitFor(() =>
     expect(services.fakeApi.database.places.at(-1)?.name).toBe('Lumen'),
@@ -174,7 +174,7 @@ it('keeps the queue visible when the session expires', async () => {
   services.fakeApi.database.accountsByAccessToken.clear();
   services.fakeApi.database.accountsByRefreshToken.clear();
 
-  await openWithActions(createPlaceInput());
+  await openTabWithActions(createPlaceInput());
 
   expect(
     await findRow(/^Café Lumen.*Waiting for you to sign in/),
@@ -183,8 +183,8 @@ it('keeps the queue visible when the session expires', async () => {
 
 it('ignores the filter once the session has expired', async () => {
   services.network.setConnectivity('offline');
-  await openWithActions(createPlaceInput());
-  await pressControl('radio', 'Photos');
+  await openTabWithActions(createPlaceInput());
+  await selectOption('Photos');
   services.fakeApi.database.accountsByAccessToken.clear();
   services.fakeApi.database.accountsByRefreshToken.clear();
 
@@ -194,12 +194,12 @@ it('ignores the filter once the session has expired', async () => {
 });
 
 it('deletes a published measurement after a confirmation', async () => {
-  await openWithActions(createMeasurementInput(ownPlace));
-  await pressControl('button', /Door 78 cm.*Published/);
+  await openTabWithActions(createMeasurementInput(ownPlace));
+  await pressButton(/Door 78 cm.*Published/);
 
-  await pressControl('button', 'Delete');
+  await pressButton('Delete');
   await screen.findByText('Delete this measurement?');
-  await pressControl('button', 'Delete');
+  await pressButton('Delete');
 
   await waitFor(() =>
     expect(services.fakeApi.database.measurements).toEqual([]),
@@ -207,11 +207,11 @@ it('deletes a published measurement after a confirmation', async () => {
 });
 
 it("changes a photo's tag", async () => {
-  await openWithActions(createPhotoInput(services, ownPlace));
-  await pressControl('button', /Entrance photo.*Published/);
+  await openTabWithActions(createPhotoInput(services, ownPlace));
+  await pressButton(/Entrance photo.*Published/);
 
-  await pressControl('button', 'Change what it shows');
-  await pressControl('radio', 'Toilet');
+  await pressButton('Change what it shows');
+  await selectOption('Toilet');
 
   await waitFor(() =>
     expect(services.fakeApi.database.photos).toMatchObject([{tag: 'toilet'}]),
@@ -219,10 +219,10 @@ it("changes a photo's tag", async () => {
 });
 
 it('opens a measurement in Measure with its values', async () => {
-  await openWithActions(createMeasurementInput(ownPlace));
-  await pressControl('button', /Door 78 cm.*Published/);
+  await openTabWithActions(createMeasurementInput(ownPlace));
+  await pressButton(/Door 78 cm.*Published/);
 
-  await pressControl('button', 'Edit');
+  await pressButton('Edit');
 
   expect(await findRow(/^Door width, 78 cm/)).toBeOnTheScreen();
 });

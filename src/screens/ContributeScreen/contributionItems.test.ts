@@ -1,7 +1,7 @@
 import type {ContributionList} from '@/api/generated';
+import {createPendingActions} from '@test/createPendingActions';
 import {
   createMeasurementInput,
-  createPendingActions,
   createRenameInput,
   createReportInput,
 } from '@test/fixtures/actions';

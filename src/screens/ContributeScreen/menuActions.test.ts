@@ -1,9 +1,7 @@
 import type {ContributionStatus} from '@/api/generated';
 import type {PendingAction} from '@/offline/queue/pendingAction';
-import {
-  createMeasurementInput,
-  createPendingActions,
-} from '@test/fixtures/actions';
+import {createPendingActions} from '@test/createPendingActions';
+import {createMeasurementInput} from '@test/fixtures/actions';
 import {fixturePlaces} from '@test/fixtures/places';
 
 import {listMenuActions} from './menuActions';

@@ -1,14 +1,10 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
 
 import {getCategoryId} from '@/domain/categories';
+import {enterText, pressButtons, selectOption} from '@test/controls';
 import {createCurrentMeasurement, createPlace} from '@test/fixtures/places';
-import {
-  enterText,
-  openMeasure,
-  pressButtons,
-  saveMeasurement,
-} from '@test/measure';
+import {openMeasure, saveMeasurement} from '@test/measure';
 import {openPlaceSheet} from '@test/openPlace';
 import {createOnboardedServices} from '@test/renderApp';
 import {storeSession} from '@test/storeSession';
@@ -24,10 +20,6 @@ function createMeasuredPlace() {
       stepHeightCm: 14,
     }),
   });
-}
-
-async function selectOption(name: string) {
-  await fireEvent.press(screen.getByRole('radio', {name}));
 }
 
 it('saves a door and a step in 6 taps from the Place sheet', async () => {

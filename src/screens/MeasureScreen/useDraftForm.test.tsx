@@ -3,15 +3,11 @@ import {BackHandler} from 'react-native';
 
 import {createAppStore} from '@/atoms/services';
 import {endSessionAtom} from '@/atoms/session';
+import {enterText, pressButtons} from '@test/controls';
 import {FIXTURE_PASSWORD} from '@test/fakeApi/accountHandlers';
 import {fixtureAccounts} from '@test/fixtures/accounts';
 import {createCurrentMeasurement, createPlace} from '@test/fixtures/places';
-import {
-  enterText,
-  openMeasure,
-  pressButtons,
-  saveMeasurement,
-} from '@test/measure';
+import {openMeasure, saveMeasurement} from '@test/measure';
 import {openPlaceSheet} from '@test/openPlace';
 
 const START_TIME = '2027-01-08T11:00:00Z';

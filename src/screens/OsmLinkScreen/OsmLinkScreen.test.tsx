@@ -1,10 +1,10 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {listRequestBodies} from '@test/contribute';
+import {pressButtons} from '@test/controls';
 import {FakeApiError} from '@test/fakeApi/handler';
 import {FAKE_AUTHORIZE_URL} from '@test/fakeApi/osmHandlers';
 import type {FakeServices} from '@test/fakeServices';
-import {pressButtons} from '@test/measure';
 import {
   createServicesWithLink,
   insertMeasurement,
@@ -20,22 +20,9 @@ async function openLinkScreen(services: FakeServices) {
   return services;
 }
 
-async function launchWithUrl(services: FakeServices, url = REDIRECT_URL) {
+async function launchAppWithUrl(services: FakeServices, url = REDIRECT_URL) {
   services.links.getLaunchUrl.mockResolvedValue(url);
   return renderApp(services);
-}
-
-function failLinkRequests(
-  {fakeApi}: FakeServices,
-  method: string,
-  status: number,
-  code: string,
-) {
-  fakeApi.interceptRequest = request => {
-    if (request.method === method && request.url.pathname === '/osm/link') {
-      throw new FakeApiError(status, code);
-    }
-  };
 }
 
 it('asks a visitor to sign in', async () => {
@@ -77,7 +64,7 @@ it.each([
 });
 
 it('completes a launch URL once, also after a restart', async () => {
-  const services = await launchWithUrl(
+  const services = await launchAppWithUrl(
     await createServicesWithLink('not_linked'),
   );
   await screen.findByText('Linked as TestMapper');
@@ -96,7 +83,7 @@ it.each([
   ['access_denied', /didn’t give Rolvia access/],
   ['server_error', /can’t reach OpenStreetMap/],
 ])('explains the redirect error %s', async (error, expectedText) => {
-  await launchWithUrl(
+  await launchAppWithUrl(
     await createServicesWithLink('not_linked'),
     `rolvia://osm-link?error=${error}&state=s1`,
   );
@@ -110,9 +97,13 @@ it.each([
   ['osm_account_restricted', /can’t edit/],
 ])('explains the completion error %s', async (code, expectedText) => {
   const services = await createServicesWithLink('not_linked');
-  failLinkRequests(services, 'POST', 422, code);
+  services.fakeApi.failRequests(
+    'POST',
+    '/osm/link',
+    new FakeApiError(422, code),
+  );
 
-  await launchWithUrl(services);
+  await launchAppWithUrl(services);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
@@ -126,7 +117,7 @@ it('shows the link when only the response of the completion is lost', async () =
     }
   };
 
-  await launchWithUrl(services);
+  await launchAppWithUrl(services);
 
   expect(await screen.findByText('Linked as TestMapper')).toBeOnTheScreen();
 });
@@ -134,7 +125,7 @@ it('shows the link when only the response of the completion is lost', async () =
 it('sends earlier measurements only after a confirmation', async () => {
   const services = await createServicesWithLink('not_linked');
   const measurement = insertMeasurement(services, 'not_requested');
-  await launchWithUrl(services);
+  await launchAppWithUrl(services);
 
   await pressButtons('Send to OpenStreetMap');
   expect(measurement.osmSyncState).toBe('not_requested');
@@ -158,7 +149,11 @@ it.each(['linked', 'revoked'] as const)(
 
 it('shows a failed unlink in the sheet', async () => {
   const services = await openLinkScreen(await createServicesWithLink('linked'));
-  failLinkRequests(services, 'DELETE', 500, 'internal_error');
+  services.fakeApi.failRequests(
+    'DELETE',
+    '/osm/link',
+    new FakeApiError(500, 'internal_error'),
+  );
 
   await pressButtons('Unlink account', 'Unlink');
 
@@ -167,7 +162,11 @@ it('shows a failed unlink in the sheet', async () => {
 
 it('loads the link on Retry after an error', async () => {
   const services = await createServicesWithLink('linked');
-  failLinkRequests(services, 'GET', 500, 'internal_error');
+  services.fakeApi.failRequests(
+    'GET',
+    '/osm/link',
+    new FakeApiError(500, 'internal_error'),
+  );
   await openLinkScreen(services);
   await screen.findByText('This didn’t load');
   services.fakeApi.interceptRequest = null;

@@ -6,6 +6,7 @@ import {
   openContributeTab,
   readStoredQueue,
 } from '@test/contribute';
+import {enterText, selectOption} from '@test/controls';
 import {fixtureAccounts} from '@test/fixtures/accounts';
 import {createReportInput} from '@test/fixtures/actions';
 import {createPlaceWithPhotos} from '@test/fixtures/photos';
@@ -16,6 +17,8 @@ import {createOnboardedServices} from '@test/renderApp';
 import {storeSession} from '@test/storeSession';
 
 jest.useFakeTimers();
+
+const NOTE_LABEL = 'Note (optional)';
 
 async function openReportForm() {
   const services = await storeSession(createOnboardedServices());
@@ -31,18 +34,10 @@ async function openReportForm() {
   return services;
 }
 
-async function selectOption(name: RegExp) {
-  await fireEvent.press(await screen.findByRole('radio', {name}));
-}
-
-function typeNote(text: string) {
-  return fireEvent.changeText(screen.getByLabelText('Note (optional)'), text);
-}
-
 it('sends the reason and the trimmed note', async () => {
   const {fakeApi} = await openReportForm();
   await selectOption(/^Wrong measurement/);
-  await typeNote(' Two steps ');
+  await enterText(NOTE_LABEL, ' Two steps ');
 
   await pressButton('Send report');
 
@@ -55,7 +50,7 @@ it('sends the reason and the trimmed note', async () => {
 it('restores the reason and the note after a restart', async () => {
   const services = await openReportForm();
   await selectOption(/^Wrong measurement/);
-  await typeNote('Two steps');
+  await enterText(NOTE_LABEL, 'Two steps');
 
   await screen.unmount();
   await openPlaceDetail(services.fakeApi.database.places[0]!, services);
@@ -88,14 +83,14 @@ it('requires a reason', async () => {
 it('names the limit for a note of 501 characters', async () => {
   await openReportForm();
 
-  await typeNote('a'.repeat(501));
+  await enterText(NOTE_LABEL, 'a'.repeat(501));
 
   expect(
     await screen.findByText('Shorten the note to 500 characters. It has 501.'),
   ).toBeOnTheScreen();
 });
 
-it('requires the photo for inappropriate_photo', async () => {
+it('sends inappropriate_photo only with a chosen photo', async () => {
   const {fakeApi} = await openReportForm();
   await selectOption(/^Inappropriate photo/);
   await pressButton('Send report');
