@@ -1,4 +1,4 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {isDefaultProfileAtom, profileAtom} from '@/atoms/profile';
 import {createAppStore} from '@/atoms/services';
@@ -10,10 +10,12 @@ function findMapTab() {
   return screen.findByRole('button', {name: 'Map', selected: true});
 }
 
+jest.useFakeTimers();
+
 it('opens the map with the entered profile', async () => {
   const services = await renderApp(createFakeServices());
 
-  await userEvent.press(screen.getByRole('radio', {name: 'Pram'}));
+  await fireEvent.press(screen.getByRole('radio', {name: 'Pram'}));
   await fireEvent.changeText(
     screen.getByLabelText('Pram width in centimetres'),
     '58',
