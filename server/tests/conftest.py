@@ -1,10 +1,13 @@
+from contextlib import contextmanager
+
 import hypothesis
+import psycopg
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy.orm import sessionmaker
 
 from dev.databases import create_temporary_database
-from rolvia.database import create_database_engine
+from rolvia.database import Base, create_database_engine
 from rolvia.main import create_api, create_app
 from rolvia.migration import migrate_database
 from rolvia.services import AppContext, Services
@@ -18,10 +21,23 @@ hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, 
 hypothesis.settings.load_profile("seeded")
 
 
-@pytest.fixture(scope="session")
-def database_url():
+@contextmanager
+def create_migrated_database():
     with create_temporary_database() as url:
         migrate_database(url)
+        yield url
+
+
+def truncate_tables(database_url):
+    """Empty every table except categories, whose rows come from a migration."""
+    table_names = Base.metadata.tables.keys() - {"categories"}
+    with psycopg.connect(database_url) as connection:
+        connection.execute(f"TRUNCATE {', '.join(table_names)} RESTART IDENTITY")
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_migrated_database() as url:
         yield url
 
 
@@ -81,16 +97,23 @@ def client(api, context):
     return TestClient(api)
 
 
+@pytest.fixture(scope="session")
+def committing_database_url():
+    with create_migrated_database() as url:
+        yield url
+
+
 @pytest.fixture
-def committing_client(settings, services):
-    """A client with real commits and the lifespan, on its own database: for concurrency tests."""
-    with create_temporary_database() as url:
-        migrate_database(url)
-        app = create_app(settings.model_copy(update={"database_url": url}), services)
-        with TestClient(app) as client:
-            yield client
-        app.state.context.session_factory.kw["bind"].dispose()
-        app.state.read_session_factory.kw["bind"].dispose()
+def committing_client(committing_database_url, settings, services):
+    """A client with real commits and the lifespan, whose database is emptied after the test."""
+    app = create_app(
+        settings.model_copy(update={"database_url": committing_database_url}), services
+    )
+    with TestClient(app) as client:
+        yield client
+    app.state.context.session_factory.kw["bind"].dispose()
+    app.state.read_session_factory.kw["bind"].dispose()
+    truncate_tables(committing_database_url)
 
 
 @pytest.fixture
