@@ -5,10 +5,10 @@ from collections.abc import Iterable, Iterator
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from rolvia.geometry import WGS84_SRID, BoundingBox, Point
+from rolvia.geometry import BBOX_PARAMETERS, BoundingBox, Point, build_bbox_filter
 from rolvia.measurements.schemas import MeasuredValues
 from rolvia.places.models import IS_CONTRIBUTED_OBSTACLE, Place
 from rolvia.routing.graph import Graph
@@ -16,14 +16,10 @@ from rolvia.routing.rules import Finding, RouteProfile, evaluate_obstacle
 from rolvia.routing.snapping import snap_obstacle
 from rolvia.routing.spatial_index import EdgePosition
 
-_ENVELOPE = func.ST_MakeEnvelope(*map(bindparam, BoundingBox._fields), WGS84_SRID)
 # Built once, because building it takes longer than running it.
-_OBSTACLE_QUERY = select(
+_OBSTACLE_STATEMENT = select(
     Place.id, Place.lat, Place.lng, Place.current_measurement, Place.osm_id
-).where(
-    IS_CONTRIBUTED_OBSTACLE,
-    _ENVELOPE.bool_op("&&")(Place.geom),
-)
+).where(IS_CONTRIBUTED_OBSTACLE, build_bbox_filter(Place.geom, BBOX_PARAMETERS))
 
 
 class Obstacle(NamedTuple):
@@ -40,7 +36,7 @@ class EdgeObstacle(NamedTuple):
 
 def list_obstacles(session: Session, bbox: BoundingBox) -> list[Obstacle]:
     """Return the active obstacles that a contributor added or measured."""
-    rows = session.connection().execute(_OBSTACLE_QUERY, bbox._asdict())
+    rows = session.connection().execute(_OBSTACLE_STATEMENT, bbox._asdict())
     return [
         Obstacle(id, Point(lat, lng), MeasuredValues(**measurement or {}), osm_id is not None)
         for id, lat, lng, measurement, osm_id in rows

@@ -7,17 +7,17 @@ from uuid import UUID
 
 from fastapi import APIRouter, FastAPI, Query, Response
 
-from rolvia.database import RequestSession
-from rolvia.geometry import BoundingBox, parse_point
+from rolvia.database import ReadSession
+from rolvia.geometry import parse_point
 from rolvia.places.service import get_visible_place
 from rolvia.routing import parking, service
-from rolvia.routing.obstacles import Obstacle, list_obstacles
+from rolvia.routing.obstacles import list_obstacles
 from rolvia.routing.rules import RouteProfile
 from rolvia.routing.schemas import ParkingOptionList, Route, RouteMode
 from rolvia.routing.service import DEFAULT_PROFILE
-from rolvia.routing.storage import load_active_graph
+from rolvia.routing.storage import load_active_graph, preload_graph_pages
 from rolvia.schemas import ApiModel
-from rolvia.services import AppContext, RequestContext
+from rolvia.services import RequestContext
 from rolvia.users.profile import ChairWidthCm, MaxStepCm
 
 ChairWidthParameter = Annotated[ChairWidthCm, Query(alias="chairWidthCm")]
@@ -25,15 +25,16 @@ MaxStepParameter = Annotated[MaxStepCm, Query(alias="maxStepCm")]
 
 
 @asynccontextmanager
-async def compile_search_at_startup(app: FastAPI) -> AsyncIterator[None]:
+async def prepare_graph_at_startup(app: FastAPI) -> AsyncIterator[None]:
     if graph := load_active_graph(app.state.context.settings.data_directory):
+        preload_graph_pages(graph)
         service.compile_search(graph)
         # Each full garbage collection would otherwise scan the compiler's objects.
         gc.freeze()
     yield
 
 
-router = APIRouter(tags=["routing"], lifespan=compile_search_at_startup)
+router = APIRouter(tags=["routing"], lifespan=prepare_graph_at_startup)
 
 
 def _create_uncached_response(body: ApiModel) -> Response:
@@ -42,15 +43,10 @@ def _create_uncached_response(body: ApiModel) -> Response:
     return Response(content, media_type="application/json", headers={"Cache-Control": "no-store"})
 
 
-def _load_obstacles(context: AppContext, bbox: BoundingBox) -> list[Obstacle]:
-    """A RequestSession would hold its connection during the search, and use two more threads."""
-    with context.session_factory.begin() as session:
-        return list_obstacles(session, bbox)
-
-
 @router.get("/route", response_model=Route)
 def get_route(
     context: RequestContext,
+    session: ReadSession,
     origin: Annotated[str, Query(alias="from", description="lat,lng", examples=["50.847,4.352"])],
     destination: Annotated[str, Query(alias="to", description="lat,lng", examples=["50.84,4.36"])],
     mode: RouteMode = DEFAULT_PROFILE.mode,
@@ -63,7 +59,7 @@ def get_route(
     points = parse_point(origin, "from"), parse_point(destination, "to")
     graph = service.get_graph(context.settings.data_directory)
     profile = RouteProfile(mode, chair_width_cm, max_step_cm)
-    route = service.calculate_route(graph, *points, profile, partial(_load_obstacles, context))
+    route = service.calculate_route(graph, *points, profile, partial(list_obstacles, session))
     return _create_uncached_response(route)
 
 
@@ -71,7 +67,7 @@ def get_route(
 def list_parking_options(
     id: UUID,
     context: RequestContext,
-    session: RequestSession,
+    session: ReadSession,
     chair_width_cm: ChairWidthParameter = DEFAULT_PROFILE.chair_width_cm,
     max_step_cm: MaxStepParameter = DEFAULT_PROFILE.max_step_cm,
 ) -> Response:

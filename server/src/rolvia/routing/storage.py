@@ -1,5 +1,6 @@
 """Stores graphs under DATA_DIRECTORY. API processes share the active one through memory maps."""
 
+import mmap
 import os
 import shutil
 import time
@@ -76,6 +77,12 @@ def load_graph(graph_directory: Path) -> Graph:
     ]
     attributes_json = (graph_directory / ATTRIBUTES_FILE_NAME).read_bytes()
     return Graph(GraphArrays(*arrays), _attribute_table_adapter.validate_json(attributes_json))
+
+
+def preload_graph_pages(graph: Graph) -> None:
+    """Read one byte of each mapped page, so that no search waits for the disk."""
+    for array in graph.arrays:
+        np.frombuffer(array, np.uint8)[:: mmap.PAGESIZE].sum()
 
 
 def load_active_graph(data_directory: Path) -> Graph | None:
