@@ -121,3 +121,13 @@ def test_build_graph_splits_a_way_at_a_node_that_the_extract_lacks(tmp_path):
     edges = build_graph(extract_path).arrays.edges
 
     assert edges["length_m"].round().tolist() == [71, 71]
+
+
+def test_build_graph_reads_a_way_that_precedes_its_nodes(tmp_path):
+    extract_path = tmp_path / "unsorted.opl"
+    nodes = ["n3 x4.003 y50", "n2 Tkerb=raised x4.002 y50", "n1 x4.001 y50"]
+    extract_path.write_text("\n".join(["w1 Thighway=path Nn1,n2,n3", *nodes]))
+
+    edges = build_graph(extract_path).arrays.edges
+
+    assert edges["length_m"].round().tolist() == [71, 71]

@@ -9,10 +9,12 @@ from pathlib import Path
 from typing import Generic, TypeVar
 
 import numpy as np
-from osmium import FileProcessor
+from osmium import NodeLocationsForWays
 from osmium.filter import KeyFilter, TagFilter
-from osmium.osm import NODE, RELATION, WAY, Node, Relation, Way
+from osmium.index import create_map
+from osmium.osm import NODE, RELATION, WAY, Node, Way
 
+from rolvia.osm.extract.files import scan_file
 from rolvia.routing.arrays import BoolArray, FloatArray, IntArray
 from rolvia.routing.building.node_tags import NodeProperties, inherit_kerb, parse_kerb, parse_node
 from rolvia.routing.building.tag_values import normalize_tags
@@ -86,11 +88,10 @@ def _parse_way_items(items: tuple[tuple[str, str], ...]) -> WayProperties | None
 
 def _read_area_tags(extract_path: Path) -> dict[int, dict[str, str]]:
     """Return the tags of each routable multipolygon, by the ids of its member ways."""
-    processor = FileProcessor(extract_path, RELATION).with_filter(TagFilter(*AREA_TAGS))
+    filters = TagFilter(*AREA_TAGS), TagFilter(("type", "multipolygon"))
     return {
         member.ref: dict(relation.tags, area="yes")
-        for relation in processor.with_filter(TagFilter(("type", "multipolygon")))
-        if isinstance(relation, Relation)
+        for relation in scan_file(extract_path, RELATION, *filters)
         for member in relation.members
         if member.type == "w"
     }
@@ -167,13 +168,12 @@ class _NetworkCollector:
 
 def read_network(extract_path: Path) -> Network:
     collector = _NetworkCollector(_read_area_tags(extract_path))
-    processor = FileProcessor(extract_path, NODE | WAY).with_locations()
+    location_handler = NodeLocationsForWays(create_map("flex_mem"))
+    location_handler.ignore_errors()
+    # Separate scans, because the ways of an Overpass export precede their nodes.
+    for node in scan_file(extract_path, NODE, location_handler, KeyFilter(*NODE_KEYS)):
+        collector.add_node(node)
     # Ways are not filtered, because the members of a multipolygon can be untagged.
-    node_filter = KeyFilter(*NODE_KEYS)
-    node_filter.enable_for(NODE)
-    for element in processor.with_filter(node_filter):
-        if isinstance(element, Way):
-            collector.add_way(element)
-        elif isinstance(element, Node):
-            collector.add_node(element)
+    for way in scan_file(extract_path, WAY, location_handler):
+        collector.add_way(way)
     return collector.create_network()
