@@ -116,3 +116,33 @@ def test_obstacle_blocks_two_ways_over_the_same_nodes(client, session, network, 
     create_obstacle(session)
 
     assert get_route(client)["distanceM"] == DETOUR_M
+
+
+def test_moved_obstacle_stops_blocking_its_previous_position(client, session):
+    obstacle = create_obstacle(session)
+    distance_before_m = get_route(client)["distanceM"]
+
+    obstacle.lat, obstacle.lng = create_point((400, 0))
+    session.flush()
+
+    assert (distance_before_m, get_route(client)["distanceM"]) == (DETOUR_M, DIRECT_M)
+
+
+def test_obstacle_is_snapped_again_on_a_new_graph(client, session, network):
+    create_obstacle(session, offset=(80, 5))
+    distance_before_m = get_route(client)["distanceM"]
+
+    network.add_way([(50, 0), (50, 6), (150, 6)])
+    network.import_graph()
+
+    assert (distance_before_m, get_route(client)["distanceM"]) == (DETOUR_M, DIRECT_M)
+
+
+def test_closed_obstacle_stops_blocking_on_the_next_request(client, session):
+    obstacle = create_obstacle(session)
+    distance_before_m = get_route(client)["distanceM"]
+
+    obstacle.status = PlaceStatus.CLOSED
+    session.flush()
+
+    assert (distance_before_m, get_route(client)["distanceM"]) == (DETOUR_M, DIRECT_M)

@@ -1,3 +1,6 @@
+import gc
+import weakref
+
 from rolvia.routing.storage import activate_graph
 from tests.routing.networks import create_route_parameters
 
@@ -36,3 +39,15 @@ def test_loaded_graph_stays_readable_after_its_deletion(network):
     network.import_graph()
 
     assert round(graph.arrays.edges["length_m"].sum()) == 800
+
+
+def test_server_releases_a_replaced_graph(client, network):
+    network.add_direct_path()
+    edges_reference = weakref.ref(network.import_graph().arrays.edges)
+    get_distance_m(client)
+
+    network.import_graph()
+    get_distance_m(client)
+
+    gc.collect()
+    assert edges_reference() is None

@@ -84,8 +84,6 @@ class CostTable(NamedTuple):
     seconds_per_m: FloatArray
     has_findings: BoolArray
     is_blocking: BoolArray
-    has_steps: BoolArray
-    is_underground: BoolArray
 
 
 def _calculate_severity(finding: Finding, profile: RouteProfile) -> float:
@@ -150,8 +148,6 @@ def _build_cost_row(attributes: Attributes, profile: RouteProfile) -> tuple[floa
         1 / (SPEEDS_M_PER_S[profile.mode] * speed_factor),
         bool(findings),
         is_blocking,
-        attributes.steps is not None,
-        attributes.is_underground,
     )
 
 

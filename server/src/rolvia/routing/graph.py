@@ -82,6 +82,9 @@ class Graph:
     def __init__(self, arrays: GraphArrays, attribute_table: Sequence[Attributes]) -> None:
         self.arrays = arrays
         self.attribute_table = attribute_table
+        # Indexed like attribute_table.
+        self.has_steps = np.array([row.steps is not None for row in attribute_table])
+        self.is_underground = np.array([row.is_underground for row in attribute_table])
         self.get_cost_table = lru_cache(COST_TABLE_CACHE_SIZE)(
             partial(build_cost_table, attribute_table)
         )

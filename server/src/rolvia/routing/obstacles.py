@@ -1,7 +1,8 @@
 """Contributors' obstacles. They are read for each request, so a change needs no invalidation."""
 
 import math
-from collections.abc import Iterable, Iterator
+from collections.abc import Callable, Iterable, Iterator
+from functools import lru_cache, partial
 from typing import NamedTuple
 from uuid import UUID
 
@@ -15,6 +16,8 @@ from rolvia.routing.graph import Graph
 from rolvia.routing.rules import Finding, RouteProfile, evaluate_obstacle
 from rolvia.routing.snapping import snap_obstacle
 from rolvia.routing.spatial_index import EdgePosition
+
+POSITION_CACHE_SIZE = 10_000
 
 # Built once, because building it takes longer than running it.
 _OBSTACLE_STATEMENT = select(
@@ -59,15 +62,26 @@ def _find_coincident_positions(graph: Graph, position: EdgePosition) -> Iterator
             yield position._replace(edge_index=index, offset_m=float(offset_m))
 
 
+def _list_positions(graph: Graph, point: Point) -> tuple[EdgePosition, ...]:
+    nearest = snap_obstacle(graph, point)
+    return tuple(_find_coincident_positions(graph, nearest)) if nearest else ()
+
+
+@lru_cache(maxsize=1)
+def _get_position_cache(graph: Graph) -> Callable[[Point], tuple[EdgePosition, ...]]:
+    """Only the latest graph has a cache, so that a replaced graph is unmapped."""
+    return lru_cache(POSITION_CACHE_SIZE)(partial(_list_positions, graph))
+
+
 def locate_obstacles(
     graph: Graph, obstacles: Iterable[Obstacle], profile: RouteProfile
 ) -> dict[int, list[EdgeObstacle]]:
     """Return the obstacles by edge index, without those that are far from every edge."""
+    list_positions = _get_position_cache(graph)
     obstacles_by_edge: dict[int, list[EdgeObstacle]] = {}
     for place_id, point, passage, is_imported in obstacles:
-        if nearest := snap_obstacle(graph, point, profile):
-            finding = evaluate_obstacle(place_id, passage, profile, is_imported=is_imported)
-            for position in _find_coincident_positions(graph, nearest):
-                edge_obstacles = obstacles_by_edge.setdefault(position.edge_index, [])
-                edge_obstacles.append(EdgeObstacle(position, finding))
+        finding = evaluate_obstacle(place_id, passage, profile, is_imported=is_imported)
+        for position in list_positions(point):
+            edge_obstacles = obstacles_by_edge.setdefault(position.edge_index, [])
+            edge_obstacles.append(EdgeObstacle(position, finding))
     return obstacles_by_edge

@@ -39,7 +39,7 @@ def compile_search(graph: Graph) -> None:
     """Calculate one route, so that no request waits for numba's compiler."""
     finder = PathFinder(graph, DEFAULT_PROFILE, obstacles=[])
     for lat, lng in graph.arrays.points[graph.arrays.edges["start_point"][:1]].tolist():
-        position = snap_obstacle(graph, Point(lat, lng), DEFAULT_PROFILE)
+        position = snap_obstacle(graph, Point(lat, lng))
         if position and (path := finder.find_path(position, position, ELLIPSE_MARGIN_M)):
             _build_route(finder, path, Endpoint(position), Endpoint(position))
 

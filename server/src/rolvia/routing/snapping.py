@@ -37,13 +37,13 @@ def _create_query(point: Point, radius_m: float, access: Access) -> NearestEdgeQ
 
 
 def snap_endpoint(graph: Graph, point: Point, profile: RouteProfile) -> Endpoint | None:
-    table = graph.get_cost_table(profile)
-    is_other_level = table.has_steps | table.is_underground
-    penalties_m = OTHER_LEVEL_PENALTY_M * is_other_level + BLOCKING_PENALTY_M * table.is_blocking
+    is_blocking = graph.get_cost_table(profile).is_blocking
+    is_other_level = graph.has_steps | graph.is_underground
+    penalties_m = OTHER_LEVEL_PENALTY_M * is_other_level + BLOCKING_PENALTY_M * is_blocking
     way_attributes = graph.arrays.edges["way_attributes"]
     # For nearly every point, the nearest edge at ground level has no penalty.
     query = _create_query(point, NEARBY_DISTANCE_M, ACCESS_BY_MODE[profile.mode])
-    nearest = find_nearest_edge(graph.arrays, query, OTHER_LEVEL_PENALTY_M * table.is_underground)
+    nearest = find_nearest_edge(graph.arrays, query, OTHER_LEVEL_PENALTY_M * graph.is_underground)
     if nearest and not penalties_m[way_attributes[nearest.edge_index]]:
         return Endpoint(nearest)
 
@@ -57,8 +57,8 @@ def snap_endpoint(graph: Graph, point: Point, profile: RouteProfile) -> Endpoint
     return Endpoint(position, kinds)
 
 
-def snap_obstacle(graph: Graph, point: Point, profile: RouteProfile) -> EdgePosition | None:
+def snap_obstacle(graph: Graph, point: Point) -> EdgePosition | None:
     """The edge can be of any mode, so that an obstacle on a sidewalk does not close its road."""
-    penalties_m = OTHER_LEVEL_PENALTY_M * graph.get_cost_table(profile).is_underground
+    penalties_m = OTHER_LEVEL_PENALTY_M * graph.is_underground
     query = _create_query(point, MAX_OBSTACLE_DISTANCE_M, Access.ALL)
     return find_nearest_edge(graph.arrays, query, penalties_m)
