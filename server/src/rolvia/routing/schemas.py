@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, SkipValidation, with_config
+from pydantic import Field, with_config
 from typing_extensions import TypedDict
 
 from rolvia.places.schemas import PlaceSummary
@@ -82,8 +82,8 @@ class WayType(StrEnum):
     STEPS = "steps"
 
 
-# A route has hundreds of points, warnings and steps. They are not models, because validating them
-# would take longer than the search.
+# A route has hundreds of points, warnings and steps. They are not models, because creating that
+# many would take longer than the search.
 class RoutePoint(TypedDict):
     lat: float
     lng: float
@@ -149,7 +149,7 @@ class RouteSummary(ApiModel):
 
 
 class Route(RouteSummary):
-    geometry: SkipValidation[list[RoutePoint]]
+    geometry: list[RoutePoint]
     problem_segments: list[GeometryRange] = Field(
         description="The parts of the line to mark. Each has at least two points."
     )
