@@ -1,7 +1,8 @@
+import math
 from decimal import Decimal
 
 import pytest
-from hypothesis import given
+from hypothesis import example, given
 from hypothesis import strategies as st
 
 from rolvia.osm.lengths import (
@@ -10,6 +11,7 @@ from rolvia.osm.lengths import (
     parse_incline_percent,
     parse_width_cm,
 )
+from tests.osm.strategies import TAG_VALUES, generate_spellings
 
 LENGTH_CASES = [
     (["0.8", "0,8", ".8", "0.8m", "0.80 m", " 0.8 M "], 80, 80),
@@ -26,11 +28,16 @@ LENGTH_CASES = [
     (["0", "0.0"], None, 0),
     (["0.8-0.9", "80-90 cm", "0.9;0.8", "0.8 m - 90 cm"], 80, 90),
     (["1-3 cm"], 1, 3),
+    (["0-3"], None, 3),
+    (["35-80"], None, 80),
+    (["1-3"], 100, None),
+    (["0.8000000000000002"], 80, 81),
+    (["0.74" + "9" * 30, "9" * 30], None, None),
     (["<3 cm", "<=0.03"], None, 3),
     ([">90 cm", "> 0.9"], 90, None),
     (["~0.8", "-1", "5c", "narrow", "yes", "nan", "1e2", "0.8;narrow", "", None], None, None),
 ]
-TAG_VALUES = st.text("0123456789.,;:-<>= cmin'\"%°", max_size=12) | st.text()
+MM_PER_UNIT = {"mm": 1, "cm": 10, "centimetres": 10, "m": 1000, "meter": 1000}
 
 
 @pytest.mark.parametrize(
@@ -51,14 +58,18 @@ def test_parse_width_cm_keeps_bare_number_in_metres_on_way():
     assert parse_width_cm("80", is_way=True) == 8000
 
 
-@given(length_mm=st.integers(10, 9999))
-def test_parse_width_cm_rounds_down(length_mm):
-    assert parse_width_cm(f"{Decimal(length_mm) / 1000} m") == length_mm // 10
+@given(length_mm=st.integers(10, 9999), unit=st.sampled_from(list(MM_PER_UNIT)), data=st.data())
+def test_parse_width_cm_rounds_any_spelling_down(length_mm, unit, data):
+    text = data.draw(generate_spellings(Decimal(length_mm) / MM_PER_UNIT[unit], unit))
+
+    assert parse_width_cm(text) == length_mm // 10
 
 
-@given(length_mm=st.integers(0, 9999))
-def test_parse_height_cm_rounds_up(length_mm):
-    assert parse_height_cm(f"{Decimal(length_mm) / 1000} m") == (length_mm + 9) // 10
+@given(length_mm=st.integers(0, 9999), unit=st.sampled_from(list(MM_PER_UNIT)), data=st.data())
+def test_parse_height_cm_rounds_any_spelling_up(length_mm, unit, data):
+    text = data.draw(generate_spellings(Decimal(length_mm) / MM_PER_UNIT[unit], unit))
+
+    assert parse_height_cm(text) == (length_mm + 9) // 10
 
 
 @given(lengths_cm=st.lists(st.integers(1, 999), min_size=1, max_size=4))
@@ -70,10 +81,11 @@ def test_length_parsers_return_worst_value_of_list(lengths_cm):
 
 @pytest.mark.parametrize("parse", [parse_width_cm, parse_height_cm, parse_incline_percent])
 @given(text=TAG_VALUES)
-def test_parser_returns_none_or_non_negative_number_for_any_text(parse, text):
+@example(text="9" * 400)
+def test_parser_returns_none_or_finite_non_negative_number_for_any_text(parse, text):
     value = parse(text)
 
-    assert value is None or value >= 0
+    assert value is None or 0 <= value < math.inf
 
 
 @pytest.mark.parametrize(
@@ -90,6 +102,18 @@ def test_parser_returns_none_or_non_negative_number_for_any_text(parse, text):
 )
 def test_parse_incline_percent_returns_expected_value(text, expected):
     assert parse_incline_percent(text) == expected
+
+
+@given(
+    prefix_tokens=st.sampled_from([[], ["-"], ["+"], [0, "-"], [0, "%", "-"]]),
+    percent=st.decimals(0, 100, places=1),
+    unit=st.sampled_from(["", "%"]),
+    data=st.data(),
+)
+def test_parse_incline_percent_accepts_any_spelling(prefix_tokens, percent, unit, data):
+    text = data.draw(generate_spellings(*prefix_tokens, percent, unit))
+
+    assert parse_incline_percent(text) == float(percent)
 
 
 @pytest.mark.parametrize(

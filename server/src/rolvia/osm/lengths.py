@@ -23,11 +23,12 @@ _UNIT_SPELLINGS = {
 }
 _CM_PER_UNIT = {unit: cm for cm, units in _UNIT_SPELLINGS.items() for unit in units}
 
-_NUMBER = r"([0-9]+(?:\.[0-9]+)?|\.[0-9]+)"
+# The digit limits keep floats finite, and products within the 28 digits of Decimal's precision.
+_NUMBER = r"([0-9]{1,6}|[0-9]{0,6}\.[0-9]{1,18})"
 _LENGTH_PATTERN = re.compile(rf"{_NUMBER}\s*({'|'.join(_CM_PER_UNIT)})?")
 _FEET_AND_INCHES_PATTERN = re.compile(rf"{_NUMBER}'\s*{_NUMBER}\"")
 _INCLINE_PATTERN = re.compile(
-    rf"(?:(?:up/down|up|down)[_ ]?)?[+-]?\s*{_NUMBER}(?:\s*[%°]?-\s*{_NUMBER})?\s*([%°]?)"
+    rf"(?:(?:up/down|up|down)[_ ]?)?[+-]?\s*{_NUMBER}(?:(?:\s*[%°])?\s*-\s*{_NUMBER})?\s*([%°]?)"
 )
 _RATIO_PATTERN = re.compile(rf"{_NUMBER}\s*:\s*{_NUMBER}")
 
@@ -41,8 +42,9 @@ def _normalize_text(text: str | None) -> str:
 
 
 def _parse_lengths_cm(text: str, is_bare_number_in_cm: Callable[[Decimal], bool]) -> list[Decimal]:
-    """Return each length of a range or list, or no lengths when any part is invalid."""
+    """Return each length of a range or list, or none when text is invalid or ambiguous."""
     lengths_cm = []
+    implied_units = set()
     unit = None
     # In reverse, because a unit also applies to the bare numbers before it.
     for part in reversed(re.split("[-;]", text)):
@@ -51,11 +53,14 @@ def _parse_lengths_cm(text: str, is_bare_number_in_cm: Callable[[Decimal], bool]
         elif match := _LENGTH_PATTERN.fullmatch(part.strip()):
             number = Decimal(match[1])
             unit = match[2] or unit
-            default_unit = "cm" if is_bare_number_in_cm(number) else "m"
-            lengths_cm.append(number * _CM_PER_UNIT[unit or default_unit])
+            implied_unit = "cm" if is_bare_number_in_cm(number) else "m"
+            if number and not unit:
+                implied_units.add(implied_unit)
+            lengths_cm.append(number * _CM_PER_UNIT[unit or implied_unit])
         else:
             return []
-    return lengths_cm
+    # The width `35-80` would be 35 m to 80 cm, and its lower end would be ignored.
+    return lengths_cm if len(implied_units) < 2 else []
 
 
 def parse_width_cm(text: str | None, *, is_way: bool = False) -> int | None:

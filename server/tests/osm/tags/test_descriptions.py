@@ -1,4 +1,5 @@
 import pytest
+from hypothesis import given
 
 from rolvia.osm.tags.descriptions import (
     parse_name,
@@ -8,6 +9,7 @@ from rolvia.osm.tags.descriptions import (
 )
 from rolvia.places.categories import CategoryId
 from tests.osm.extracts import parse_tags
+from tests.osm.strategies import TAG_VALUES
 
 
 @pytest.mark.parametrize(
@@ -37,6 +39,13 @@ def test_parse_wheelchair_tag_returns_expected_value(value, expected):
 )
 def test_parse_postal_code_accepts_only_belgian_codes(value, expected):
     assert parse_postal_code({"postal_code": value}, "postal_code") == expected
+
+
+@given(text=TAG_VALUES)
+def test_parse_postal_code_returns_none_or_belgian_code_for_any_text(text):
+    code = parse_postal_code({"postal_code": text}, "postal_code")
+
+    assert code is None or (code.isascii() and 1000 <= int(code) <= 9999)
 
 
 @pytest.mark.parametrize(

@@ -1,11 +1,17 @@
 import pytest
-from hypothesis import given
+from hypothesis import example, given
 from hypothesis import strategies as st
 
 from rolvia.measurements.schemas import MeasuredValues
-from rolvia.osm.tags.measurements import PLACE_KEYS, parse_entrance_node_values, parse_place_values
+from rolvia.osm.tags.measurements import (
+    PLACE_KEYS,
+    parse_entrance_node_values,
+    parse_place_values,
+    parse_step_count,
+)
 from rolvia.places.categories import CategoryId
 from tests.osm.extracts import parse_tags
+from tests.osm.strategies import TAG_VALUES, generate_spellings
 
 
 def parse_values(tags, category_id=CategoryId.SHOP):
@@ -42,6 +48,8 @@ def test_parse_place_values_reads_door_width(tags, expected):
         ("entrance:step_count=0 entrance:kerb:height=>3cm", None),
         ("entrance:step_count=1", None),
         ("entrance:step_count=0-1", None),
+        ("entrance:step_count=0;several", None),
+        ("entrance:step_count=2+ entrance:kerb:height=0", None),
         ("entrance:step_count=1 entrance:kerb:height=0", None),
         ("entrance:step_count=3 entrance:kerb:height=0.02", None),
         ("kerb:height=0.02 height=0.02 step_count=0", None),
@@ -49,6 +57,24 @@ def test_parse_place_values_reads_door_width(tags, expected):
 )
 def test_parse_place_values_reads_step_height(tags, expected):
     assert parse_values(tags).get("step_height_cm") == expected
+
+
+@given(text=TAG_VALUES)
+@example(text="9" * 5000)
+def test_parse_step_count_returns_none_or_non_negative_count_for_any_text(text):
+    step_count = parse_step_count(text)
+
+    assert step_count is None or step_count >= 0
+
+
+@given(
+    prefix=st.sampled_from(["", ">", "~", "0-", "1;"]),
+    step_count=st.integers(1, 999),
+    suffix=st.sampled_from(["", "+", "steps"]),
+    data=st.data(),
+)
+def test_parse_step_count_accepts_any_spelling(prefix, step_count, suffix, data):
+    assert parse_step_count(data.draw(generate_spellings(prefix, step_count, suffix))) == step_count
 
 
 @pytest.mark.parametrize(
@@ -100,6 +126,7 @@ def test_parse_place_values_reads_gap_of_obstacle_as_door_width():
         ("step_count=0", "", {"step_height_cm": 0}),
         ("step_count=2 kerb:height=0", "", {}),
         ("kerb:height=0", "entrance:step_count=2", {}),
+        ("", "entrance:step_count=0", {}),
         ("ramp:wheelchair=yes", "ramp:portable=yes", {}),
     ],
 )
@@ -110,7 +137,7 @@ def test_parse_entrance_node_values_returns_expected_values(node_tags, place_tag
 @given(
     tags=st.dictionaries(
         st.sampled_from(["entrance:step_count", "width", *sum(PLACE_KEYS.values(), ())]),
-        st.decimals(0, 1000, places=2).map(str) | st.sampled_from(["yes", "no", "0"]) | st.text(),
+        st.decimals(0, 1000, places=2).map(str) | st.sampled_from(["yes", "no", "0"]) | TAG_VALUES,
     ),
     category_id=st.sampled_from(CategoryId),
 )

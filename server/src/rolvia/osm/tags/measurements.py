@@ -1,7 +1,7 @@
 """Reads the fields of MeasuredValues from the tags of a place or of its entrance node."""
 
 import re
-from collections.abc import Callable, Iterable, Mapping
+from collections.abc import Callable, Mapping
 
 from pydantic import ValidationError
 
@@ -84,9 +84,12 @@ def _parse_fields(tags: Tags, keys_by_field: KeysByField) -> OsmValues:
     return values
 
 
-def parse_highest_count(texts: Iterable[str | None]) -> int | None:
-    parts = [part.strip() for text in texts if text for part in re.split("[-;]", text)]
-    return max((int(part) for part in parts if part.isdecimal()), default=None)
+def parse_step_count(text: str) -> int | None:
+    """Return the highest number in text, such as `2-3` or `2+`. Only a plain zero gives 0."""
+    counts = [int(digits) for digits in re.findall(r"\d{1,6}", text)]
+    if any(counts):
+        return max(counts)
+    return 0 if text.strip().isdecimal() else None
 
 
 def _parse_consistent_fields(
@@ -117,7 +120,7 @@ def parse_place_values(tags: Tags, category_id: CategoryId) -> OsmValues:
     values = _parse_consistent_fields(
         tags,
         _select_keys(tags, category_id),
-        step_count=parse_highest_count([tags.get(STEP_COUNT_KEY)]),
+        step_count=parse_step_count(tags.get(STEP_COUNT_KEY, "")),
         has_portable_ramp=tags.get(_PORTABLE_RAMP_KEY) == "yes",
     )
     if category_id is CategoryId.OBSTACLE:
@@ -130,15 +133,15 @@ def parse_place_values(tags: Tags, category_id: CategoryId) -> OsmValues:
 def parse_entrance_node_values(node_tags: Tags, place_tags: Tags) -> OsmValues:
     """Return the entrance values of node_tags. place_tags can cancel a value, never supply one."""
     step_counts = [
-        node_tags.get(STEP_COUNT_KEY),
-        node_tags.get("step_count"),
-        place_tags.get(STEP_COUNT_KEY, "").lstrip("0"),
+        parse_step_count(node_tags.get(STEP_COUNT_KEY, "")),
+        parse_step_count(node_tags.get("step_count", "")),
+        parse_step_count(place_tags.get(STEP_COUNT_KEY, "")) or None,
     ]
     portable_ramp_values = (node_tags.get(_PORTABLE_RAMP_KEY), place_tags.get(_PORTABLE_RAMP_KEY))
     return _parse_consistent_fields(
         node_tags,
         _ENTRANCE_NODE_KEYS,
-        step_count=parse_highest_count(step_counts),
+        step_count=max((count for count in step_counts if count is not None), default=None),
         has_portable_ramp="yes" in portable_ramp_values,
     )
 

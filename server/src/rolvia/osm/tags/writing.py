@@ -10,7 +10,7 @@ from rolvia.osm.tags.measurements import (
     KeysByField,
     OsmValues,
     parse_field_value,
-    parse_highest_count,
+    parse_step_count,
 )
 from rolvia.osm.tags.values import Tags
 from rolvia.places.categories import CategoryId
@@ -71,7 +71,7 @@ def merge_values(tags: Tags, category_id: CategoryId, values: OsmValues) -> dict
 
     # A step count above the height in cm would cancel that height on the next import.
     height_cm = values.get("step_height_cm")
-    step_count = parse_highest_count([tags.get(STEP_COUNT_KEY)])
+    step_count = parse_step_count(tags.get(STEP_COUNT_KEY, ""))
     if height_cm is not None and step_count is not None and step_count > height_cm:
         if height_cm == 0:
             merged_tags[STEP_COUNT_KEY] = "0"
