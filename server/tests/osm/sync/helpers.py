@@ -24,7 +24,7 @@ def add_element(osm, osm_id, tags, **fields):
     }
 
 
-def authorize(client, osm_user="TestMapper", decision="approve"):
+def submit_consent(client, osm_user="TestMapper", decision="approve"):
     """Act as the browser, and return the query parameters of the app's deep link."""
     authorize_url = client.post("/osm/authorizations").json()["authorizeUrl"]
     consent = httpx.post(authorize_url, data={"user": osm_user, "decision": decision})
@@ -33,7 +33,7 @@ def authorize(client, osm_user="TestMapper", decision="approve"):
 
 
 def link_account(client, osm_user="TestMapper"):
-    return client.post("/osm/link", json=authorize(client, osm_user))
+    return client.post("/osm/link", json=submit_consent(client, osm_user))
 
 
 def run_due_jobs(context):

@@ -6,7 +6,7 @@ from dev.fake_osm.faults import Fault
 from rolvia.columns import get_current_time
 from rolvia.osm.models import OsmAuthorization, OsmLink
 from tests.auth.fixtures import create_auth_headers
-from tests.osm.sync.helpers import authorize, link_account
+from tests.osm.sync.helpers import link_account, submit_consent
 
 
 def get_link_state(client):
@@ -49,32 +49,32 @@ def test_callback_redirects_to_deep_link_with_encoded_parameters(client):
 
 
 def test_callback_passes_denial_to_app(user_client):
-    assert authorize(user_client, decision="deny")["error"] == "access_denied"
+    assert submit_consent(user_client, decision="deny")["error"] == "access_denied"
 
 
 def test_callback_alone_stores_no_link(user_client):
-    authorize(user_client)
+    submit_consent(user_client)
 
     assert get_link_state(user_client) == "not_linked"
 
 
 def test_complete_link_refuses_state_of_other_user(user_client, other_auth_headers):
     response = user_client.post(
-        "/osm/link", json=authorize(user_client), headers=other_auth_headers
+        "/osm/link", json=submit_consent(user_client), headers=other_auth_headers
     )
 
     assert get_error(response) == (422, "osm_authorization_invalid")
 
 
 def test_complete_link_refuses_expired_state(user_client, session):
-    body = authorize(user_client)
+    body = submit_consent(user_client)
     session.execute(update(OsmAuthorization).values(expires_at=get_current_time()))
 
     assert get_error(user_client.post("/osm/link", json=body)) == (422, "osm_authorization_invalid")
 
 
 def test_complete_link_refuses_state_after_failed_attempt(user_client):
-    body = authorize(user_client)
+    body = submit_consent(user_client)
     user_client.post("/osm/link", json=body | {"code": "wrong"})
 
     assert get_error(user_client.post("/osm/link", json=body)) == (422, "osm_authorization_invalid")
@@ -85,6 +85,21 @@ def test_complete_link_refuses_missing_scope(user_client, osm):
 
     assert get_error(link_account(user_client)) == (422, "osm_scope_missing")
     assert get_link_state(user_client) == "not_linked"
+
+
+def test_complete_link_revokes_token_with_missing_scope(user_client, osm):
+    osm.users["TestMapper"].scopes = ("write_api",)
+
+    link_account(user_client)
+
+    assert osm.users_by_token == {}
+
+
+def test_complete_link_reports_missing_scope_when_revocation_fails(user_client, osm):
+    osm.users["TestMapper"].scopes = ("write_api",)
+    osm.faults.append(Fault("/revoke", 503))
+
+    assert get_error(link_account(user_client)) == (422, "osm_scope_missing")
 
 
 @pytest.mark.parametrize(
@@ -126,11 +141,17 @@ def test_deletion_revokes_token(linked_client, osm, run_jobs, path):
     assert osm.users_by_token == {}
 
 
-def test_unlink_succeeds_during_outage_and_revokes_later(linked_client, osm, run_jobs):
+def test_unlink_does_not_wait_for_revocation(linked_client, osm):
+    linked_client.delete("/osm/link")
+
+    assert (get_link_state(linked_client), len(osm.users_by_token)) == ("not_linked", 1)
+
+
+def test_failed_revocation_is_repeated_after_backoff(linked_client, osm, run_jobs):
     osm.faults.append(Fault("/revoke", 503))
     linked_client.delete("/osm/link")
     run_jobs()
-    assert (get_link_state(linked_client), len(osm.users_by_token)) == ("not_linked", 1)
+    assert len(osm.users_by_token) == 1
 
     run_jobs(after_backoff=True)
 

@@ -70,13 +70,23 @@ def consume_state(session: Session, settings: Settings, user_id: UUID, state: st
         raise InvalidInputError("osm_authorization_invalid", detail, field="state")
 
 
+def _reject_missing_scope(config: OsmConfig, grant: oauth.TokenGrant) -> None:
+    if set(oauth.REQUIRED_SCOPES).issubset(grant.scope.split()):
+        return
+    # OSM issues one token for each set of scopes, so no stored link uses this one.
+    try:
+        oauth.revoke_token(config, grant.access_token)
+    except OsmApiError as error:
+        logger.warning("revoking a token with scope %r failed: %s", grant.scope, error)
+    detail = f"scope must include {' and '.join(oauth.REQUIRED_SCOPES)}"
+    raise InvalidInputError("osm_scope_missing", detail)
+
+
 def fetch_token_and_user(settings: Settings, body: OsmLinkCreate) -> tuple[str, OsmUser]:
     config = _get_osm_config(settings)
     try:
         grant = oauth.exchange_code(config, body.code, _derive_code_verifier(settings, body.state))
-        if not set(oauth.REQUIRED_SCOPES).issubset(grant.scope.split()):
-            detail = f"scope must include {' and '.join(oauth.REQUIRED_SCOPES)}"
-            raise InvalidInputError("osm_scope_missing", detail)
+        _reject_missing_scope(config, grant)
         with open_osm_client(config, grant.access_token, OAUTH_TIMEOUT_S) as client:
             return grant.access_token, client.get_user()
     # A 401 here means wrong client credentials, which only the operator can correct.
