@@ -126,3 +126,13 @@ async def get_element(osm: RequestOsm, element_type: str, element_id: int) -> di
     if not element.get("visible", True):
         raise HTTPException(410, "")
     return _render_elements([element])
+
+
+@router.get("/{element_type}/{element_id}/history.json")
+async def list_element_versions(
+    osm: RequestOsm, element_type: str, element_id: int
+) -> dict[str, Any]:
+    osm_id = f"{element_type}/{element_id}"
+    if osm_id not in osm.elements:
+        raise HTTPException(404, "")
+    return _render_elements([*osm.previous_versions.get(osm_id, []), osm.elements[osm_id]])

@@ -132,7 +132,7 @@ async def revoke_token(osm: RequestOsm, request: Request) -> JSONResponse:
 
 @router.delete("/authorized_applications/{display_name}", status_code=204)
 async def revoke_user_authorization(osm: RequestOsm, display_name: str) -> None:
-    """Stands in for a user who revokes Rolvia's access on the OSM site."""
+    """Simulate a user who revokes Rolvia's access on the OSM site."""
     for token, user in list(osm.users_by_token.items()):
         if user.display_name == display_name:
             del osm.users_by_token[token]

@@ -66,6 +66,8 @@ class FakeOsm:
     codes: dict[str, AuthorizationCode] = field(default_factory=dict)
     users_by_token: dict[str, User] = field(default_factory=dict)
     changesets: dict[int, Changeset] = field(default_factory=dict)
+    # The replaced versions of each element, by the keys of elements, oldest first.
+    previous_versions: dict[str, list[dict[str, Any]]] = field(default_factory=dict)
     faults: list[Fault] = field(default_factory=list)
     requests: list[LoggedRequest] = field(default_factory=list)
 
@@ -97,11 +99,17 @@ class FakeOsm:
     def is_open(self, changeset: Changeset) -> bool:
         return self.get_time() < changeset.closes_at
 
+    def store_element(self, element: dict[str, Any]) -> None:
+        osm_id = f"{element['type']}/{element['id']}"
+        if osm_id in self.elements:
+            self.previous_versions.setdefault(osm_id, []).append(self.elements[osm_id])
+        self.elements[osm_id] = element
+
     def edit_element(self, osm_id: str, **changes: Any) -> None:
         """Apply another mapper's edit."""
         element = self.elements[osm_id]
         metadata = {"version": element["version"] + 1, "timestamp": self.get_time().isoformat()}
-        self.elements[osm_id] = element | metadata | changes
+        self.store_element(element | metadata | changes)
 
 
 async def _get_fake_osm(request: Request) -> FakeOsm:

@@ -86,7 +86,7 @@ def apply_upload(osm: FakeOsm, changeset: Changeset, body: bytes) -> bytes:
             "user": changeset.user.display_name,
             "uid": changeset.user.id,
         }
-        osm.elements[f"{stored['type']}/{stored['id']}"] = stored
+        osm.store_element(stored)
         changeset.changes.append((action, stored))
         ids = {"old_id": str(element["id"]), "new_id": str(stored["id"])}
         ElementTree.SubElement(diff_result, stored["type"], ids, new_version=str(stored["version"]))

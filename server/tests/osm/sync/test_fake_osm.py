@@ -19,27 +19,27 @@ def http(osm, osm_url):
 
 
 @pytest.fixture
-def upload(http, osm):
+def upload_changes(http, osm):
     add_element(osm, "node/1", RESTAURANT)
     changeset_id = http.put("changeset/create", content=CHANGESET).text
 
-    def upload(actions, tags=""):
+    def upload_changes(actions, tags=""):
         body = f"<osmChange>{actions.format(id=changeset_id, tags=tags)}</osmChange>"
         return http.post(f"changeset/{changeset_id}/upload", content=body)
 
-    return upload
+    return upload_changes
 
 
-def test_modify_deletes_omitted_tags(upload, http):
-    upload(f"<modify>{NODE}</modify>")
+def test_modify_deletes_omitted_tags(upload_changes, http):
+    upload_changes(f"<modify>{NODE}</modify>")
 
     [node] = http.get("node/1.json").json()["elements"]
     assert (node["version"], node.get("tags")) == (2, None)
 
 
-def test_repeated_create_adds_two_nodes(upload, osm):
-    upload(NEW_NODE)
-    upload(NEW_NODE)
+def test_repeated_create_adds_two_nodes(upload_changes, osm):
+    upload_changes(NEW_NODE)
+    upload_changes(NEW_NODE)
 
     assert len(osm.elements) == 3
 
@@ -56,10 +56,10 @@ def test_repeated_create_adds_two_nodes(upload, osm):
         ('<way id="2" version="1" changeset="{id}"><nd ref="99"/></way>', "", 412),
     ],
 )
-def test_invalid_element_rejects_whole_upload(upload, osm, element, tags, expected_status):
+def test_invalid_element_rejects_whole_upload(upload_changes, osm, element, tags, expected_status):
     add_element(osm, "way/2", {}, nodes=[1])
 
-    response = upload(f"{NEW_NODE}<modify>{element}</modify>", tags)
+    response = upload_changes(f"{NEW_NODE}<modify>{element}</modify>", tags)
 
     assert (response.status_code, count_edits(osm)) == (expected_status, 0)
 

@@ -9,6 +9,8 @@ from tests.osm.sync.helpers import RESTAURANT, add_element, count_edits, get_syn
 pytestmark = pytest.mark.usefixtures("linked_client")
 
 EDIT_METADATA_KEYS = ("version", "timestamp", "changeset", "user", "uid")
+# After the timestamp of add_element, and before that of osm.edit_element.
+SURVEY_TIME = "2021-01-01T00:00:00Z"
 MEMBERS = [{"type": "way", "ref": 9, "role": "outer"}, {"type": "node", "ref": 3, "role": ""}]
 
 
@@ -35,7 +37,7 @@ def new_place(session, user):
         ("relation/7", {"members": MEMBERS}),
     ],
 )
-def test_push_changes_only_our_tags(push_measurement, session, osm, osm_id, fields):
+def test_push_changes_only_measurement_tags(push_measurement, session, osm, osm_id, fields):
     tags = RESTAURANT | {"wheelchair": "no", "note": " Thé & <Co>\t\"1\"\r\n'2' 🦽"}
     add_element(osm, osm_id, tags, **fields)
     expected = get_content(osm.elements[osm_id])
@@ -80,7 +82,7 @@ def test_push_identifies_application_and_user_on_each_request(push_measurement, 
 def test_push_of_equal_value_opens_no_changeset(push_measurement, place, osm):
     osm.edit_element("node/1", tags=RESTAURANT | {"entrance:width": "78 cm"})
 
-    assert push_measurement(place, measuredAt="2021-01-01T00:00:00Z").synced_to_osm
+    assert push_measurement(place, measuredAt=SURVEY_TIME).synced_to_osm
     assert osm.changesets == {}
 
 
@@ -119,25 +121,70 @@ def test_push_keeps_tag_edited_after_survey(push_measurement, place, osm, edited
     osm.edit_element("node/1", tags=RESTAURANT | {"entrance:width": "0.9"} | edited_tags)
 
     measurement = push_measurement(
-        place, stepHeightCm=0, toiletAccessible=True, measuredAt="2021-01-01T00:00:00Z"
+        place, stepHeightCm=0, toiletAccessible=True, measuredAt=SURVEY_TIME
     )
 
     assert get_sync_outcome(measurement) == ("failed", "newer_value_in_osm")
     assert count_edits(osm) == 0
 
 
-def test_push_replaces_unparsable_tag_of_imported_version(push_measurement, place, osm):
+def test_push_does_not_restore_tag_removed_after_survey(push_measurement, place, osm):
+    add_element(osm, "node/1", RESTAURANT | {"entrance:width": "0.9"})
+    place.osm_values = {"door_width_cm": 90}
+    osm.edit_element("node/1", tags=RESTAURANT)
+
+    measurement = push_measurement(place, measuredAt=SURVEY_TIME)
+
+    assert get_sync_outcome(measurement) == ("failed", "newer_value_in_osm")
+
+
+def test_push_keeps_newer_tag_after_push_of_other_group(push_measurement, place, osm):
+    osm.edit_element("node/1", tags=RESTAURANT | {"entrance:width": "narrow"})
+    push_measurement(place, doorWidthCm=None, toiletAccessible=True)
+
+    measurement = push_measurement(place, measuredAt=SURVEY_TIME)
+
+    assert get_sync_outcome(measurement) == ("failed", "newer_value_in_osm")
+
+
+def test_push_keeps_newer_tag_of_imported_version(push_measurement, place, osm):
     osm.edit_element("node/1", tags=RESTAURANT | {"entrance:width": "narrow"})
     place.osm_version = 2
 
-    assert push_measurement(place, measuredAt="2021-01-01T00:00:00Z").synced_to_osm
+    measurement = push_measurement(place, measuredAt=SURVEY_TIME)
+
+    assert get_sync_outcome(measurement) == ("failed", "newer_value_in_osm")
+
+
+def test_push_keeps_unimported_value_of_element_edited_after_survey(push_measurement, place, osm):
+    add_element(osm, "node/1", RESTAURANT | {"entrance:width": "0.9"})
+    osm.edit_element("node/1")
+
+    measurement = push_measurement(place, measuredAt=SURVEY_TIME)
+
+    assert get_sync_outcome(measurement) == ("failed", "newer_value_in_osm")
+
+
+def test_push_replaces_unparsable_tag_that_predates_survey(push_measurement, place, osm):
+    tags = RESTAURANT | {"entrance:width": "narrow"}
+    osm.edit_element("node/1", tags=tags, timestamp="2020-06-01T00:00:00Z")
+    osm.edit_element("node/1", tags=tags | {"cuisine": "thai"})
+
+    assert push_measurement(place, measuredAt=SURVEY_TIME).synced_to_osm
+
+
+def test_push_does_not_treat_value_of_entrance_node_as_removed(push_measurement, place, osm):
+    place.osm_values = {"door_width_cm": 90}
+    osm.edit_element("node/1", tags=RESTAURANT | {"cuisine": "thai"})
+
+    assert push_measurement(place, measuredAt=SURVEY_TIME).synced_to_osm
 
 
 def test_push_ignores_other_tag_edited_after_survey(push_measurement, place, osm):
     place.osm_values = {"door_width_cm": 90}
     osm.edit_element("node/1", tags=RESTAURANT | {"entrance:width": "0.9", "cuisine": "thai"})
 
-    assert push_measurement(place, measuredAt="2021-01-01T00:00:00Z").synced_to_osm
+    assert push_measurement(place, measuredAt=SURVEY_TIME).synced_to_osm
 
 
 def test_push_replaces_value_edited_before_survey(push_measurement, place, osm):

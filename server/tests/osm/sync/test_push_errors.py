@@ -121,9 +121,7 @@ def test_rate_limit_pauses_all_pushes_of_user(
         assert get_retry_delay_s(measurement) == pytest.approx(expected_delay_s, abs=60)
 
 
-def test_revoked_token_revokes_link_and_fails_each_pending_push(
-    linked_client, save_measurement, place, osm, run_jobs
-):
+def test_revoked_token_fails_each_pending_push(save_measurement, place, osm, run_jobs):
     measurements = [
         save_measurement(place),
         save_measurement(place, doorWidthCm=None, toiletDoorCm=90),
@@ -133,6 +131,13 @@ def test_revoked_token_revokes_link_and_fails_each_pending_push(
     run_jobs()
 
     assert set(map(get_sync_outcome, measurements)) == {("failed", "link_revoked")}
+
+
+def test_revoked_token_marks_link_as_revoked(linked_client, push_measurement, place, osm):
+    osm.users_by_token.clear()
+
+    push_measurement(place)
+
     assert linked_client.get("/osm/link").json()["state"] == "revoked"
     assert linked_client.get("/me").json()["osmLinked"] is False
 
@@ -181,6 +186,15 @@ def test_version_mismatch_merges_again_in_same_changeset(push_measurement, place
 
     assert osm.elements["node/1"]["tags"] == new_tags | {"entrance:width": "0.78"}
     assert len(osm.changesets) == 1
+
+
+def test_version_mismatch_keeps_value_edited_during_push(push_measurement, place, osm):
+    new_tags = RESTAURANT | {"entrance:width": "0.7"}
+    osm.faults.append(Fault("/upload", callback=partial(osm.edit_element, "node/1", tags=new_tags)))
+
+    push_measurement(place)
+
+    assert osm.elements["node/1"]["tags"] == new_tags
 
 
 def test_version_mismatch_backs_off_after_three_repeats(push_measurement, place, osm):

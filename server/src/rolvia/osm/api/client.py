@@ -35,13 +35,16 @@ class OsmClient:
 
     @translate_parse_errors()
     def get_element(self, osm_id: str) -> OsmElement:
-        return OsmElement.model_validate(self._send("GET", f"{osm_id}.json").json()["elements"][0])
+        return self._fetch_elements(f"{osm_id}.json")[0]
+
+    @translate_parse_errors()
+    def list_element_versions(self, osm_id: str) -> list[OsmElement]:
+        return self._fetch_elements(f"{osm_id}/history.json")
 
     @translate_parse_errors()
     def list_elements(self, bbox: BoundingBox) -> list[OsmElement]:
         parameters = {"bbox": ",".join(f"{value:.7f}" for value in bbox)}
-        response = self._send("GET", "map.json", params=parameters)
-        return [OsmElement.model_validate(element) for element in response.json()["elements"]]
+        return self._fetch_elements("map.json", params=parameters)
 
     @translate_parse_errors()
     def create_changeset(self, tags: Tags) -> int:
@@ -67,6 +70,10 @@ class OsmClient:
     def get_changed_element(self, changeset_id: int) -> OsmElement:
         response = self._send("GET", f"changeset/{changeset_id}/download")
         return elements.parse_changed_element(response.content)
+
+    def _fetch_elements(self, path: str, **options: Any) -> list[OsmElement]:
+        response = self._send("GET", path, **options)
+        return [OsmElement.model_validate(element) for element in response.json()["elements"]]
 
     def _send(self, method: str, path: str, **options: Any) -> httpx.Response:
         return send_request(self._http, method, f"/api/0.6/{path}", **options)

@@ -13,6 +13,7 @@ from rolvia.osm.models import OsmLink
 from rolvia.osm.push.duplicates import has_possible_duplicate
 from rolvia.osm.tags.categories import find_skip_reason, match_category
 from rolvia.osm.tags.measurements import OsmValues, parse_place_values
+from rolvia.osm.tags.values import Tags
 from rolvia.osm.tags.writing import create_place_tags, find_keys_stating_values, merge_values
 from rolvia.places.categories import CategoryId
 from rolvia.places.models import Place
@@ -51,22 +52,38 @@ def _is_same_place(element: OsmElement, place: Place) -> bool:
     return not has_moved and find_skip_reason(element.tags, match.category_id) is None
 
 
-def _has_newer_value(element: OsmElement, push: Push) -> bool:
+def _predates_survey(element: OsmElement, push: Push) -> bool:
+    return element.timestamp is not None and element.timestamp <= push.measured_at
+
+
+def _fetch_tags_at_survey(client: OsmClient, osm_id: str, push: Push) -> Tags:
+    versions = [row for row in client.list_element_versions(osm_id) if _predates_survey(row, push)]
+    return max(versions, key=lambda row: row.version).tags if versions else {}
+
+
+def _has_newer_value(client: OsmClient, element: OsmElement, push: Push) -> bool:
     """Return whether the push would replace a value that may have been edited after the survey."""
-    if element.timestamp and element.timestamp <= push.measured_at:
+    if _predates_survey(element, push):
         return False
+    tags, stored_values = element.tags, push.place.osm_values
     category_id = CategoryId(push.place.category_id)
-    element_values = parse_place_values(element.tags, category_id)
+    element_values = parse_place_values(tags, category_id)
     if any(
-        element_values.get(field) not in (value, push.place.osm_values.get(field))
+        element_values.get(field) not in (None, value, stored_values.get(field))
         for field, value in push.values.items()
     ):
         return True
-    # Parsed values miss an edit of a secondary key, of the step count, or to a text like `limited`.
-    merged_tags = merge_values(element.tags, category_id, push.values)
-    replaced_keys = {key for key, text in element.tags.items() if merged_tags.get(key) != text}
-    known_keys = find_keys_stating_values(element.tags, category_id, push.place.osm_values)
-    return element.version != push.place.osm_version and not replaced_keys <= known_keys
+
+    # Parsed values miss a removal, and an edit of a secondary key, of the step count, or to a text
+    # like `limited`. Only the element's history dates those.
+    changed_keys = {
+        key for key, _ in tags.items() ^ merge_values(tags, category_id, push.values).items()
+    }
+    undated_keys = changed_keys - find_keys_stating_values(tags, category_id, stored_values)
+    if not undated_keys:
+        return False
+    survey_tags = _fetch_tags_at_survey(client, element.osm_id, push)
+    return any(tags.get(key) != survey_tags.get(key) for key in undated_keys)
 
 
 def _prepare_new_node(client: OsmClient, place: Place) -> OsmElement:
@@ -80,7 +97,7 @@ def _read_existing_element(client: OsmClient, osm_id: str, push: Push) -> OsmEle
     element = client.get_element(osm_id)
     if not _is_same_place(element, push.place):
         raise PushStoppedError(OsmSyncReason.PLACE_CHANGED)
-    if _has_newer_value(element, push):
+    if _has_newer_value(client, element, push):
         raise PushStoppedError(OsmSyncReason.NEWER_VALUE_IN_OSM)
     return element
 
