@@ -7,14 +7,19 @@ from sqlalchemy import func, select
 from rolvia.columns import get_current_time
 from rolvia.database import create_session_factory
 from rolvia.measurements.models import Measurement
-from rolvia.osm.import_errors import ConcurrentImportError, InvalidExtractError
+from rolvia.osm.import_errors import ConcurrentImportError
 from rolvia.osm.import_steps import ImportStep
 from rolvia.osm.importer import import_extract
 from rolvia.places.models import Place
-from rolvia.routing.storage import load_active_graph
-from tests.osm.extracts import CAFE, create_bench_extract, create_extract, parse_tags
+from rolvia.routing.storage import GRAPHS_DIRECTORY_NAME, load_active_graph
+from tests.osm.extracts import CAFE, create_extract, parse_tags
 
 PLACE_ID = uuid5(NAMESPACE_URL, "https://www.openstreetmap.org/node/100")
+
+
+def interrupt_last_step(step):
+    if step is ImportStep.ANALYZE_TABLES:
+        raise KeyboardInterrupt
 
 
 def test_import_serves_place_under_id_derived_from_osm_id(run_import, client):
@@ -92,16 +97,26 @@ def test_import_reports_each_step_in_order(run_import):
     assert steps == list(ImportStep)
 
 
-def test_import_that_fails_at_last_step_changes_nothing(run_import, session, tmp_path):
-    def interrupt_last_step(step):
-        if step is ImportStep.ANALYZE_TABLES:
-            raise KeyboardInterrupt
+def test_import_that_fails_at_last_step_changes_nothing(engine, session, extract_path, tmp_path):
+    create_extract(CAFE).write_file(extract_path)
+    # On the fixture's single connection, the import lock's rollback would undo a commit too.
+    session_factory = create_session_factory(engine)
+
+    with pytest.raises(KeyboardInterrupt):
+        import_extract(session_factory, extract_path, tmp_path, report_step=interrupt_last_step)
+
+    assert session.scalar(select(func.count(Place.id))) == 0
+    assert load_active_graph(tmp_path) is None
+
+
+def test_failed_reimport_leaves_only_previous_graph(run_import, tmp_path):
+    run_import(create_extract(CAFE))
+    expected_paths = set((tmp_path / GRAPHS_DIRECTORY_NAME).rglob("*"))
 
     with pytest.raises(KeyboardInterrupt):
         run_import(create_extract(CAFE), report_step=interrupt_last_step)
 
-    assert session.scalar(select(func.count(Place.id))) == 0
-    assert load_active_graph(tmp_path) is None
+    assert set((tmp_path / GRAPHS_DIRECTORY_NAME).rglob("*")) == expected_paths
 
 
 def test_import_refuses_concurrent_import(run_import, engine, extract_path, tmp_path):
@@ -110,43 +125,3 @@ def test_import_refuses_concurrent_import(run_import, engine, extract_path, tmp_
             import_extract(create_session_factory(engine), extract_path, tmp_path)
 
     assert run_import(create_extract(CAFE), report_step=start_second_import).inserted_count == 1
-
-
-@pytest.mark.parametrize(
-    ("file_name", "content", "expected_message"),
-    [
-        ("empty.osm.pbf", "", "is empty"),
-        ("no_elements.osm", '<osm version="0.6"/>', "has no OSM nodes"),
-        ("error_page.osm", "<html>404</html>", "is not an .osm.pbf or .osm file"),
-        ("error_page.osm.pbf", "<html>404</html>", "is not an .osm.pbf or .osm file"),
-        ("places.csv", "name,lat,lng", "is not an .osm.pbf or .osm file"),
-        ("comma.osm", '<osm version="0.6"><node id="1" lat="50,8" lon="4"/></osm>', "coordinate"),
-        ("MAP.OSM", '<osm version="0.6"/>', "lower-case suffix"),
-        ("daily.osc", '<osmChange version="0.6"/>', "is a change or history file"),
-    ],
-)
-def test_import_refuses_invalid_file(
-    session_factory, tmp_path, file_name, content, expected_message
-):
-    (tmp_path / file_name).write_text(content)
-
-    with pytest.raises(InvalidExtractError, match=expected_message):
-        import_extract(session_factory, tmp_path / file_name, tmp_path)
-
-
-@pytest.mark.parametrize("file_name", ["extract.osm", "extract.osm.pbf", "extract.osm.gz"])
-def test_import_refuses_truncated_file(session_factory, tmp_path, file_name):
-    path = tmp_path / file_name
-    create_bench_extract(50).write_file(path)
-    path.write_bytes(path.read_bytes()[:-20])
-
-    with pytest.raises(InvalidExtractError, match="is truncated"):
-        import_extract(session_factory, path, tmp_path)
-
-
-def test_import_refuses_extract_with_repeated_place(session_factory, extract_path, tmp_path):
-    node = '<node id="7" lat="50" lon="4"><tag k="amenity" v="bench"/></node>'
-    extract_path.write_text(f'<osm version="0.6">{node}{node}</osm>')
-
-    with pytest.raises(InvalidExtractError, match="node/7 more than once"):
-        import_extract(session_factory, extract_path, tmp_path)

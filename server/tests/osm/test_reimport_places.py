@@ -9,7 +9,7 @@ from rolvia.osm.importer import import_extract
 from rolvia.places.categories import CategoryId
 from rolvia.places.models import Place, PlaceStatus
 from tests.factories import create_measurement, create_place
-from tests.osm.extracts import CAFE, create_bench_extract, create_extract
+from tests.osm.extracts import CAFE, create_bench_extract, create_extract, parse_tags
 
 
 @pytest.fixture
@@ -89,6 +89,23 @@ def test_reimport_updates_only_unedited_columns(run_import, imported_place):
 
     assert (imported_place.name, imported_place.localized_names) == ("Corrected", {})
     assert imported_place.phone == "02"
+
+
+@pytest.mark.parametrize(
+    ("edited_column", "dependent_column"),
+    [("lat", "lng"), ("category_id", "function_type"), ("address", "localized_addresses")],
+)
+def test_reimport_keeps_column_that_depends_on_edited_one(
+    run_import, imported_place, edited_column, dependent_column
+):
+    imported_place.edited_columns = [edited_column]
+    expected = getattr(imported_place, dependent_column)
+    builder = create_extract(parse_tags("shop=books addr:street=Dam addr:housenumber=1"), (9, 9))
+    builder.add_way([(0, 0), (90, 0)], parse_tags("highway=residential name=Dam name:fr=Digue"))
+
+    run_import(builder)
+
+    assert getattr(imported_place, dependent_column) == expected
 
 
 @pytest.mark.parametrize("status", PlaceStatus)

@@ -2,6 +2,7 @@
 
 import multiprocessing
 import os
+import shutil
 from collections.abc import Iterator
 from concurrent.futures import Future, ProcessPoolExecutor, ThreadPoolExecutor
 from contextlib import contextmanager
@@ -41,3 +42,9 @@ def start_graph_build(extract_path: Path, data_directory: Path) -> Iterator[Futu
         if size_bytes > MAX_CONCURRENT_EXTRACT_BYTES:
             future.result()
         yield future
+
+
+def delete_built_graph(future: Future[Path]) -> None:
+    """Wait for the build, and delete its directory if it wrote one."""
+    if future.exception() is None:
+        shutil.rmtree(future.result())

@@ -1,7 +1,7 @@
 """Imports an OpenStreetMap extract: places, measurements, addresses and the routing graph."""
 
 from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 from pathlib import Path
 from uuid import UUID
 
@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session, sessionmaker
 from rolvia.advisory_locks import try_acquire_lock
 from rolvia.osm.extract.contents import ExtractContents, read_extract
 from rolvia.osm.extract.files import validate_extract
-from rolvia.osm.graph_build import start_graph_build
+from rolvia.osm.graph_build import delete_built_graph, start_graph_build
 from rolvia.osm.import_errors import ConcurrentImportError
 from rolvia.osm.import_steps import ImportStep, StepReporter
 from rolvia.osm.import_summary import ImportSummary
@@ -78,11 +78,12 @@ def import_extract(
     report_step: StepReporter = lambda _step: None,
 ) -> ImportSummary:
     """Import extract_path in one transaction, or raise OsmImportError and change nothing."""
-    with _acquire_import_lock(session_factory):
+    with _acquire_import_lock(session_factory), ExitStack() as failure_cleanup:
         report_step(ImportStep.VALIDATE_FILE)
         validate_extract(extract_path)
         report_step(ImportStep.BUILD_GRAPH)
         with start_graph_build(extract_path, data_directory) as graph_future:
+            failure_cleanup.callback(delete_built_graph, graph_future)
             contents = read_extract(extract_path, report_step)
             graph_directory = graph_future.result()
 
@@ -97,5 +98,6 @@ def import_extract(
             session.execute(
                 text("ANALYZE places, measurements, addresses, search_entries, search_words")
             )
+        failure_cleanup.pop_all()
         activate_graph(graph_directory)
     return summary

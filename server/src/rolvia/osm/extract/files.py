@@ -1,5 +1,7 @@
 """Opens and validates extract files."""
 
+import mmap
+import re
 from collections.abc import Iterator
 from pathlib import Path
 from typing import Any
@@ -10,6 +12,15 @@ from osmium.osm import NODE, NOTHING, OBJECT, osm_entity_bits
 
 from rolvia.osm.import_errors import InvalidExtractError
 
+# libosmium accepts these without an error: it reads a deleted element as an existing one, stores
+# no location for a negative id, and skips a remark.
+_PROBLEMS_BY_XML_PATTERN = {
+    rb"""<(?:node|way|relation)\s[^>]*?\b(id=["']-\d+.|action=["']delete.|visible=["']false.)""": (
+        "has a deleted element or one that is not uploaded to OSM"
+    ),
+    rb"<remark>\s*(runtime error[^<\r\n]*)": "is an incomplete Overpass result",
+}
+
 
 def scan_file(path: Path, entities: osm_entity_bits, *handlers: Any) -> Iterator[Any]:
     """Yield the objects that pass all handlers. Each is valid only until the next one is read."""
@@ -18,6 +29,14 @@ def scan_file(path: Path, entities: osm_entity_bits, *handlers: Any) -> Iterator
     for handler in handlers:
         processor.with_filter(handler)
     return iter(processor)
+
+
+def _validate_xml_content(path: Path) -> None:
+    with path.open("rb") as file, mmap.mmap(file.fileno(), 0, access=mmap.ACCESS_READ) as content:
+        for pattern, problem in _PROBLEMS_BY_XML_PATTERN.items():
+            if match := re.search(pattern, content):
+                excerpt = match[1].decode(errors="replace").strip()
+                raise InvalidExtractError(f"{path} {problem} ({excerpt}); download the area again")
 
 
 def validate_extract(path: Path) -> None:
@@ -40,3 +59,5 @@ def validate_extract(path: Path) -> None:
         ) from error
     if next(scan_file(path, NODE), None) is None:
         raise InvalidExtractError(f"{path} is empty: it has no OSM nodes")
+    if path.suffix in (".osm", ".xml"):
+        _validate_xml_content(path)
