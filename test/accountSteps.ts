@@ -1,14 +1,8 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-
+import {enterText} from './controls';
 import {FIXTURE_PASSWORD} from './fakeApi/accountHandlers';
-import type {FakeApiError} from './fakeApi/handler';
 import type {FakeServices} from './fakeServices';
 import {fixtureAccounts} from './fixtures/accounts';
 import {pressButton} from './pressButton';
-
-export async function fillField(label: string, text: string) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 export async function openSignIn() {
   await pressButton('Profile');
@@ -20,8 +14,8 @@ export async function submitSignInForm(
   email: string = fixtureAccounts.contributor.email,
   password: string = FIXTURE_PASSWORD,
 ) {
-  await fillField('E-mail address', email);
-  await fillField('Password', password);
+  await enterText('E-mail address', email);
+  await enterText('Password', password);
   await pressButton('Sign in');
 }
 
@@ -30,16 +24,4 @@ export function listRequestBodies({fakeApi}: FakeServices, route: string) {
   return fakeApi.requests
     .filter(({method, url}) => `${method} ${url.pathname}` === route)
     .map(({body}) => body);
-}
-
-export function failRoute(
-  {fakeApi}: FakeServices,
-  route: string,
-  error: FakeApiError,
-) {
-  fakeApi.interceptRequest = ({method, url}) => {
-    if (`${method} ${url.pathname}` === route) {
-      throw error;
-    }
-  };
 }

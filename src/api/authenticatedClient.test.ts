@@ -6,7 +6,7 @@ import {
   expiredAccountAtom,
   startSessionAtom,
 } from '@/atoms/session';
-import {failRoute, listRequestBodies} from '@test/accountSteps';
+import {listRequestBodies} from '@test/accountSteps';
 import {FakeApiError} from '@test/fakeApi/handler';
 import {issueTokens} from '@test/fakeApi/tokenHandlers';
 import {createFakeServices} from '@test/fakeServices';
@@ -35,7 +35,11 @@ it('refreshes once for parallel 401 responses', async () => {
 
 it('does not refresh again when the repeated request gets a 401', async () => {
   const {sendRequest, ...services} = await createSignedInClient();
-  failRoute(services, 'GET /me', new FakeApiError(401, 'invalid_token'));
+  services.fakeApi.failRequests(
+    'GET',
+    '/me',
+    new FakeApiError(401, 'invalid_token'),
+  );
 
   await expect(sendRequest()).rejects.toThrow('401');
 

@@ -8,7 +8,7 @@ import {createAppStore} from '@/atoms/services';
 import {accountAtom, endSessionAtom, startSessionAtom} from '@/atoms/session';
 import {currentToastAtom} from '@/atoms/toast';
 import {DEFAULT_PROFILE, type Profile} from '@/domain/profile';
-import {failRoute, listRequestBodies} from '@test/accountSteps';
+import {listRequestBodies} from '@test/accountSteps';
 import {FakeApiError} from '@test/fakeApi/handler';
 import {issueTokens} from '@test/fakeApi/tokenHandlers';
 import type {FakeServices} from '@test/fakeServices';
@@ -158,9 +158,9 @@ it('keeps a change made while a request is in flight', async () => {
 
 it('retries a failed upload after a minute', async () => {
   const {changeProfile} = await launchApp();
-  failRoute(
-    services,
-    'PATCH /me/profile',
+  services.fakeApi.failRequests(
+    'PATCH',
+    '/me/profile',
     new FakeApiError(500, 'internal_error'),
   );
   await changeProfile({chairWidthCm: 90});

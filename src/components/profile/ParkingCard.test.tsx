@@ -1,5 +1,5 @@
 import {profileAtom} from '@/atoms/profile';
-import {fillField} from '@test/accountSteps';
+import {enterText} from '@test/controls';
 import {pressButton} from '@test/pressButton';
 import {renderComponent} from '@test/renderComponent';
 
@@ -16,7 +16,7 @@ async function addParkingProfile() {
     </>,
   );
   await pressButton(/Add a parking space/);
-  await fillField('Space length in centimetres', '500');
+  await enterText('Space length in centimetres', '500');
   return store;
 }
 

@@ -1,7 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {DEFAULT_PROFILE} from '@/domain/profile';
-import {failRoute, listRequestBodies} from '@test/accountSteps';
+import {listRequestBodies} from '@test/accountSteps';
 import {readStoredQueue} from '@test/contribute';
 import {FakeApiError} from '@test/fakeApi/handler';
 import {fixtureAccounts} from '@test/fixtures/accounts';
@@ -22,7 +22,7 @@ async function renderAccount(services = createOnboardedServices()) {
 function renderAccountWithUnsentAction() {
   const services = createOnboardedServices();
   readStoredQueue(services).enqueueAction(createPlaceInput());
-  failRoute(services, 'POST /places', SERVER_ERROR);
+  services.fakeApi.failRequests('POST', '/places', SERVER_ERROR);
   return renderAccount(services);
 }
 
@@ -65,7 +65,8 @@ describe('profile sync', () => {
   });
 
   it('stays disabled when the request fails', async () => {
-    failRoute(await renderAccount(), 'PUT /me/profile', SERVER_ERROR);
+    const {fakeApi} = await renderAccount();
+    fakeApi.failRequests('PUT', '/me/profile', SERVER_ERROR);
 
     await fireEvent.press(await findSyncSwitch());
 
@@ -112,7 +113,8 @@ describe('passkeys', () => {
 
   it('shows passkeys_unavailable', async () => {
     const error = new FakeApiError(404, 'passkeys_unavailable');
-    failRoute(await renderAccount(), 'POST /me/passkeys/options', error);
+    const {fakeApi} = await renderAccount();
+    fakeApi.failRequests('POST', '/me/passkeys/options', error);
 
     await pressButton('Add a passkey');
 
@@ -136,7 +138,11 @@ it('passes the export to the share sheet', async () => {
 
 it('offers export and deletion, but no passkeys, to a suspended user', async () => {
   const services = createOnboardedServices();
-  failRoute(services, 'GET /me', new FakeApiError(403, 'account_suspended'));
+  services.fakeApi.failRequests(
+    'GET',
+    '/me',
+    new FakeApiError(403, 'account_suspended'),
+  );
 
   await renderAccount(services);
 
@@ -185,9 +191,9 @@ describe('deletion', () => {
     const services = await renderAccountWithUnsentAction();
     await pressButton('Delete my account');
     services.fakeApi.database.accountsByAccessToken.clear();
-    failRoute(
-      services,
-      'POST /auth/refresh',
+    services.fakeApi.failRequests(
+      'POST',
+      '/auth/refresh',
       new FakeApiError(401, 'account_deleted'),
     );
 

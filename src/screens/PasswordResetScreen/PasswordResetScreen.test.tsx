@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {fillField, listRequestBodies, openSignIn} from '@test/accountSteps';
+import {listRequestBodies, openSignIn} from '@test/accountSteps';
+import {enterText} from '@test/controls';
 import {FIXTURE_RESET_CODE} from '@test/fakeApi/accountHandlers';
 import {fixtureAccounts} from '@test/fixtures/accounts';
 import {pressButton} from '@test/pressButton';
@@ -11,7 +12,7 @@ const {email} = fixtureAccounts.contributor;
 async function renderCodeStep() {
   const services = await renderApp();
   await openSignIn();
-  await fillField('E-mail address', email);
+  await enterText('E-mail address', email);
   await pressButton('Forgot password?');
   await pressButton('Send code');
   await screen.findByText('Check your e-mail');
@@ -19,8 +20,8 @@ async function renderCodeStep() {
 }
 
 async function submitCode(code: string) {
-  await fillField('8-digit code', code);
-  await fillField('New password', 'three new words');
+  await enterText('8-digit code', code);
+  await enterText('New password', 'three new words');
   await pressButton('Save and sign in');
 }
 

@@ -3,8 +3,8 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {selectedLanguageAtom} from '@/atoms/preferences';
 import {createAppStore} from '@/atoms/services';
 import {highContrastColors} from '@/theme/tokens';
-import {fillField} from '@test/accountSteps';
 import {listAnnouncements} from '@test/announcements';
+import {enterText, selectOption} from '@test/controls';
 import {pressButton} from '@test/pressButton';
 import {createOnboardedServices, renderApp} from '@test/renderApp';
 
@@ -28,7 +28,7 @@ it('does not block the next screen with its invalid text', async () => {
   const services = createOnboardedServices();
   services.storage.removeItem('profile');
   await openProfile(services);
-  await fillField('Chair width in centimetres', '7');
+  await enterText('Chair width in centimetres', '7');
   await pressButton(/^Sign in/);
   await pressButton('Create an account');
 
@@ -42,7 +42,7 @@ it('doubles the font size at 200%', async () => {
   await openProfile();
 
   await pressButton('Text size, Default');
-  await fireEvent.press(screen.getByRole('radio', {name: '200%'}));
+  await selectOption('200%');
 
   expect(screen.getByText('Chair width')).toHaveStyle({fontSize: 32});
 });
@@ -68,10 +68,14 @@ describe('language', () => {
     return screen.findByRole('button', {name});
   }
 
-  async function selectOption(tabName: string, rowName: RegExp, name: RegExp) {
+  async function selectLanguage(
+    tabName: string,
+    rowName: RegExp,
+    name: RegExp,
+  ) {
     await pressButton(tabName);
     await pressButton(rowName);
-    await fireEvent.press(await screen.findByRole('radio', {name}));
+    await selectOption(name);
   }
 
   it('starts in the first device language that the app supports', async () => {
@@ -84,7 +88,7 @@ describe('language', () => {
     await renderApp();
     await findButton('Maison Orla, Accessible for you');
 
-    await selectOption('Profile', /^Language/, /^Deutsch/);
+    await selectLanguage('Profile', /^Language/, /^Deutsch/);
     await pressButton('Karte');
 
     expect(
@@ -94,7 +98,7 @@ describe('language', () => {
 
   it('keeps the selected language after a restart', async () => {
     const services = await renderApp();
-    await selectOption('Profile', /^Language/, /^Français/);
+    await selectLanguage('Profile', /^Language/, /^Français/);
 
     await screen.unmount();
     await renderApp(services);
@@ -107,7 +111,7 @@ describe('language', () => {
     createAppStore(services).set(selectedLanguageAtom, 'de');
     await renderApp(services);
 
-    await selectOption('Profil', /^Sprache/, /^Wie mein Handy, Nederlands/);
+    await selectLanguage('Profil', /^Sprache/, /^Wie mein Handy, Nederlands/);
 
     expect(await findButton(/^Taal.*Nederlands/)).toBeOnTheScreen();
   });

@@ -1,7 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {
-  failRoute,
   listRequestBodies,
   openSignIn,
   submitSignInForm,
@@ -65,7 +64,8 @@ it.each([
     new FakeApiError(429, 'rate_limited', {'retry-after': '130'}),
   ],
 ])('shows "%s"', async (message, error) => {
-  failRoute(await renderSignIn(), 'POST /auth/login', error);
+  const {fakeApi} = await renderSignIn();
+  fakeApi.failRequests('POST', '/auth/login', error);
 
   await submitSignInForm();
 

@@ -1,7 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {DEFAULT_PROFILE} from '@/domain/profile';
-import {fillField, listRequestBodies, openSignIn} from '@test/accountSteps';
+import {listRequestBodies, openSignIn} from '@test/accountSteps';
+import {enterText} from '@test/controls';
 import {fixtureAccounts} from '@test/fixtures/accounts';
 import {pressButton} from '@test/pressButton';
 import {createOnboardedServices, renderApp} from '@test/renderApp';
@@ -16,8 +17,8 @@ async function renderSignUp() {
 }
 
 async function submitForm({email, password} = CREDENTIALS) {
-  await fillField('E-mail address', email);
-  await fillField('Password', password);
+  await enterText('E-mail address', email);
+  await enterText('Password', password);
   await pressButton('Create account');
 }
 
