@@ -45,6 +45,21 @@ it('restores the actions in order, whatever the order of the storage keys', () =
   );
 });
 
+it('restores the order of an action that was appended after removals', () => {
+  const {services, queue, place} = createQueueWithNewPlace();
+  queue.enqueueAction(createPhotoInput(services, place));
+  const sentActions = queue.listActions();
+  queue.enqueueAction(createMeasurementInput(place));
+  sentActions.forEach(({id}) => queue.removeAction(id));
+
+  queue.enqueueAction(createReportInput(place));
+
+  expect(listTypes(new ActionQueue(services, 'account'))).toEqual([
+    'measurement.create',
+    'report.create',
+  ]);
+});
+
 it('restores the delivery state of an action', () => {
   const {services, queue, actionId} = createQueueWithNewPlace();
   const state = {status: 'failed', mayBeApplied: true} as const;

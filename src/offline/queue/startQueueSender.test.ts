@@ -181,6 +181,25 @@ it.each([
   },
 );
 
+it('blocks the report of a photo that is in backoff', async () => {
+  services.fakeApi.failRequests(
+    'POST',
+    '/photos',
+    new FakeApiError(503, 'storage_unavailable'),
+  );
+  const photo = createPhotoInput(services, place);
+  const report = createReportInput(place);
+
+  app.queue.enqueueAction(photo);
+  app.queue.enqueueAction({
+    ...report,
+    payload: {...report.payload, photoId: photo.payload.id},
+  });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listRequestPaths()).toEqual(['/reachability', '/photos']);
+});
+
 it('fails a photo whose file is missing', async () => {
   const input = createPhotoInput(services, place);
   services.files.sourceByFileName.clear();
