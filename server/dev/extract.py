@@ -14,7 +14,7 @@ from rolvia.settings import DataSettings
 DIGEST_FILE_NAME = "extract.sha256"
 
 
-def compute_digest(extract_path: Path) -> str:
+def calculate_digest(extract_path: Path) -> str:
     try:
         with extract_path.open("rb") as file:
             return hashlib.file_digest(file, "sha256").hexdigest()

@@ -13,7 +13,7 @@ from fastapi import FastAPI
 
 from dev.basemap_router import create_basemap_router
 from dev.databases import create_temporary_database
-from dev.extract import compute_digest, is_imported, record_import, run_import
+from dev.extract import calculate_digest, is_imported, record_import, run_import
 from dev.fake_osm.seeding import load_place_elements
 from dev.fake_osm.server import (
     LOOPBACK_HOST,
@@ -58,7 +58,7 @@ def prepare_extract(settings: Settings, osm_extract: Path | None) -> tuple[Path,
     extract_path = osm_extract or settings.data_directory / "seed_data.osm"
     if osm_extract is None:
         write_seed_extract(extract_path)
-    digest = compute_digest(extract_path)
+    digest = calculate_digest(extract_path)
     if not is_imported(settings, digest):
         # A real extract may replace another area. The seed data may not replace a real one.
         run_import(settings, extract_path, allow_mass_closure=osm_extract is not None)

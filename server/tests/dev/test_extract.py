@@ -1,7 +1,7 @@
 import pytest
 
 from dev.databases import create_temporary_database
-from dev.extract import compute_digest, is_imported, record_import
+from dev.extract import calculate_digest, is_imported, record_import
 
 
 def test_recorded_digest_is_imported(settings):
@@ -33,4 +33,4 @@ def test_new_database_needs_an_import(settings):
 
 def test_missing_extract_is_named(tmp_path):
     with pytest.raises(SystemExit, match="OSM_EXTRACT .*missing.osm.pbf"):
-        compute_digest(tmp_path / "missing.osm.pbf")
+        calculate_digest(tmp_path / "missing.osm.pbf")

@@ -36,7 +36,7 @@ def test_warning_has_the_value_found(network, way_tags, node_tags, expected):
     assert {field: getattr(warning, field) for field in expected} == expected
 
 
-def test_adjacent_stretches_make_one_warning_with_the_worst_value(network):
+def test_adjacent_segments_produce_one_warning_with_the_worst_value(network):
     network.add_way([ORIGIN, (40, 0)])
     network.add_way([(40, 0), MIDDLE], "highway=path|incline=8%")
     network.add_way([MIDDLE, (130, 0)], "highway=path|incline=12%")
@@ -51,7 +51,7 @@ def test_adjacent_stretches_make_one_warning_with_the_worst_value(network):
     )
 
 
-def test_separate_stretches_make_separate_warnings(network):
+def test_separate_segments_produce_separate_warnings(network):
     network.add_way([ORIGIN, (40, 0)], "highway=path|surface=sett")
     network.add_way([(40, 0), (130, 0)])
     network.add_way([(130, 0), DESTINATION], "highway=path|surface=gravel")

@@ -16,7 +16,7 @@ from rolvia.routing.schemas import RouteMode, WarningCause, WarningKind
 
 # Above the cost of any compliant route within the distance limit.
 BLOCKING_COST = 1e7
-# Of two blocking stretches of equal severity, the shorter one wins.
+# Of two blocking segments of equal severity, the shorter one wins.
 BLOCKING_FACTOR = 20.0
 UNKNOWN_KERB_COST = 20.0
 ELEVATOR_COST = 60.0
