@@ -33,7 +33,7 @@ class PageRequest(NamedTuple):
         return self.limit + 1
 
 
-def _encode_cursor(cursor: Cursor) -> str:
+def encode_cursor(cursor: Cursor) -> str:
     return base64.urlsafe_b64encode(f"{cursor.timestamp.isoformat()} {cursor.id}".encode()).decode()
 
 
@@ -63,4 +63,4 @@ def split_page(
     """Return the page's rows and nextCursor, given rows selected with page.query_limit."""
     if len(rows) <= page.limit:
         return rows, None
-    return rows[: page.limit], _encode_cursor(get_cursor(rows[page.limit - 1]))
+    return rows[: page.limit], encode_cursor(get_cursor(rows[page.limit - 1]))
