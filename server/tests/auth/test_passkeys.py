@@ -18,6 +18,7 @@ ANDROID_ORIGIN = "android:apk-key-hash:" + "-_v7" * 10 + "-_s"
 INVALID_ATTRIBUTES = [
     ("origin", "https://other.test"),
     ("origin", ANDROID_ORIGIN),
+    pytest.param("origin", "\ud800", id="lone_surrogate"),
     ("rp_id", "other.test"),
     ("flags", USER_PRESENT),
 ]
@@ -25,6 +26,7 @@ MALFORMED_VALUES = [
     "A",
     bytes_to_base64url(b"\xff\xfe\xfd"),
     bytes_to_base64url(b"{}"),
+    pytest.param(bytes_to_base64url(b"[" * 12_000), id="deeply_nested_json"),
     bytes_to_base64url(encode_cbor(1)),
     bytes_to_base64url(encode_cbor({"fmt": "none", "attStmt": 1, "authData": "text"})),
 ]

@@ -39,7 +39,7 @@ from rolvia.settings import Settings
 from rolvia.users.models import User
 
 # webauthn raises built-in exceptions for some malformed base64, JSON and CBOR values.
-VERIFICATION_ERRORS = (WebAuthnException, ValueError, LookupError, TypeError)
+VERIFICATION_ERRORS = (WebAuthnException, ValueError, LookupError, TypeError, RecursionError)
 
 
 def create_registration_options(
@@ -79,7 +79,7 @@ def register_passkey(
         )
     except VERIFICATION_ERRORS as error:
         # Not 401, which a client answers by refreshing its valid access token.
-        raise InvalidInputError("invalid_passkey", f"credential is invalid: {error}") from None
+        raise InvalidInputError("invalid_passkey", _describe_error(error)) from None
     passkey = session.scalar(
         insert(Passkey)
         .values(
@@ -122,7 +122,7 @@ def authenticate_passkey(
             require_user_verification=True,
         )
     except VERIFICATION_ERRORS as error:
-        raise UnauthorizedError("invalid_passkey", f"credential is invalid: {error}") from None
+        raise UnauthorizedError("invalid_passkey", _describe_error(error)) from None
     passkey.sign_count = verification.new_sign_count
     passkey.last_used_at = get_current_time()
     return session.get_one(User, passkey.user_id)
@@ -138,6 +138,11 @@ def delete_passkey(session: Session, passkey_id: UUID, *, user_id: UUID) -> None
     if owner_id not in (None, user_id):
         raise ForbiddenError("not_owner", f"passkey {passkey_id} belongs to another user")
     session.execute(delete(Passkey).where(Passkey.id == passkey_id))
+
+
+def _describe_error(error: Exception) -> str:
+    # The message can quote a lone surrogate from clientDataJSON, which UTF-8 cannot encode.
+    return f"credential is invalid: {error!a}"
 
 
 def _lock_passkey(session: Session, credential: PasskeyLoginCredential) -> Passkey:
