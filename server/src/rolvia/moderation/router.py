@@ -8,6 +8,7 @@ from rolvia.measurements.models import MeasurementStatus
 from rolvia.moderation import action_log, place_status, review, service
 from rolvia.moderation.schemas import ModerationActionList, OpenReportList, PlaceEvidence
 from rolvia.pagination import RequestedPage
+from rolvia.photos.dependencies import StorageConcurrencyLimit
 from rolvia.photos.models import PhotoStatus
 from rolvia.photos.objects import build_thumbnail_key
 from rolvia.photos.responses import IMAGE_RESPONSES, create_private_image_response
@@ -42,7 +43,12 @@ def get_place_evidence(
     return review.build_place_evidence(session, id)
 
 
-@router.get("/photos/{id}/thumb", response_class=Response, responses=IMAGE_RESPONSES)
+@router.get(
+    "/photos/{id}/thumb",
+    dependencies=[StorageConcurrencyLimit],
+    response_class=Response,
+    responses=IMAGE_RESPONSES,
+)
 def get_moderation_photo_thumbnail(
     id: UUID, _moderator: AuthenticatedModerator, session: RequestSession, context: RequestContext
 ) -> Response:

@@ -1,31 +1,18 @@
-from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Form, Request, Response
+from fastapi import APIRouter, Form, Request, Response
 
 from rolvia.auth.dependencies import AuthenticatedUser, WriteRateLimit
-from rolvia.database import MAX_REQUEST_TRANSACTION_COUNT, RequestSession
+from rolvia.database import RequestSession
 from rolvia.photos import service
+from rolvia.photos.dependencies import StorageConcurrencyLimit
 from rolvia.photos.objects import build_thumbnail_key
 from rolvia.photos.responses import IMAGE_RESPONSES, create_public_image_response
 from rolvia.photos.schemas import PhotoCreate, PhotoRead, PhotoUpdate
 from rolvia.services import RequestContext
 
 router = APIRouter(prefix="/photos", tags=["photos"])
-
-# A request holds its transaction while it waits for the object storage. The other half keeps the
-# rest of the API available while the storage hangs.
-MAX_STORAGE_REQUEST_COUNT = MAX_REQUEST_TRANSACTION_COUNT // 2
-
-
-async def acquire_storage_slot() -> AsyncIterator[None]:
-    yield
-
-
-StorageConcurrencyLimit = Depends(
-    acquire_storage_slot, scope="function", max_concurrency=MAX_STORAGE_REQUEST_COUNT
-)
 
 
 @router.post("", status_code=201, dependencies=[WriteRateLimit, StorageConcurrencyLimit])
