@@ -13,7 +13,7 @@ from tests.contributions.factories import SMALL_JPEG
 from tests.osm.sync.helpers import link_account
 
 REQUEST_TIMEOUT_S = 15
-# The app gives up at the fifth timeout or 5xx response.
+# The app stops retrying at the fifth timeout or 5xx response.
 BACKOFF_DELAYS_S = (2, 6, 18, 54)
 # Keeps one user below WRITES_PER_USER.
 REQUEST_INTERVAL_S = 0.15

@@ -1,5 +1,6 @@
 """The processes of docs/operations.md, started through the product's entry points."""
 
+import json
 import os
 import secrets
 import subprocess
@@ -19,8 +20,9 @@ from fault_tests.backing_services import prepare_object_storage, prepare_postgre
 from fault_tests.processes import TIMEOUT_S, ManagedProcess
 from tests.adapters.processes import LOOPBACK_HOST, is_port_open, wait_until
 
-API_COMMAND = ["uvicorn", "--factory", "rolvia.main:create_production_app"]
+API_COMMAND = ["uvicorn", "--factory", "rolvia.main:create_production_app", "--ws-max-size=1024"]
 CELERY_COMMAND = ["celery", "--app=rolvia.worker"]
+WORKER_COMMAND = [*CELERY_COMMAND, "worker", "--without-gossip", "--without-mingle"]
 
 
 class Deployment:
@@ -50,11 +52,13 @@ class Deployment:
             **self._start_smtp_sink(stack) | self._start_fake_osm(stack),
         }
         self.apis = [self._create_api(index, port) for index, port in enumerate(api_ports)]
-        worker_command = [*CELERY_COMMAND, "worker", "--concurrency=2", "--loglevel=INFO"]
-        worker_command += ["--without-gossip", "--without-mingle"]
+        worker_command = [*WORKER_COMMAND, "--concurrency=2", "--loglevel=INFO"]
         self.workers = [self.create_process(f"worker{index}", worker_command) for index in (0, 1)]
+        self.mail_worker = self.create_process(
+            "mail_worker", [*WORKER_COMMAND, "--concurrency=1", "--queues=send_reset_code"]
+        )
         self.beat = self.create_process("beat", [*CELERY_COMMAND, "beat"])
-        self.product_processes = [*self.apis, *self.workers, self.beat]
+        self.product_processes = [*self.apis, *self.workers, self.mail_worker, self.beat]
 
     def start_processes(self, stack):
         self._start_all([self.postgresql, self.redis, self.object_storage], stack)
@@ -79,6 +83,10 @@ class Deployment:
     def fetch_rows(self, query, *parameters):
         with psycopg.connect(self.settings["DATABASE_URL"]) as connection:
             return connection.execute(query, parameters).fetchall()
+
+    def count_mails(self, recipient):
+        messages = [json.loads(path.read_text()) for path in self.mail_directory.glob("*.json")]
+        return sum(message["recipients"] == [recipient] for message in messages)
 
     @contextmanager
     def block_write(self, name_pattern, table_name, trigger=lambda: None):

@@ -7,7 +7,7 @@ from contextlib import contextmanager
 
 from tests.adapters.processes import wait_until
 
-# Generous, because it only bounds a test that fails.
+# Only a failing test waits this long.
 TIMEOUT_S = 300
 
 

@@ -83,9 +83,17 @@ def test_reset_code_requested_without_redis_is_mailed_afterwards(deployment, wor
         response = contributor.client.post("/auth/forgot", json={"email": contributor.email})
         response.raise_for_status()
 
-    wait_until(lambda: list(deployment.mail_directory.glob("*.json")), TIMEOUT_S)
-    [message_path] = deployment.mail_directory.glob("*.json")
-    assert json.loads(message_path.read_text())["recipients"] == [contributor.email]
+    wait_until(lambda: deployment.count_mails(contributor.email) == 1, TIMEOUT_S)
+
+
+def test_reset_code_is_mailed_while_osm_pushes_block_every_worker(deployment, workload):
+    email = workload.contributors[0].email
+
+    with workload.run_writes(), deployment.block_write("worker%", "osm_uploads"):
+        workload.wait_for_outcomes("acknowledged", 60)
+        httpx.post(f"{deployment.api_urls[0]}/auth/forgot", json={"email": email})
+
+        wait_until(lambda: deployment.count_mails(email) == 1, TIMEOUT_S)
 
 
 @pytest.mark.parametrize("simulate_outage", OUTAGES)

@@ -47,7 +47,9 @@ class Workload:
                     contributor.contribute_place()
 
         with ThreadPoolExecutor(CONTRIBUTOR_COUNT) as executor:
-            self._futures = [executor.submit(run_contributor, row) for row in self.contributors]
+            self._futures = [
+                executor.submit(run_contributor, contributor) for contributor in self.contributors
+            ]
             try:
                 self.wait_for_outcomes("acknowledged")
                 yield

@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from kombu import Queue
+
 from rolvia.adapters.celery_job_queue import RUN_JOB_TASK, CelerySettings, create_celery_app
 from rolvia.adapters.production import create_production_services
 from rolvia.database import create_database_engine, create_session_factory
@@ -20,6 +22,8 @@ app = create_celery_app(celery_settings)
 # With the channel of remote control or gossip open, Celery 5.7 exits with an AttributeError
 # when Redis stops while the worker holds prefetched messages.
 app.conf.worker_enable_remote_control = False
+# A worker without --queues consumes all of them. The default queue holds the sweeps.
+app.conf.task_queues = [Queue(name) for name in (app.conf.task_default_queue, *JOBS_BY_NAME)]
 
 
 @app.task(name=RUN_JOB_TASK)

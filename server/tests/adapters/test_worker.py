@@ -2,12 +2,15 @@
 
 import os
 import sys
+from uuid import uuid4
 
 import pytest
+from redis import Redis
 
 from dev.smtp_sink import find_free_port
 from rolvia.adapters.celery_job_queue import CeleryJobQueue, CelerySettings
 from rolvia.auth.password_reset import list_unsent_reset_ids
+from rolvia.osm.push.job import PUSH_PLACE_JOB
 from tests.adapters.processes import LOOPBACK_HOST, run_process, run_redis_server, wait_until
 from tests.adapters.smtp_server import run_smtp_server
 from tests.auth.requests import EMAIL, parse_reset_code, reset_password, sign_up
@@ -19,6 +22,8 @@ WORKER_COMMAND = [
     "--app=rolvia.worker",
     "worker",
     "--concurrency=1",
+    "--without-gossip",
+    "--without-mingle",
 ]
 
 
@@ -76,6 +81,17 @@ def test_worker_runs_an_enqueued_job(
     [message] = run_worker_until_mailed()
 
     assert reset_password(committing_client, parse_reset_code(message)).status_code == 200
+
+
+def test_mail_worker_consumes_no_osm_push(services, redis_url, run_worker_until_mailed):
+    job_queue = CeleryJobQueue(CelerySettings(redis_url=redis_url))
+    for job, row_id in [(PUSH_PLACE_JOB, uuid4()), *services.job_queue.pending_jobs]:
+        job_queue.enqueue_job(job, row_id)
+
+    run_worker_until_mailed("--queues=send_reset_code")
+
+    with Redis.from_url(redis_url) as redis:
+        assert redis.llen(PUSH_PLACE_JOB.name) == 1
 
 
 def test_beat_recovers_a_job_that_never_reached_redis(run_worker_until_mailed, tmp_path):

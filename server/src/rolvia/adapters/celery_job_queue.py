@@ -24,6 +24,8 @@ def create_celery_app(settings: CelerySettings) -> Celery:
 
 
 class CeleryJobQueue:
+    """Publishes to the queue named job.name, so that a worker can be reserved for one job."""
+
     def __init__(self, settings: CelerySettings) -> None:
         self._app = create_celery_app(settings)
         # No retries: a request waits for enqueue_job, and the sweep recovers a lost message.
@@ -39,7 +41,10 @@ class CeleryJobQueue:
     def enqueue_job(self, job: Job, row_id: UUID) -> None:
         try:
             self._app.send_task(
-                RUN_JOB_TASK, args=(job.name, str(row_id)), expires=MESSAGE_LIFETIME_S
+                RUN_JOB_TASK,
+                args=(job.name, str(row_id)),
+                queue=job.name,
+                expires=MESSAGE_LIFETIME_S,
             )
         except OperationalError as error:
             detail = f"job {job.name} could not be published to Redis"
