@@ -7,11 +7,13 @@ import pytest
 from fastapi.routing import iter_route_contexts
 
 from rolvia.auth.models import Passkey
+from rolvia.rate_limits.limits import WRITES_PER_USER
 from rolvia.users.models import UserRole
 from tests.auth.fixtures import PASSWORD, create_auth_headers, create_user
 from tests.auth.requests import EMAIL, PROFILE
 from tests.contributions.factories import SMALL_JPEG, create_photo, create_report
 from tests.factories import CENTER, create_measurement, create_place
+from tests.rate_limits.counters import exhaust_rate_limit
 
 ROLES = ("visitor", "owner", "other_user", "moderator")
 WEBSOCKET_PATH = "/ws/place-updates"
@@ -140,6 +142,22 @@ ROWS = [
     Row("GET /route", allow_everyone("routing_unavailable"), params="from=50,4&to=50,4.01"),
     Row("GET /places/{id}/parking", allow_everyone("routing_unavailable")),
 ]
+PROTECTED_ROWS = [row for row in ROWS if "missing_token" in row.outcomes]
+
+
+def fetch_outcome(client, row, headers):
+    method, path = row.route.format(id=OWNED_ID).split()
+    response = client.request(
+        method,
+        path,
+        headers=headers,
+        json=row.json,
+        params=row.params,
+        data=row.data,
+        files=row.files,
+        follow_redirects=False,
+    )
+    return response.json()["code"] if response.is_error else response.status_code
 
 
 def create_role_headers(session, settings, role, owner):
@@ -176,22 +194,27 @@ def test_table_covers_every_route(api):
 @pytest.mark.parametrize("role", ROLES)
 @pytest.mark.parametrize("row", ROWS, ids=lambda row: row.route)
 def test_route_returns_expected_outcome_for_role(client, session, settings, owner, row, role):
-    method, path = row.route.format(id=OWNED_ID).split()
     headers = create_role_headers(session, settings, role, owner)
 
-    response = client.request(
-        method,
-        path,
-        headers=headers,
-        json=row.json,
-        params=row.params,
-        data=row.data,
-        files=row.files,
-        follow_redirects=False,
-    )
+    assert fetch_outcome(client, row, headers) == row.outcomes[ROLES.index(role)]
 
-    outcome = response.json()["code"] if response.is_error else response.status_code
-    assert outcome == row.outcomes[ROLES.index(role)]
+
+def test_suspended_user_keeps_only_the_data_rights(client, session, settings):
+    headers = create_auth_headers(session, settings, create_user(session, is_suspended=True))
+    rows = [row for row in PROTECTED_ROWS if row.route not in ("GET /me/export", "DELETE /me")]
+
+    outcomes = {row.route: fetch_outcome(client, row, headers) for row in rows}
+
+    assert outcomes == dict.fromkeys(outcomes, "account_suspended")
+
+
+def test_every_write_of_a_user_is_rate_limited(client, session, settings, user, auth_headers):
+    exhaust_rate_limit(session, settings, WRITES_PER_USER, str(user.id))
+    rows = [row for row in PROTECTED_ROWS if not row.route.startswith("GET")]
+
+    outcomes = {row.route: fetch_outcome(client, row, auth_headers) for row in rows}
+
+    assert outcomes == dict.fromkeys(outcomes, "rate_limited")
 
 
 def test_websocket_accepts_every_role(committing_client, settings):

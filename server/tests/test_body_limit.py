@@ -1,3 +1,6 @@
+import asyncio
+
+import httpx
 import pytest
 
 from tests.auth.requests import get_error
@@ -23,6 +26,23 @@ def test_chunked_body_over_limit_returns_413(client, auth_headers):
     response = client.post("/reports", content=chunks, headers=auth_headers)
 
     assert get_error(response) == (413, "body_too_large")
+
+
+def test_chunked_body_is_not_read_past_the_limit(client):
+    # TestClient would join the chunks before it sends them.
+    transport = httpx.ASGITransport(client.app)
+    chunk_count = 0
+
+    async def generate_chunks():
+        nonlocal chunk_count
+        while chunk_count < 1000:
+            chunk_count += 1
+            yield b" " * 1000
+
+    request = httpx.Request("POST", client.base_url.join("/reports"), content=generate_chunks())
+    asyncio.run(transport.handle_async_request(request))
+
+    assert chunk_count == 65
 
 
 @pytest.mark.parametrize(("byte_count", "expected"), [(4_990_000, 201), (5_000_000, 413)])

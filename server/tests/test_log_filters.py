@@ -1,17 +1,18 @@
 import logging
 
-from rolvia.log_filters import install_log_filters, redact_access_record
+from rolvia.log_filters import install_log_filters
 
 
-def test_redact_access_record_removes_client_address_and_query_string():
+def test_request_is_logged_without_client_address_and_query_string():
     record = logging.makeLogRecord(
         {
             "msg": '%s - "%s %s HTTP/%s" %d',
             "args": ("127.0.0.1:50000", "GET", "/route?from=50.8,4.3&maxStepCm=3", "1.1", 200),
         }
     )
+    install_log_filters()
 
-    redact_access_record(record)
+    logging.getLogger("uvicorn.access").filter(record)
 
     assert record.getMessage() == '- - "GET /route HTTP/1.1" 200'
 

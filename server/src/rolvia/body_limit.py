@@ -25,7 +25,7 @@ class BodyLimitMiddleware:
         max_bytes = self.max_bytes_by_path.get(path, DEFAULT_MAX_BODY_BYTES)
         # The HTTP server has already refused a Content-Length that is not a number.
         if int(Headers(scope=scope).get("content-length", 0)) > max_bytes:
-            return await _create_refusal(max_bytes)(scope, receive, send)
+            return await _create_413_response(max_bytes)(scope, receive, send)
 
         # A chunked body declares no length, so it is counted while the route reads it.
         received_bytes = 0
@@ -44,9 +44,9 @@ class BodyLimitMiddleware:
 
         await self.app(scope, receive_within_limit, send_within_limit)
         if received_bytes > max_bytes:
-            await _create_refusal(max_bytes)(scope, receive, send)
+            await _create_413_response(max_bytes)(scope, receive, send)
 
 
-def _create_refusal(max_bytes: int) -> ASGIApp:
+def _create_413_response(max_bytes: int) -> ASGIApp:
     detail = f"the request body must have at most {max_bytes} bytes"
     return create_error_response(413, ErrorResponse(code="body_too_large", detail=detail))

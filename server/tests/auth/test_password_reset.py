@@ -5,7 +5,6 @@ from sqlalchemy import select, text, update
 
 from rolvia.auth.models import PasswordReset
 from rolvia.auth.password_reset import MAX_RETRY_DELAY, send_reset_code
-from rolvia.jobs import run_sweep
 from tests.auth.fixtures import create_user
 from tests.auth.requests import (
     EMAIL,
@@ -19,6 +18,7 @@ from tests.auth.requests import (
     request_reset_code,
     reset_password,
 )
+from tests.osm.sync.helpers import run_due_jobs
 
 INVALID_CODE = (401, "invalid_reset_code")
 
@@ -37,11 +37,6 @@ def backdate_resets(session, duration):
         )
     )
     session.commit()
-
-
-def run_due_jobs(context):
-    run_sweep(context)
-    context.services.job_queue.run_pending_jobs(context)
 
 
 def test_reset_replaces_the_password(client):

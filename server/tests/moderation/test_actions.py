@@ -121,7 +121,7 @@ def test_only_moderator_sees_image_after_hide(
     assert (response.status_code, response.headers["Cache-Control"]) == (200, "private, no-store")
 
 
-def test_hidden_photo_leaves_place(client, place, targets, post_action):
+def test_place_omits_hidden_photo(client, place, targets, post_action):
     post_action("hide", targets["photo"])
 
     detail = fetch_place(client, place)
@@ -142,7 +142,7 @@ def test_unhide_restores_previous_status(client, session, post_action, status):
     ("actions", "expected"),
     [(["hide"], ["status"]), (["hide", "unhide"], []), (["close", "hide", "unhide"], ["status"])],
 )
-def test_status_is_protected_from_imports_while_decision_stands(
+def test_status_is_protected_from_imports_until_actions_are_undone(
     session, place, post_action, actions, expected
 ):
     for action in actions:

@@ -31,13 +31,20 @@ def test_evidence_includes_hidden_and_closed_records(
 ):
     create_photo(session, services.storage, place, user, status=PhotoStatus.HIDDEN)
     create_report(session, place, user, status=ReportStatus.RESOLVED)
-    for hidden_place in (place, create_place(session)):
-        client.post(f"/moderation/places/{hidden_place.id}/hide", headers=moderator_headers)
+    client.post(f"/moderation/places/{place.id}/hide", headers=moderator_headers)
 
     evidence = client.get(f"/moderation/places/{place.id}", headers=moderator_headers).json()
 
     records = [evidence["place"], *evidence["photos"], *evidence["reports"]]
     assert [record["status"] for record in records] == ["hidden", "hidden", "resolved"]
+
+
+def test_evidence_lists_only_actions_on_its_place(client, session, moderator_headers, place):
+    for hidden_place in (place, create_place(session)):
+        client.post(f"/moderation/places/{hidden_place.id}/hide", headers=moderator_headers)
+
+    evidence = client.get(f"/moderation/places/{place.id}", headers=moderator_headers).json()
+
     assert [action["kind"] for action in evidence["actions"]["items"]] == ["hide_place"]
 
 

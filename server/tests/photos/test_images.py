@@ -104,6 +104,7 @@ def test_process_image_refuses_decompression_bomb():
     assert find_error_code(encode_image(Image.new("1", (5001, 5000)), "PNG")) == "image_too_large"
 
 
+@pytest.mark.filterwarnings("ignore:Corrupt EXIF data")
 @given(
     image_format=st.sampled_from(["JPEG", "PNG", "WEBP"]),
     replacements=st.dictionaries(st.integers(0, 250), st.integers(0, 255), max_size=6),

@@ -1,9 +1,10 @@
+from functools import partial
+
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import update
 
 from rolvia.columns import get_current_time
-from rolvia.keys import calculate_digest
 from rolvia.rate_limits import limits
 from rolvia.rate_limits.dependencies import normalize_client_ip
 from rolvia.rate_limits.models import RateLimitCounter
@@ -15,22 +16,14 @@ from tests.auth.requests import (
     reset_password,
     sign_up,
 )
+from tests.rate_limits.counters import exhaust_rate_limit
 
 CLIENT_IP = "testclient"
 
 
 @pytest.fixture
 def exhaust_limit(session, settings):
-    def insert_counter(limit, subject):
-        counter = RateLimitCounter(
-            key=calculate_digest(settings, limit.name, subject),
-            request_count=limit.max_request_count,
-            expires_at=get_current_time() + limit.window,
-        )
-        session.add(counter)
-        session.commit()
-
-    return insert_counter
+    return partial(exhaust_rate_limit, session, settings)
 
 
 def send_wrong_passwords(client, email, request_count):
@@ -60,11 +53,20 @@ def test_exhausted_limit_returns_429_with_retry_after(
     assert 0 < int(response.headers["Retry-After"]) <= limit.window.total_seconds()
 
 
-def test_write_limit_is_per_user(client, exhaust_limit, user, auth_headers, other_auth_headers):
-    exhaust_limit(limits.WRITES_PER_USER, str(user.id))
+@pytest.mark.parametrize(
+    ("limit", "method", "path"),
+    [
+        (limits.WRITES_PER_USER, "DELETE", "/me/profile"),
+        (limits.EXPORTS_PER_USER, "GET", "/me/export"),
+    ],
+)
+def test_limit_is_per_user(
+    client, exhaust_limit, user, auth_headers, other_auth_headers, limit, method, path
+):
+    exhaust_limit(limit, str(user.id))
 
-    assert client.delete("/me/profile", headers=auth_headers).status_code == 429
-    assert client.delete("/me/profile", headers=other_auth_headers).status_code == 204
+    assert client.request(method, path, headers=auth_headers).status_code == 429
+    assert client.request(method, path, headers=other_auth_headers).is_success
 
 
 def test_failed_logins_count_although_their_requests_roll_back(client, user):
