@@ -3,6 +3,7 @@
 With `-s`, pytest shows the request count and the status codes of each operation, and their total.
 """
 
+import gc
 import os
 from collections import Counter
 from uuid import UUID
@@ -38,7 +39,7 @@ from tests.auth.software_authenticator import (
 from tests.contributions.api_calls import post_place
 from tests.contributions.factories import SMALL_JPEG, create_photo, create_report
 from tests.factories import CENTER, create_measurement, create_place
-from tests.osm.sync.helpers import REDIRECT_URI, authorize, link_account
+from tests.osm.sync.helpers import REDIRECT_URI, link_account, submit_consent
 
 CASES_PER_OPERATION = int(os.environ.get("CASES_PER_OPERATION", "10"))
 CHECKS = [
@@ -120,6 +121,8 @@ def settings(settings, osm_settings, data_directory):
 @pytest.fixture
 def client(client, moderator_headers):
     client.headers.update(moderator_headers)
+    # The lifespan calls gc.freeze(), which would retain the cases of the previous operation.
+    gc.collect()
     # Outside a with block, TestClient starts an event loop and its threads for each request.
     with client:
         yield client
@@ -163,7 +166,7 @@ def credential_values(operation, client, moderator, moderator_headers):
             return {"credential": authenticator.create_credential(options)}
         case "/osm/link" | "/osm/pushes" | "/measurements" | "/measurements/{id}/push":
             link_account(client)
-            return authorize(client)
+            return submit_consent(client)
     return {}
 
 
