@@ -7,7 +7,6 @@ import {createPlaceInput} from '@test/fixtures/actions';
 import {storeSession} from '@test/storeSession';
 
 import {enqueueActionAtom, queuedActionsAtom} from './actionQueue';
-import {DRAFT_KEY_PREFIX} from './drafts';
 import {selectSyncAccountAtom} from './profileSync';
 import {queryClientAtom} from './queryClient';
 import {type AppStore, createAppStore} from './services';
@@ -19,8 +18,7 @@ import {
   startSessionAtom,
 } from './session';
 
-const {contributor, otherContributor} = fixtureAccounts;
-const DRAFT_KEY = `${DRAFT_KEY_PREFIX}place`;
+const {contributor} = fixtureAccounts;
 
 let services: FakeServices;
 let store: AppStore;
@@ -41,7 +39,6 @@ jest.useFakeTimers();
 
 beforeEach(async () => {
   services = await storeSession(createFakeServices(), contributor);
-  services.storage.setItem(DRAFT_KEY, '{}');
   store = createAppStore(services);
   store.set(selectSyncAccountAtom, contributor.id);
   store.set(enqueueActionAtom, createPlaceInput());
@@ -58,20 +55,6 @@ describe('startSessionAtom', () => {
       expect(readStorageText()).not.toContain(tokens[name]);
     },
   );
-
-  it.each([
-    ['keeps the drafts of the same account', contributor, '{}'],
-    ['deletes the drafts of another account', otherContributor, null],
-  ])('%s', async (_title, account, expectedDraft) => {
-    await store.set(endSessionAtom);
-
-    await store.set(
-      startSessionAtom,
-      issueTokens(services.fakeApi.database, account),
-    );
-
-    expect(services.storage.getItem(DRAFT_KEY)).toBe(expectedDraft);
-  });
 });
 
 describe('endSessionAtom', () => {
@@ -136,11 +119,5 @@ describe('removeDeletedAccountAtom', () => {
     await store.set(removeDeletedAccountAtom);
 
     expect(listStoredActions()).toEqual([]);
-  });
-
-  it('deletes the drafts', async () => {
-    await store.set(removeDeletedAccountAtom);
-
-    expect(services.storage.getItem(DRAFT_KEY)).toBeNull();
   });
 });

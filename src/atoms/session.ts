@@ -8,7 +8,7 @@ import {ActionQueue} from '@/offline/queue/ActionQueue';
 
 import {apiClientAtom} from './apiClient';
 import {createPersistedAtom} from './createPersistedAtom';
-import {deleteAllDraftsAtom} from './drafts';
+import {deleteOwnDraftsAtom, selectDraftOwnerAtom} from './drafts';
 import {i18nAtom} from './i18n';
 import {queryClientAtom} from './queryClient';
 import {servicesAtom, storeAtom} from './services';
@@ -50,7 +50,7 @@ export const expiredAccountAtom = atom(get => {
 
 export const accountIdAtom = atom(get => get(accountAtom)?.id ?? null);
 
-/** The account that owns the drafts and the unsent profile changes. A sign-out keeps it. */
+/** The account that owns the unsent profile changes. A sign-out keeps it. */
 export const lastAccountIdAtom = createPersistedAtom(
   {key: 'lastAccountId', version: 1, schema: z.string().nullable()},
   null,
@@ -70,10 +70,7 @@ export const startSessionAtom = atom(
   null,
   async (get, set, {user, ...tokens}: TokenResponse) => {
     set(clearSessionAtom);
-    const lastAccountId = get(lastAccountIdAtom);
-    if (lastAccountId !== null && lastAccountId !== user.id) {
-      set(deleteAllDraftsAtom);
-    }
+    set(selectDraftOwnerAtom, user.id, get(lastAccountIdAtom));
     await get(servicesAtom).tokenStore.writeTokens(tokens);
     set(sessionAtom, {account: user, isExpired: false});
   },
@@ -101,7 +98,7 @@ export const removeDeletedAccountAtom = atom(null, async (get, set) => {
   }
   await set(endSessionAtom);
   new ActionQueue(get(servicesAtom), session.account.id).removeAllActions();
-  set(deleteAllDraftsAtom);
+  set(deleteOwnDraftsAtom);
   const title = get(i18nAtom).t('account:deletion.done');
   set(showToastAtom, {kind: 'success', title});
 });
