@@ -9,6 +9,15 @@ module.exports = {
   env: {
     // Bundles only the Paper components that the app imports.
     production: {plugins: ['react-native-paper/babel']},
+    // Loads each module on first use, as Metro's inlineRequires does on the phone.
+    test: {
+      presets: [
+        [
+          'module:@react-native/babel-preset',
+          {lazyImportExportTransform: () => true},
+        ],
+      ],
+    },
   },
   // Replaces the nativewind/babel preset, which also rewrites node_modules and
   // would let library components take classes on the phone but not in the preview.

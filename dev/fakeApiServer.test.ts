@@ -8,6 +8,7 @@ import {listFixturePlaces} from '@test/fixtures/places';
 import {createFakeApiServer} from './fakeApiServer';
 
 jest.mock('node:timers/promises', () => ({setTimeout: jest.fn()}));
+jest.useRealTimers();
 
 const [place] = listFixturePlaces();
 let server: Server;

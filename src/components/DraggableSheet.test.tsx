@@ -11,6 +11,9 @@ import {renderComponent} from '@test/renderComponent';
 import {AppText} from './AppText';
 import {DraggableSheet} from './DraggableSheet';
 
+// A gesture reaches its callback through queueMicrotask, which fake timers replace.
+jest.useRealTimers();
+
 function renderSheet(
   props: {onClose?: () => void; onDragUp?: () => void} = {},
 ) {
