@@ -1,12 +1,13 @@
 import {defineConfig} from '@playwright/test';
+import {availableParallelism} from 'node:os';
 
 import {findChromiumPath} from './e2e/support/chromium';
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
-  // The tests share one database, and the map renders on the CPU.
-  workers: 1,
+  // Each worker has its own browser, API and database.
+  workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
   expect: {timeout: 20_000},
   reporter: 'list',
@@ -17,14 +18,25 @@ export default defineConfig({
     permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: findChromiumPath()},
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      args: [
+        // Without a GPU, the software compositor is faster than an emulated GPU.
+        '--disable-gpu-compositing',
+        // A page closes before V8's optimising compilers have repaid their CPU time.
+        '--js-flags=--max-opt=1',
+      ],
+    },
   },
-  // Screenshots run first, so that they show no data written by a journey.
+  // A worker runs one project, so screenshots show no data written by a journey.
   projects: [
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
-      use: {deviceScaleFactor: 2},
+      use: {
+        deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE || 1),
+        contextOptions: {reducedMotion: 'reduce'},
+      },
     },
     {name: 'journeys', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**'},
   ],

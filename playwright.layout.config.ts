@@ -5,5 +5,11 @@ import baseConfig from './playwright.config';
 
 export default defineConfig({
   ...baseConfig,
-  projects: [{name: LAYOUT_PROJECT_NAME, testDir: 'e2e/screenshots'}],
+  projects: [
+    {
+      name: LAYOUT_PROJECT_NAME,
+      testDir: 'e2e/screenshots',
+      use: {contextOptions: {reducedMotion: 'reduce'}},
+    },
+  ],
 });

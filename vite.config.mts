@@ -19,8 +19,6 @@ const extensions = [
 // react-native-css-interop ships JSX in a .js file.
 const moduleTypes = {'.js': 'jsx'} as const;
 
-const apiUrl = process.env.PREVIEW_API_URL || API_URL;
-
 export default defineConfig(({mode}) => ({
   root: 'dev',
   plugins: [
@@ -51,11 +49,11 @@ export default defineConfig(({mode}) => ({
     strictPort: true,
     proxy: {
       '/api/': {
-        target: apiUrl,
+        target: API_URL,
         ws: true,
         rewrite: path => path.replace('/api/', '/'),
       },
-      '/dev/': apiUrl,
+      '/dev/': API_URL,
     },
   },
 }));

@@ -33,7 +33,7 @@ install_debian_packages() {
   if [[ ! -e /usr/share/postgresql/$version/extension/postgis.control ]]; then
     packages+=("postgresql-$version-postgis-3" "postgresql-$version-postgis-3-scripts")
   fi
-  has_command chromium || packages+=(chromium)
+  has_command chromium-headless-shell || packages+=(chromium-headless-shell)
   has_command redis-server || packages+=(redis-server)
   python3 -c 'import ensurepip' 2>/dev/null || packages+=(python3-venv)
   if ((${#packages[@]} > 0)); then

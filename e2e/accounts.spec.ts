@@ -16,12 +16,9 @@ import {
   openSignInScreen,
   requestAs,
   submitSignInForm,
-  waitForResetCode,
 } from './support/accounts';
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
+import {clickButton} from './support/buttons';
+import {waitForResetCode} from './support/mail';
 
 function expectSignedIn(page: Page, email: string) {
   return expect(
@@ -53,7 +50,7 @@ test('sign-up, sign-out and a sign-in that survives a restart', async ({
   ).not.toBeChecked();
 });
 
-test('password reset with the mailed code', async ({page}) => {
+test('password reset with the mailed code', async ({page, servers}) => {
   const {email} = (await createAccount(page)).user;
   const newPassword = 'three brand-new words';
   await openApp(page);
@@ -61,7 +58,9 @@ test('password reset with the mailed code', async ({page}) => {
   await clickButton(page, 'Forgot password?');
   await page.getByRole('textbox', {name: 'E-mail address'}).fill(email);
   await clickButton(page, 'Send code');
-  await page.getByLabel('8-digit code').fill(await waitForResetCode(email));
+  await page
+    .getByLabel('8-digit code')
+    .fill(await waitForResetCode(servers, email));
   await page.getByLabel('New password').fill(newPassword);
   await clickButton(page, 'Save and sign in');
   await expectSignedIn(page, email);
@@ -126,7 +125,7 @@ test('a profile changed offline is restored on a new device', async ({
   await expect(widthInput).toHaveValue('84');
 });
 
-test('export my data', async ({page}) => {
+test('the data export downloads the profile', async ({page}) => {
   const session = await createAccount(page);
   await openAppAs(page, session);
   await openAccountScreen(page);
@@ -141,7 +140,7 @@ test('export my data', async ({page}) => {
   });
 });
 
-test('delete my account', async ({page}) => {
+test('a deleted account cannot sign in', async ({page}) => {
   const session = await createAccount(page);
   await openAppAs(page, session);
   await openAccountScreen(page);

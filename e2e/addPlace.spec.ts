@@ -5,6 +5,7 @@ import type {ContributionList} from '@/api/generated';
 import {expect, findSeedPlace} from './support';
 import {openAppAs, requestAs} from './support/accounts';
 import {addPlace} from './support/addPlace';
+import {locateButton} from './support/buttons';
 import {contributorTest as test} from './support/contributorTest';
 import {saveMeasurement} from './support/measure';
 import {goOffline} from './support/offline';
@@ -13,14 +14,14 @@ import {getVisibleText, openPlaceDetail} from './support/places';
 
 const POSITION_WITHOUT_PLACES = {lat: 50.865, lng: 4.38};
 
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).first().click();
+function clickFirstButton(page: Page, name: string | RegExp) {
+  return locateButton(page, name).first().click();
 }
 
 async function runRowAction(page: Page, rowName: RegExp, actionName: string) {
   await page.getByRole('tab', {name: 'Contribute'}).click();
-  await clickButton(page, rowName);
-  await clickButton(page, actionName);
+  await clickFirstButton(page, rowName);
+  await clickFirstButton(page, actionName);
 }
 
 test('acceptance checks 2 and 3: a measured new place is green, and red after a 6 cm step', async ({
@@ -33,7 +34,7 @@ test('acceptance checks 2 and 3: a measured new place is green, and red after a 
   await test.step('check 2', async () => {
     await addPlace(page, 'Restaurant', 'Chez Vesper');
     await saveMeasurement(page, {'Door width': 78, 'Step height': 2});
-    await clickButton(page, 'Done');
+    await clickFirstButton(page, 'Done');
 
     await expect(marker).toHaveAttribute(
       'data-marker-image',
@@ -43,13 +44,13 @@ test('acceptance checks 2 and 3: a measured new place is green, and red after a 
     await expect(
       getVisibleText(page, 'Door 78 cm, your chair 70 cm'),
     ).toBeVisible();
-    await clickButton(page, /^Close/);
+    await clickFirstButton(page, /^Close/);
   });
 
   await test.step('check 3', async () => {
     await runRowAction(page, /Door 78 cm, step 2 cm.*Published/, 'Edit');
     await saveMeasurement(page, {'Step height': 6, Ramp: 'No'});
-    await clickButton(page, 'Done');
+    await clickFirstButton(page, 'Done');
     await expect(
       page.getByRole('button', {name: /step 6 cm.*Published/}),
     ).toBeVisible();
@@ -86,22 +87,22 @@ test('sends offline contributions once and in order after a restart', async ({
 
   await addPlace(page, 'Museum', 'Tram Museum');
   await saveMeasurement(page, {'Door width': 90});
-  await clickButton(page, 'Done');
+  await clickFirstButton(page, 'Done');
   await runRowAction(page, /New place/, 'View place');
-  await clickButton(page, 'Add photos');
+  await clickFirstButton(page, 'Add photos');
   await chooseThreePhotos(page);
-  await clickButton(page, 'Upload 3 photos');
-  await clickButton(page, 'Done');
-  await clickButton(page, /^Edit place/);
+  await clickFirstButton(page, 'Upload 3 photos');
+  await clickFirstButton(page, 'Done');
+  await clickFirstButton(page, /^Edit place/);
   await page.getByRole('textbox', {name: 'Name'}).fill('Tramway Museum');
-  await clickButton(page, 'Save changes');
-  await clickButton(page, 'Back');
+  await clickFirstButton(page, 'Save changes');
+  await clickFirstButton(page, 'Back');
   await page.getByRole('tab', {name: 'Map'}).click();
   await openPlaceDetail(page, 'Maison Orla');
-  await clickButton(page, /^Report issue/);
+  await clickFirstButton(page, /^Report issue/);
   await page.getByRole('radio', {name: 'Wrong location'}).click();
-  await clickButton(page, 'Send report');
-  await clickButton(page, 'Done');
+  await clickFirstButton(page, 'Send report');
+  await clickFirstButton(page, 'Done');
 
   await page.reload();
   await page.getByRole('tab', {name: 'Contribute'}).click();

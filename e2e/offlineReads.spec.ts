@@ -1,10 +1,9 @@
-import {randomUUID} from 'node:crypto';
-
 import {expect, findSeedPlace, openApp, test} from './support';
-import {createAccount, openAppAs, requestAs} from './support/accounts';
+import {createAccount, openAppAs} from './support/accounts';
 import {locateMarkers, waitForMarkers} from './support/map';
 import {openMeasure, saveMeasurement} from './support/measure';
 import {goOffline} from './support/offline';
+import {createPlaceAs} from './support/places';
 
 test('acceptance check 1: a fresh install opens offline on an empty map', async ({
   page,
@@ -37,8 +36,9 @@ test('a measurement in one browser recolours the marker in another', async ({
 }) => {
   const position = {lat: 51.2, lng: 3.2};
   const session = await createAccount(page);
-  await requestAs(page, session, 'POST', '/places', {
-    data: {id: randomUUID(), name: 'Live Bakery', categoryId: 15, ...position},
+  await createPlaceAs(page, session, 'Live Bakery', {
+    categoryKey: 'food_shop',
+    position,
   });
   await openApp(page, {position});
   await waitForMarkers(page);

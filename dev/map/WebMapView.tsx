@@ -88,6 +88,8 @@ export function WebMapView({
       renderWorldCopies: false,
       attributionControl: false,
       trackResize: false,
+      // Each frame of a label's fade redraws the map, which the tests do on the CPU.
+      fadeDuration: 0,
       locale: {'Map.Title': label},
     });
     // The list view hides the map with aria-hidden, which allows no tab stop inside.

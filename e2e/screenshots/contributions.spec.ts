@@ -14,6 +14,7 @@ import {addPlace} from '../support/addPlace';
 import {contributorTest as test} from '../support/contributorTest';
 import {saveMeasurement} from '../support/measure';
 import {uploadThreePhotos} from '../support/photos';
+import {createPlaceAs} from '../support/places';
 
 const position = {lat: 50.862, lng: 4.385};
 
@@ -50,16 +51,10 @@ test('contributions-error', async ({page, session}) => {
 });
 
 test('contributions-default', async ({page, session}) => {
-  const placeId = randomUUID();
+  const placeId = await createPlaceAs(page, session, 'Café Lumen', {position});
   const reportedPlace = await findSeedPlace(page, 'De Kelder');
   const postRecord = (path: string, data: object) =>
     requestAs(page, session, 'POST', path, {data: {id: randomUUID(), ...data}});
-  await postRecord('/places', {
-    id: placeId,
-    name: 'Café Lumen',
-    categoryId: 2,
-    ...position,
-  });
   await uploadThreePhotos(page, session, placeId);
   await postRecord('/reports', {
     placeId: reportedPlace.id,

@@ -14,9 +14,6 @@ import {waitForMarkers} from '../support/map';
 
 const UNCOVERED_POSITION = {lat: 50, lng: 5.7};
 
-// Without animation, each zoom step ends before the next press.
-test.use({contextOptions: {reducedMotion: 'reduce'}});
-
 async function openMap(page: Page, storedValues = {}) {
   await openApp(page, {position: BRUSSELS_CENTER, storedValues});
   await waitForMarkers(page);

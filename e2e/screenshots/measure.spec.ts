@@ -1,10 +1,8 @@
 import type {Page} from '@playwright/test';
-import {randomUUID} from 'node:crypto';
-
-import {getCategoryId} from '@/domain/categories';
 
 import {captureState, expect, test} from '../support';
-import {createAccount, openAppAs, requestAs} from '../support/accounts';
+import {createAccount, openAppAs} from '../support/accounts';
+import {clickButton} from '../support/buttons';
 import {
   enterAnswer,
   fillMeasureForm,
@@ -12,7 +10,7 @@ import {
   openMeasure,
   POSITION_OUTSIDE_SEED_DATA,
 } from '../support/measure';
-import {openPlaceDetail} from '../support/places';
+import {createPlaceAs, openPlaceDetail} from '../support/places';
 
 async function openSeedPlaceForm(
   page: Page,
@@ -24,10 +22,6 @@ async function openSeedPlaceForm(
   await openMeasure(page);
 }
 
-async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', {name, exact: true}).click();
-}
-
 async function captureStep(page: Page, state: string, heading: string) {
   await expect(page.getByRole('heading', {name: heading})).toBeVisible();
   await captureState(page, `measure-${state}`);
@@ -37,14 +31,9 @@ test('measure: from the door to the edit', async ({page}) => {
   test.slow();
   // The success screen offers this place next.
   const {lat, lng} = POSITION_OUTSIDE_SEED_DATA;
-  await requestAs(page, await createAccount(page), 'POST', '/places', {
-    data: {
-      id: randomUUID(),
-      name: 'Alder Pharmacy',
-      categoryId: getCategoryId('pharmacy'),
-      lat: lat + 0.0004,
-      lng,
-    },
+  await createPlaceAs(page, await createAccount(page), 'Alder Pharmacy', {
+    categoryKey: 'pharmacy',
+    position: {lat: lat + 0.0004, lng},
   });
   await openAppWithPlace(page, 'Bistro Marelle', 'restaurant');
   await openPlaceDetail(page, 'Bistro Marelle');
@@ -63,15 +52,15 @@ test('measure: from the door to the edit', async ({page}) => {
   ] as const) {
     await enterAnswer(page, label, answer);
     await captureStep(page, state, heading);
-    await pressButton(page, 'Next');
+    await clickButton(page, 'Next');
   }
   await captureStep(page, 'review', 'Check and save');
 
-  await pressButton(page, 'Save measurement');
+  await clickButton(page, 'Save measurement');
   await expect(page.getByText('Published for everyone')).toBeVisible();
   await captureState(page, 'measure-success');
 
-  await pressButton(page, 'Change answers');
+  await clickButton(page, 'Change answers');
   await captureStep(page, 'edit', 'Edit your measurement');
 });
 
@@ -79,18 +68,18 @@ test('measure: a parking bay', async ({page}) => {
   await openSeedPlaceForm(page, 'Bay Rue du Verger');
   await enterAnswer(page, 'Bay width', 350);
   await captureStep(page, 'bay-width', 'How wide is the bay?');
-  await pressButton(page, 'Next');
+  await clickButton(page, 'Next');
   await captureStep(page, 'bay-length', 'How long is the bay?');
 });
 
 test('measure: known values of a place without an entrance', async ({page}) => {
   await openSeedPlaceForm(page, 'Willow playground');
   await captureStep(page, 'passage', 'How wide is the way in?');
-  await pressButton(page, 'Skip');
+  await clickButton(page, 'Skip');
   await captureStep(page, 'highest-step', 'What is the highest step?');
   await fillMeasureForm(page, {'Step height': 4});
   await captureStep(page, 'dropped-value', 'Check and save');
-  await pressButton(page, 'Close');
+  await clickButton(page, 'Close');
   await captureStep(page, 'leave', 'Leave without saving?');
 });
 

@@ -3,15 +3,12 @@ import type {Page} from '@playwright/test';
 import {BRUSSELS_CENTER} from '@/domain/geometry';
 
 import {captureState, expect, openApp, test} from '../support';
+import {clickButton} from '../support/buttons';
 import {openAppWithPlace} from '../support/measure';
 import {getVisibleText, openPlaceDetail} from '../support/places';
 
 const PARKING_PROFILE = {parkWidthCm: 350, parkLengthCm: 500};
 const UNCOVERED_POSITION = {lat: 50.2, lng: 5.5};
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', {name, exact: true}).click();
-}
 
 async function captureText(page: Page, state: string, text: string) {
   await expect(getVisibleText(page, text)).toBeVisible();
@@ -31,7 +28,7 @@ test('visit: by car', async ({page}) => {
   await openPlaceDetail(page, 'Maison Orla');
   await captureVisit(page, 'place-detail-visit');
 
-  await pressButton(page, 'Parking nearby');
+  await clickButton(page, 'Parking nearby');
   await captureText(page, 'parking-list-default', 'places to park near');
 });
 
@@ -40,7 +37,7 @@ test('visit: blocked at the entrance', async ({page}) => {
   await openPlaceDetail(page, 'De Kelder');
   await captureVisit(page, 'place-detail-visit-blocked');
 
-  await pressButton(page, /^Entrance, .*Does not fit$/);
+  await clickButton(page, /^Entrance, .*Does not fit$/);
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureState(page, 'place-detail-visit-entrance');
 });
@@ -54,14 +51,14 @@ test('visit: large text', async ({page}) => {
 test('parking-list-empty', async ({page}) => {
   await openAppWithPlace(page, 'Sorrel Gallery', 'museum');
   await openPlaceDetail(page, 'Sorrel Gallery');
-  await pressButton(page, 'Parking nearby');
+  await clickButton(page, 'Parking nearby');
   await captureText(page, 'parking-list-empty', 'No bays nearby');
 });
 
 test('profile-parking-guide', async ({page}) => {
   await openApp(page, {profile: PARKING_PROFILE});
   await page.getByRole('tab', {name: 'Profile'}).click();
-  await pressButton(page, 'How to measure your space');
+  await clickButton(page, 'How to measure your space');
   await captureText(page, 'profile-parking-guide', 'With a rear lift or ramp');
 });
 
@@ -71,15 +68,15 @@ for (const [state, position, toiletText, measureText] of [
 ] as const) {
   test(`toilet-list-${state}`, async ({page}) => {
     await openApp(page, {position});
-    await pressButton(page, 'Search for a place or address');
-    await pressButton(page, 'Nearest toilet');
+    await clickButton(page, 'Search for a place or address');
+    await clickButton(page, 'Nearest toilet');
     await captureText(page, `toilet-list-${state}`, toiletText);
   });
 
   test(`measure-nearby-${state}`, async ({page}) => {
     await openApp(page, {position});
     await page.getByRole('tab', {name: 'Contribute'}).click();
-    await pressButton(page, 'Measure nearby');
+    await clickButton(page, 'Measure nearby');
     await captureText(page, `measure-nearby-${state}`, measureText);
   });
 }

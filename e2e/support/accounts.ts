@@ -4,10 +4,8 @@ import {randomBytes} from 'node:crypto';
 import type {TokenResponse} from '@/api/generated';
 
 import {TEST_PASSWORD} from './logins';
-import {waitForMail} from './mail';
-import {openApp} from './openApp';
+import {type AppOptions, openApp} from './openApp';
 
-type AppOptions = NonNullable<Parameters<typeof openApp>[1]>;
 type RequestOptions = NonNullable<Parameters<Page['request']['fetch']>[1]>;
 
 async function requestSession(
@@ -76,15 +74,6 @@ export async function submitSignInForm(
   await page.getByRole('textbox', {name: 'E-mail address'}).fill(email);
   await page.getByRole('textbox', {name: 'Password'}).fill(password);
   await page.getByRole('button', {name: 'Sign in', exact: true}).click();
-}
-
-export async function waitForResetCode(email: string): Promise<string> {
-  const {text} = await waitForMail(email);
-  const code = text.match(/\d{4} ?\d{4}/)?.[0];
-  if (!code) {
-    throw new Error(`the mail to ${email} has no 8-digit code: ${text}`);
-  }
-  return code;
 }
 
 export async function openSignInScreen(page: Page) {

@@ -3,7 +3,7 @@ import type {ListContributionsResponse, TokenResponse} from '@/api/generated';
 import {createAccount, requestAs} from './accounts';
 import {test} from './fixtures';
 
-/** Provides a new contributor, whose contributions are deleted after the test: all tests share one database. */
+/** Provides a new contributor, whose contributions are deleted after the test: a worker's tests share one database. */
 export const contributorTest = test.extend<{session: TokenResponse}>({
   session: async ({page}, provideFixture) => {
     const session = await createAccount(page);

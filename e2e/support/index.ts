@@ -4,5 +4,4 @@ export {failRequests, findSeedPlace, stallRequests} from './api';
 export {captureState} from './captureState';
 export {test} from './fixtures';
 export {addVirtualAuthenticator, TEST_PASSWORD} from './logins';
-export {waitForMail} from './mail';
 export {openApp} from './openApp';

@@ -1,14 +1,16 @@
 import {expect, type Page} from '@playwright/test';
-import {randomUUID} from 'node:crypto';
 
-import {type CategoryKey, getCategoryId} from '@/domain/categories';
+import type {CategoryKey} from '@/domain/categories';
 
-import {createAccount, openAppAs, requestAs} from './accounts';
+import {createAccount, openAppAs} from './accounts';
+import {clickButton, locateButton} from './buttons';
+import type {AppOptions} from './openApp';
+import {createPlaceAs} from './places';
 
 export const POSITION_OUTSIDE_SEED_DATA = {lat: 50.87, lng: 4.39};
 
 /** By the label of the field. A number or a string is typed; a choice is the label of its option. */
-export type MeasureAnswers = {
+type MeasureAnswers = {
   'Door width'?: number | string;
   'Passage width'?: number | string;
   'Step height'?: number | string;
@@ -19,26 +21,17 @@ export type MeasureAnswers = {
   'Bay length'?: number | string;
 };
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
-
 /** Creates an unmeasured place, opens the app signed in, and returns the place's id. */
 export async function openAppWithPlace(
   page: Page,
   name: string,
   categoryKey: CategoryKey,
-  options?: Parameters<typeof openAppAs>[2],
+  options?: AppOptions,
 ) {
   const session = await createAccount(page);
-  const id = randomUUID();
-  await requestAs(page, session, 'POST', '/places', {
-    data: {
-      id,
-      name,
-      categoryId: getCategoryId(categoryKey),
-      ...POSITION_OUTSIDE_SEED_DATA,
-    },
+  const id = await createPlaceAs(page, session, name, {
+    categoryKey,
+    position: POSITION_OUTSIDE_SEED_DATA,
   });
   await openAppAs(page, session, options);
   return id;
@@ -46,7 +39,7 @@ export async function openAppWithPlace(
 
 /** Opens Measure from the Place sheet or Place detail. */
 export async function openMeasure(page: Page) {
-  await getButton(page, /^Measure( it)?$/)
+  await locateButton(page, /^Measure( it)?$/)
     .first()
     .click();
 }
@@ -70,7 +63,7 @@ export async function enterAnswer(
 }
 
 async function skipToReview(page: Page) {
-  const skipButton = getButton(page, 'Skip');
+  const skipButton = locateButton(page, 'Skip');
   await expect(
     page.getByRole('progressbar', {name: /^(Question|Review)/}),
   ).toBeVisible();
@@ -83,9 +76,9 @@ async function skipToReview(page: Page) {
 export async function fillMeasureForm(page: Page, answers: MeasureAnswers) {
   await skipToReview(page);
   for (const [label, answer] of Object.entries(answers)) {
-    await getButton(page, new RegExp(`^${label}, `)).click();
+    await clickButton(page, new RegExp(`^${label}, `));
     await enterAnswer(page, label, answer);
-    await getButton(page, 'Next').click();
+    await clickButton(page, 'Next');
     await skipToReview(page);
   }
 }
@@ -93,7 +86,7 @@ export async function fillMeasureForm(page: Page, answers: MeasureAnswers) {
 /** Fills in and saves the open form, and ends on the success screen, whose button is "Done". */
 export async function saveMeasurement(page: Page, answers: MeasureAnswers) {
   await fillMeasureForm(page, answers);
-  await getButton(page, /^Save (measurement|changes)$/).click();
+  await clickButton(page, /^Save (measurement|changes)$/);
   await expect(
     page.getByRole('heading', {name: /^(Measurement|Changes) saved$/}),
   ).toBeVisible();

@@ -8,7 +8,7 @@ import {isLayoutMode, LAYOUT_TEXT_SCALE} from './captureLayouts';
 import {CAMERA_BLOCKED_KEY} from '../../dev/services/webPermissions';
 import {TOKENS_KEY} from '../../dev/services/webTokenStore';
 
-type AppOptions = {
+export type AppOptions = {
   /** False opens the first launch. */
   isOnboarded?: boolean;
   /** Overrides of DEFAULT_PROFILE. */
