@@ -30,6 +30,13 @@ export function containsPoint(bbox: BoundingBox, {lat, lng}: LatLng): boolean {
   );
 }
 
+export function containsBbox(outer: BoundingBox, inner: BoundingBox): boolean {
+  return (
+    containsPoint(outer, {lat: inner.minLat, lng: inner.minLng}) &&
+    containsPoint(outer, {lat: inner.maxLat, lng: inner.maxLng})
+  );
+}
+
 export function getBboxCenter(bbox: BoundingBox): LatLng {
   return {
     lat: (bbox.minLat + bbox.maxLat) / 2,

@@ -12,7 +12,7 @@ import {
   getBboxCenter,
 } from '@/domain/geometry';
 import {filterByCategory} from '@/domain/placeFilter';
-import {isTileable, listTiles} from '@/domain/tiles';
+import {isTileable, selectTiles} from '@/domain/tiles';
 import type {CachedList} from '@/offline/PlaceCache';
 import {getOverviewOptions, getTileOptions} from '@/offline/placeQueries';
 import {LISTS_QUERY_KEY} from '@/offline/PlaceStore';
@@ -40,6 +40,13 @@ export type PlacesInBbox = {
   retry: () => void;
 };
 
+type Options = {
+  /** The part of bbox that must be loaded, by default all of it. */
+  visibleBbox?: BoundingBox;
+  /** An overview then replaces the one in the persistent cache. */
+  persistsOverview?: boolean;
+};
+
 function combineResults(results: UseQueryResult<CachedList>[]) {
   const lists = results.flatMap(({data}) => data ?? []);
   return {
@@ -64,21 +71,23 @@ function combineResults(results: UseQueryResult<CachedList>[]) {
   };
 }
 
-/**
- * Loads a small bbox as tiles and a large one as one overview. categoryIds must be memoised.
- * With persistsOverview, an overview replaces the one in the persistent cache.
- */
+/** Loads a small bbox as tiles and a large one as one overview. categoryIds must be memoised. */
 export function usePlacesInBbox(
   bbox: BoundingBox | null,
   categoryIds: readonly CategoryId[],
-  {persistsOverview = false} = {},
+  {visibleBbox, persistsOverview = false}: Options = {},
 ): PlacesInBbox {
   const context = useAtomValue(placeContextAtom);
   const actions = useAtomValue(queuedActionsAtom);
   const isOffline = useAtomValue(isOfflineAtom);
 
   const isOverview = bbox !== null && !isTileable(bbox);
-  const tiles = bbox === null || isOverview ? [] : listTiles(bbox);
+  const tiles =
+    bbox === null || isOverview
+      ? []
+      : selectTiles(bbox, visibleBbox ?? bbox, tile =>
+          context.placeStore.cache.hasTile(tile),
+        );
   const {placesById, coverageFlags, isComplete, status} = useQueries({
     queries: isOverview
       ? [

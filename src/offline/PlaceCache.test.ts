@@ -1,13 +1,14 @@
 import * as fc from 'fast-check';
 
-import {BRUSSELS_CENTER, calculateBbox} from '@/domain/geometry';
-import {listTiles} from '@/domain/tiles';
 import {FakeStorage} from '@test/FakeStorage';
 import {createPlace} from '@test/fixtures/places';
 
 import {PlaceCache} from './PlaceCache';
 
 const DETAIL = {place: createPlace(), fetchedAt: 1};
+const LIST = {items: [], isTruncated: false, isCovered: true, fetchedAt: 1};
+const TILE = {minLng: 4.35, minLat: 50.84, maxLng: 4.36, maxLat: 50.85};
+const SUBTILE = {...TILE, maxLng: 4.355};
 
 function createCache(storage: FakeStorage, detailCapacity = 2) {
   return new PlaceCache(
@@ -18,14 +19,23 @@ function createCache(storage: FakeStorage, detailCapacity = 2) {
 
 it('reads a tile after a restart', () => {
   const storage = new FakeStorage();
-  const tile = listTiles(calculateBbox([BRUSSELS_CENTER]))[0]!;
-  const list = {items: [], isTruncated: false, isCovered: true, fetchedAt: 1};
-  createCache(storage).writeTile(tile, list);
+  createCache(storage).writeTile(TILE, LIST);
 
   const cache = createCache(storage);
 
-  expect(cache.listTiles()).toEqual([tile]);
-  expect(cache.readTile(tile)).toEqual(list);
+  expect(cache.listTiles()).toEqual([TILE]);
+  expect(cache.readTile(TILE)).toEqual(LIST);
+});
+
+it.each([
+  ['before', [SUBTILE, TILE]],
+  ['after', [TILE, SUBTILE]],
+])('drops a subtile that is written %s its tile', (_order, tiles) => {
+  const storage = new FakeStorage();
+
+  tiles.forEach(tile => createCache(storage).writeTile(tile, LIST));
+
+  expect(createCache(storage).listTiles()).toEqual([TILE]);
 });
 
 it('keeps the most recently used entries across restarts', async () => {

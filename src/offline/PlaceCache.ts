@@ -1,7 +1,12 @@
 import {z, type ZodType} from 'zod';
 
 import {zPlaceDetail, zPlaceList} from '@/api/generated/zod.gen';
-import {type BoundingBox, parseBbox, serializeBbox} from '@/domain/geometry';
+import {
+  type BoundingBox,
+  containsBbox,
+  parseBbox,
+  serializeBbox,
+} from '@/domain/geometry';
 import {readStoredValue, writeStoredValue} from '@/services/storedValue';
 import type {KeyValueStorage} from '@/services/types';
 
@@ -30,6 +35,10 @@ const detailSchema = z.object({
 export type CachedList = z.infer<typeof listSchema>;
 /** place is null when the server answered 404. */
 export type CachedDetail = z.infer<typeof detailSchema>;
+
+function getTileKey(tile: BoundingBox): string {
+  return TILE_KEY_PREFIX + serializeBbox(tile);
+}
 
 /** A persistent LRU cache of tiles, place details and the last overview. */
 export class PlaceCache {
@@ -61,12 +70,26 @@ export class PlaceCache {
     return this.listKeySuffixes(TILE_KEY_PREFIX).map(parseBbox);
   }
 
-  readTile(tile: BoundingBox): CachedList | undefined {
-    return this.readEntry(TILE_KEY_PREFIX + serializeBbox(tile), listSchema);
+  hasTile(tile: BoundingBox): boolean {
+    return this.characterCountByKey.has(getTileKey(tile));
   }
 
+  readTile(tile: BoundingBox): CachedList | undefined {
+    return this.readEntry(getTileKey(tile), listSchema);
+  }
+
+  /** Of a tile and its subtile only the tile is kept, so that no area has two versions. */
   writeTile(tile: BoundingBox, list: CachedList): void {
-    this.writeEntry(TILE_KEY_PREFIX + serializeBbox(tile), list);
+    if (!this.hasTile(tile)) {
+      const otherTiles = this.listTiles();
+      if (otherTiles.some(otherTile => containsBbox(otherTile, tile))) {
+        return;
+      }
+      otherTiles
+        .filter(otherTile => containsBbox(tile, otherTile))
+        .forEach(subtile => this.removeEntry(getTileKey(subtile)));
+    }
+    this.writeEntry(getTileKey(tile), list);
   }
 
   readOverview(): CachedList | undefined {

@@ -6,12 +6,7 @@ import {
 
 import type {PlaceDetail, PlaceSummary} from '@/api/generated';
 import {zPlaceSummary} from '@/api/generated/zod.gen';
-import {
-  type BoundingBox,
-  calculateBbox,
-  containsPoint,
-} from '@/domain/geometry';
-import {listTiles} from '@/domain/tiles';
+import {type BoundingBox, containsPoint} from '@/domain/geometry';
 
 import type {CachedDetail, CachedList, PlaceCache} from './PlaceCache';
 
@@ -131,13 +126,14 @@ export class PlaceStore {
   updateLists(placeId: string, place: PlaceSummary | null): void {
     // Parsing drops the fields that only a detail has.
     const summary = place && zPlaceSummary.parse(place);
-    for (const position of [place, this.getDetail(placeId)?.place]) {
-      if (position) {
-        listTiles(calculateBbox([position])).forEach(tile =>
-          this.getTile(tile),
-        );
-      }
-    }
+    // Loads the cached tiles at the new and the old position into memory.
+    const positions = [place, this.getDetail(placeId)?.place];
+    this.cache
+      .listTiles()
+      .filter(tile =>
+        positions.some(point => point && containsPoint(tile, point)),
+      )
+      .forEach(tile => this.getTile(tile));
 
     for (const [queryKey, list] of this.getLists()) {
       const {bbox} = parseListQueryKey(queryKey);

@@ -45,7 +45,7 @@ export function useMapPlaces(viewport: Viewport | null): MapPlaces {
   const {places, isLoading, ...status} = usePlacesInBbox(
     overscanBbox,
     categoryIds,
-    {persistsOverview: true},
+    {visibleBbox: viewport?.bbox, persistsOverview: true},
   );
 
   const content = useMemo(() => {
