@@ -1,17 +1,14 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import type {SearchMatch} from '@/domain/placeSearch';
 import {useHardwareBack} from '@/hooks/useHardwareBack';
 import {useSearchQuery} from '@/hooks/useSearchQuery';
 
 import {EmptyState} from '../EmptyState';
-import {IconButton} from '../IconButton';
 import {ScreenLayout} from '../ScreenLayout';
-import {SearchField} from '../search/SearchField';
+import {SearchHeader} from '../search/SearchHeader';
 import {SearchResults} from '../search/SearchResults';
 
 type Props = {
@@ -23,7 +20,7 @@ type Props = {
 
 /** A whole screen that picks a place or address by name. */
 export function PositionSearch({onSelect, onClose, idleContent}: Props) {
-  const {t} = useTranslation(['placeForm', 'common']);
+  const {t} = useTranslation('placeForm');
   const [text, setText] = useState('');
   const state = useSearchQuery(text);
   const clearText = () => setText('');
@@ -32,14 +29,12 @@ export function PositionSearch({onSelect, onClose, idleContent}: Props) {
   return (
     <ScreenLayout
       header={
-        <View className="flex-row items-center gap-1 py-2 pl-2 pr-4">
-          <IconButton
-            icon={ChevronLeft}
-            label={t('common:back')}
-            onPress={onClose}
-          />
-          <SearchField text={text} onChangeText={setText} onClear={clearText} />
-        </View>
+        <SearchHeader
+          text={text}
+          onChangeText={setText}
+          onClear={clearText}
+          onBack={onClose}
+        />
       }>
       {state.status === 'idle' ? (
         (idleContent ?? (

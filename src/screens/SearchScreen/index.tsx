@@ -1,13 +1,11 @@
 import {useSetAtom} from 'jotai';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, type TextInputInstance, View} from 'react-native';
+import {Keyboard, type TextInputInstance} from 'react-native';
 
 import {addRecentSearchAtom} from '@/atoms/recentSearches';
-import {IconButton} from '@/components/IconButton';
 import {ScreenLayout} from '@/components/ScreenLayout';
-import {SearchField} from '@/components/search/SearchField';
+import {SearchHeader} from '@/components/search/SearchHeader';
 import {SearchResults} from '@/components/search/SearchResults';
 import type {SearchMatch} from '@/domain/placeSearch';
 import {useOpenPlaceDetail} from '@/hooks/useOpenPlaceDetail';
@@ -19,7 +17,7 @@ import {RecentSearchesSection} from './sections/RecentSearchesSection';
 import {SuggestionsSection} from './sections/SuggestionsSection';
 
 export function SearchScreen({navigation}: ScreenProps<'Search'>) {
-  const {t, i18n} = useTranslation();
+  const {i18n} = useTranslation();
   const inputRef = useRef<TextInputInstance>(null);
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -75,20 +73,14 @@ export function SearchScreen({navigation}: ScreenProps<'Search'>) {
   return (
     <ScreenLayout
       header={
-        <View className="flex-row items-center gap-1 py-2 pl-2 pr-4">
-          <IconButton
-            icon={ChevronLeft}
-            label={t('back')}
-            onPress={navigation.goBack}
-          />
-          <SearchField
-            ref={inputRef}
-            text={text}
-            onChangeText={changeText}
-            onSubmit={() => setIsSubmitted(true)}
-            onClear={clearText}
-          />
-        </View>
+        <SearchHeader
+          ref={inputRef}
+          text={text}
+          onChangeText={changeText}
+          onSubmit={() => setIsSubmitted(true)}
+          onClear={clearText}
+          onBack={navigation.goBack}
+        />
       }>
       {state.status === 'idle' ? (
         <>
