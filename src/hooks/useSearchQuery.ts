@@ -63,7 +63,7 @@ function useServerSearch(text: string) {
 
 /** Searches the places that exist only in the queue and, with includesCache, the cached ones. */
 function useLocalSearch(text: string, includesCache: boolean): SearchMatch[] {
-  const {t} = useTranslation(['categories', 'place']);
+  const {t} = useTranslation(['categories', 'placeTypes']);
   const {placeStore} = useAtomValue(placeContextAtom);
   const actions = useAtomValue(queuedActionsAtom);
   const proximity = useAtomValue(mapCenterAtom);
@@ -80,7 +80,7 @@ function useLocalSearch(text: string, includesCache: boolean): SearchMatch[] {
         applyActionsToPlaces(cachedPlaces, actions),
         new Map(CATEGORIES.map(({id, key}) => [id, t(key)])),
         new Map(
-          Object.entries(t('place:functionTypes', {returnObjects: true})),
+          Object.entries(t('placeTypes:functionTypes', {returnObjects: true})),
         ),
       ),
     [cachedPlaces, actions, t],

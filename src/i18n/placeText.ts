@@ -54,7 +54,7 @@ export function formatFunctionType(
     return formatCategory(place, i18n);
   }
   return isKeyOf(placeTypes.functionTypes, value)
-    ? i18n.t(`place:functionTypes.${value}`)
+    ? i18n.t(`placeTypes:functionTypes.${value}`)
     : formatOsmValue(value);
 }
 
@@ -74,7 +74,7 @@ export function formatFoodTypes(foodType: string | null, {t}: I18n): string[] {
     .filter(Boolean)
     .map(value =>
       isKeyOf(placeTypes.foodTypes, value)
-        ? t(`place:foodTypes.${value}`)
+        ? t(`placeTypes:foodTypes.${value}`)
         : formatOsmValue(value),
     );
 }

@@ -1,8 +1,6 @@
 import type {Resources} from '../en';
-import {placeTypes} from './placeTypes';
 
 export const place: Resources['place'] = {
-  ...placeTypes,
   action: {
     directions: 'Navigation',
     details: 'Details',

@@ -1,7 +1,4 @@
-import {placeTypes} from './placeTypes';
-
 export const place = {
-  ...placeTypes,
   action: {
     directions: 'Directions',
     details: 'Details',
