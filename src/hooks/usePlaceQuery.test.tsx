@@ -3,6 +3,7 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import {renderHook, waitFor} from '@testing-library/react-native';
 import {Provider} from 'jotai';
 
+import type {PlaceSummary} from '@/api/generated';
 import {actionQueueAtom, enqueueActionAtom} from '@/atoms/actionQueue';
 import {placeContextAtom} from '@/atoms/placeContext';
 import {queryClientAtom} from '@/atoms/queryClient';
@@ -38,19 +39,24 @@ function renderPlaceQuery(store: AppStore, placeId: string) {
   );
 }
 
+/** Returns the tile. */
+function writeTileWithPlace(store: AppStore, place: PlaceSummary) {
+  const tile = listTiles(calculateBbox([place]))[0]!;
+  store.get(placeContextAtom).placeStore.cache.writeTile(tile, {
+    items: [place],
+    isTruncated: false,
+    isCovered: true,
+    fetchedAt: 1,
+  });
+  return tile;
+}
+
 it('returns the summary of a cached tile while offline', async () => {
   const place = fixturePlaces.accessible;
   const services = createFakeServices();
   services.network.setConnectivity('offline');
   const store = createAppStore(services);
-  store
-    .get(placeContextAtom)
-    .placeStore.cache.writeTile(listTiles(calculateBbox([place]))[0]!, {
-      items: [place],
-      isTruncated: false,
-      isCovered: true,
-      fetchedAt: 1,
-    });
+  writeTileWithPlace(store, place);
 
   const {result} = await renderPlaceQuery(store, place.id);
 
@@ -60,6 +66,22 @@ it('returns the summary of a cached tile while offline', async () => {
       error: expect.anything(),
     }),
   );
+});
+
+it('reads no other cached tile when the place is in memory', async () => {
+  const place = fixturePlaces.accessible;
+  const services = createFakeServices();
+  services.network.setConnectivity('offline');
+  const store = createAppStore(services);
+  const {placeStore} = store.get(placeContextAtom);
+  placeStore.getTile(writeTileWithPlace(store, place));
+  writeTileWithPlace(store, {...fixturePlaces.parking, lat: 51});
+  const readTile = jest.spyOn(placeStore.cache, 'readTile');
+
+  const {result} = await renderPlaceQuery(store, place.id);
+
+  await waitFor(() => expect(result.current.summary).toBeDefined());
+  expect(readTile).not.toHaveBeenCalled();
 });
 
 it('returns a place whose creation failed', async () => {

@@ -32,7 +32,11 @@ export function getPlaceSummaryOptions(placeId: string) {
   });
 }
 
-export function usePlaceQuery(placeId: string): PlaceQuery {
+/** Without isEnabled, it requests nothing. */
+export function usePlaceQuery(
+  placeId: string,
+  {isEnabled = true} = {},
+): PlaceQuery {
   const context = useAtomValue(placeContextAtom);
   const actions = useAtomValue(queuedActionsAtom);
   // A failed action counts too, so that a form that is open on the place stays open.
@@ -43,14 +47,16 @@ export function usePlaceQuery(placeId: string): PlaceQuery {
   const {data: passedSummary} = useQuery(getPlaceSummaryOptions(placeId));
   const {data, error, refetch} = useQuery({
     ...getDetailOptions(context, placeId),
-    enabled: createAction === undefined,
+    enabled: isEnabled && !createAction,
   });
   const {data: cachedSummary} = useQuery({
     queryKey: ['cachedPlaceSummary', placeId],
+    // listCachedPlaces parses the whole cache, so the lists in memory go first.
     queryFn: () =>
+      context.placeStore.findSummary(placeId) ??
       context.placeStore.listCachedPlaces().find(({id}) => id === placeId) ??
       null,
-    enabled: !createAction && !data && !passedSummary,
+    enabled: isEnabled && !createAction && !data && !passedSummary,
     gcTime: 0,
   });
 
