@@ -77,7 +77,9 @@ describe('parking', () => {
 
     await pressButtons(/^Parking, No disabled bay.*Not checked$/);
 
-    expect(await screen.findByText('No bays nearby')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('The map has no disabled bay within 600 m.'),
+    ).toBeOnTheScreen();
   });
 
   it('says so when the only bay is disputed', async () => {
@@ -174,6 +176,22 @@ it.each([
 
   await expectButton(new RegExp(`^${title}.*A measurement was questioned`));
 });
+
+it.each([
+  ['Parking nearby', 'parking'],
+  ['Toilets nearby', 'toilet'],
+] as const)(
+  '%s shows the address of an unnamed place',
+  async (listName, categoryKey) => {
+    await openVisit([
+      createPlaceAt('', categoryKey, 80, {}, {address: 'Coudenberg 5'}),
+    ]);
+
+    await pressButtons(listName);
+
+    await expectButton(/^Unknown, [^,]+, Coudenberg 5, /);
+  },
+);
 
 it('starts at the nearest stop without a parking profile', async () => {
   await openVisit(

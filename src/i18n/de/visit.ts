@@ -60,7 +60,7 @@ export const visit: Resources['visit'] = {
     onlyDisputed: 'Nur umstrittene Stellplätze im Umkreis von {{distance}}',
     emptyTitle: 'Keine Stellplätze in der Nähe',
     emptyMessage:
-      'Die Karte hat im Umkreis von {{distance}} um {{name}} keinen Behindertenstellplatz.',
+      'Die Karte hat im Umkreis von {{distance}} keinen Behindertenstellplatz.',
     add: 'Stellplatz hinzufügen',
   },
   toilets: {

@@ -53,8 +53,7 @@ export const visit = {
     none: 'No disabled bay on the map within {{distance}}',
     onlyDisputed: 'Only disputed bays within {{distance}}',
     emptyTitle: 'No bays nearby',
-    emptyMessage:
-      'The map has no disabled bay within {{distance}} of {{name}}.',
+    emptyMessage: 'The map has no disabled bay within {{distance}}.',
     add: 'Add a bay',
   },
   toilets: {

@@ -59,8 +59,7 @@ export const visit: Resources['visit'] = {
     none: 'Aucune place PMR sur la carte à moins de {{distance}}',
     onlyDisputed: 'Seulement des places contestées à moins de {{distance}}',
     emptyTitle: 'Aucune place à proximité',
-    emptyMessage:
-      'La carte n’a aucune place PMR à moins de {{distance}} de « {{name}} ».',
+    emptyMessage: 'La carte n’a aucune place PMR à moins de {{distance}}.',
     add: 'Ajouter une place',
   },
   toilets: {

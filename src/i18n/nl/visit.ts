@@ -60,7 +60,7 @@ export const visit: Resources['visit'] = {
     onlyDisputed: 'Alleen betwiste parkeervakken binnen {{distance}}',
     emptyTitle: 'Geen parkeervakken in de buurt',
     emptyMessage:
-      'De kaart heeft geen voorbehouden parkeervak binnen {{distance}} van {{name}}.',
+      'De kaart heeft geen voorbehouden parkeervak binnen {{distance}}.',
     add: 'Parkeervak toevoegen',
   },
   toilets: {

@@ -20,7 +20,6 @@ export function BayList({destination}: {destination: PlaceSummary}) {
   const {t, i18n} = useTranslation('visit');
   const list = useNearbyBays(destination);
   const addPlace = useAddPlaceAt(destination);
-  const name = formatPlaceName(destination, i18n);
   const [firstBay] = list.items;
   return (
     <NearbyListLayout
@@ -28,7 +27,7 @@ export function BayList({destination}: {destination: PlaceSummary}) {
       list={list}
       countText={t(destination.name ? 'parking.countNear' : 'parking.count', {
         count: list.items.length,
-        name,
+        name: formatPlaceName(destination, i18n),
       })}
       orderText={t('parking.order')}
       intro={
@@ -50,7 +49,6 @@ export function BayList({destination}: {destination: PlaceSummary}) {
           icon={CATEGORY_ICONS.parking}
           title={t('parking.emptyTitle')}
           message={t('parking.emptyMessage', {
-            name,
             distance: formatDistance(PARKING_RADIUS_M, t),
           })}
           action={{label: t('parking.add'), onPress: addPlace}}

@@ -19,6 +19,7 @@ import type {RankedBay} from '@/domain/parkingRanking';
 import {calculateRouteStatus} from '@/domain/route';
 import {useOpenPlaceDetail} from '@/hooks/useOpenPlaceDetail';
 import {usePlaceActions} from '@/hooks/usePlaceActions';
+import {useUnnamedPlaceAddress} from '@/hooks/useUnnamedPlaceAddress';
 import {formatFitTitle} from '@/i18n/fitText';
 import {formatDistance} from '@/i18n/format';
 import {joinLabels} from '@/i18n/joinLabels';
@@ -39,6 +40,7 @@ export function BayRow({bay, destination}: Props) {
   const openPlaceDetail = useOpenPlaceDetail();
   const openRoute = useOpenRoute();
   const {openDirections} = usePlaceActions();
+  const address = useUnnamedPlaceAddress(bay.place);
 
   const {place, fit, route} = bay;
   const name = formatBayName(place, i18n);
@@ -69,6 +71,7 @@ export function BayRow({bay, destination}: Props) {
         label={joinLabels(
           fitTitle,
           name,
+          address,
           fitReason,
           ...tags,
           lengthText,
@@ -80,6 +83,11 @@ export function BayRow({bay, destination}: Props) {
         <AppText size="heading" weight="bold" className="mt-1">
           {name}
         </AppText>
+        {address ? (
+          <AppText size="secondary" weight="semibold">
+            {address}
+          </AppText>
+        ) : null}
         <AppText size="secondary">{fitReason}</AppText>
         <TagList labels={tags} />
         <View className="mt-2.5 flex-row gap-2">
@@ -102,7 +110,7 @@ export function BayRow({bay, destination}: Props) {
           size="small"
           icon={Car}
           label={t('parking.drive')}
-          accessibilityLabel={joinLabels(t('parking.drive'), name)}
+          accessibilityLabel={joinLabels(t('parking.drive'), name, address)}
           onPress={() => openDirections(place)}
         />
         <Button
@@ -110,7 +118,7 @@ export function BayRow({bay, destination}: Props) {
           size="small"
           icon={RouteIcon}
           label={t('parking.route')}
-          accessibilityLabel={joinLabels(t('parking.route'), name)}
+          accessibilityLabel={joinLabels(t('parking.route'), name, address)}
           onPress={() => openRoute(place, destination)}
         />
       </ButtonRow>

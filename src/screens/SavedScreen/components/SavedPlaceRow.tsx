@@ -9,7 +9,7 @@ import {SavePlaceButton} from '@/components/SavePlaceButton';
 import {useOpenPlaceDetail} from '@/hooks/useOpenPlaceDetail';
 import {usePlaceQuery} from '@/hooks/usePlaceQuery';
 import {useUserLocation} from '@/hooks/useUserLocation';
-import {formatPlaceName} from '@/i18n/placeText';
+import {formatPlaceName, formatStreetAddress} from '@/i18n/placeText';
 
 export function SavedPlaceRow({savedPlace}: {savedPlace: SavedPlace}) {
   const {t, i18n} = useTranslation('saved');
@@ -23,6 +23,7 @@ export function SavedPlaceRow({savedPlace}: {savedPlace: SavedPlace}) {
     return (
       <PlaceRow
         place={place}
+        address={detail && formatStreetAddress(detail, i18n)}
         distanceM={getDistanceM(place)}
         onPress={openPlaceDetail}
       />

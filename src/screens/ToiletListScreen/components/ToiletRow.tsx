@@ -15,6 +15,7 @@ import type {RankedToilet} from '@/domain/toiletRanking';
 import {useOpeningStatus} from '@/hooks/useOpeningStatus';
 import {useOpenPlaceDetail} from '@/hooks/useOpenPlaceDetail';
 import {usePlaceActions} from '@/hooks/usePlaceActions';
+import {useUnnamedPlaceAddress} from '@/hooks/useUnnamedPlaceAddress';
 import {formatFitReason} from '@/i18n/fitText';
 import {formatDistance} from '@/i18n/format';
 import {joinLabels} from '@/i18n/joinLabels';
@@ -35,6 +36,7 @@ export function ToiletRow({
   const openPlaceDetail = useOpenPlaceDetail();
   const {openDirections} = usePlaceActions();
   const openingStatus = useOpeningStatus(place.openingHours);
+  const address = useUnnamedPlaceAddress(place);
 
   const name = formatToiletName(place, i18n);
   const fitTitle = t(`toilets.kind.${kind}`);
@@ -57,6 +59,7 @@ export function ToiletRow({
         label={joinLabels(
           fitTitle,
           name,
+          address,
           fitReason,
           ...facts,
           openingStatus?.text,
@@ -71,6 +74,11 @@ export function ToiletRow({
         <AppText size="heading" weight="bold" className="mt-1">
           {name}
         </AppText>
+        {address ? (
+          <AppText size="secondary" weight="semibold">
+            {address}
+          </AppText>
+        ) : null}
         <AppText size="secondary">{fitReason}</AppText>
         <PlaceFacts facts={facts} openingHours={place.openingHours} />
         <TagList labels={tags} />
@@ -79,7 +87,7 @@ export function ToiletRow({
         variant="tile"
         color="primary"
         icon={Navigation}
-        label={joinLabels(t('place:action.directions'), name)}
+        label={joinLabels(t('place:action.directions'), name, address)}
         onPress={() => openDirections(place)}
       />
     </View>
