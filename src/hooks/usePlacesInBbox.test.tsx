@@ -6,7 +6,7 @@ import {createAppStore} from '@/atoms/services';
 import {BRUSSELS_CENTER} from '@/domain/geometry';
 import type {ActionInput} from '@/offline/queue/pendingAction';
 import {FakeApiError} from '@test/fakeApi/handler';
-import {moveMap} from '@test/FakeMapView';
+import {getMapState, moveMap} from '@test/FakeMapView';
 import type {FakeServices} from '@test/fakeServices';
 import {createMeasurementInput, createPlaceInput} from '@test/fixtures/actions';
 import {fixturePlaces} from '@test/fixtures/places';
@@ -99,6 +99,25 @@ describe('cache', () => {
       expect(await findButton(ACCESSIBLE_MARKER)).toBeOnTheScreen();
     },
   );
+
+  it('reuses the markers when a refetch changes no place', async () => {
+    await screen.unmount();
+    let releaseResponses = () => {};
+    const responseGate = new Promise<void>(
+      resolve => (releaseResponses = resolve),
+    );
+    services.fakeApi.interceptRequest = () => responseGate;
+    await renderApp(services);
+    await screen.findByText(/^Updating places saved/);
+    const {markers} = getMapState();
+
+    releaseResponses();
+
+    await waitFor(() =>
+      expect(screen.queryByText(/^Updating places saved/)).toBeNull(),
+    );
+    expect(getMapState().markers).toBe(markers);
+  });
 
   it('updates a cached tile from a newer detail', async () => {
     raiseStepOnServer();

@@ -47,11 +47,21 @@ type Options = {
   persistsOverview?: boolean;
 };
 
+type PlacesById = ReadonlyMap<string, PlaceSummary>;
+
+function hasSamePlaces(first: PlacesById, second: PlacesById): boolean {
+  return (
+    first === second ||
+    (first.size === second.size &&
+      [...first.values()].every(place => second.get(place.id) === place))
+  );
+}
+
 function combineResults(results: UseQueryResult<CachedList>[]) {
   const lists = results.flatMap(({data}) => data ?? []);
   return {
     // A place on the edge between two tiles is in both responses.
-    placesById: new Map(
+    loadedPlacesById: new Map(
       lists.flatMap(({items}) => items).map(place => [place.id, place]),
     ),
     coverageFlags: results.map(({data}) => data?.isCovered),
@@ -88,7 +98,7 @@ export function usePlacesInBbox(
       : selectTiles(bbox, visibleBbox ?? bbox, tile =>
           context.placeStore.cache.hasTile(tile),
         );
-  const {placesById, coverageFlags, isComplete, status} = useQueries({
+  const {loadedPlacesById, coverageFlags, isComplete, status} = useQueries({
     queries: isOverview
       ? [
           getOverviewOptions(context, bbox, categoryIds, {
@@ -107,7 +117,12 @@ export function usePlacesInBbox(
     : tiles.findIndex(tile => bbox && containsPoint(tile, getBboxCenter(bbox)));
 
   // The last complete result fills the gaps of one that is loading.
-  const [completePlacesById, setCompletePlacesById] = useState(placesById);
+  const [completePlacesById, setCompletePlacesById] =
+    useState(loadedPlacesById);
+  // A refetch that changes no place must not rebuild the markers.
+  const placesById = hasSamePlaces(loadedPlacesById, completePlacesById)
+    ? completePlacesById
+    : loadedPlacesById;
   if (isComplete && completePlacesById !== placesById) {
     setCompletePlacesById(placesById);
   }
