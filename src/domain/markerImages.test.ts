@@ -54,6 +54,12 @@ it('adds a check to a cluster with an accessible place', () => {
   ).toBe('cluster_2_accessible');
 });
 
+it('adds no check to a cluster whose places are only listed as accessible', () => {
+  const listedPlace = createRatedPlace('unknown', {osmWheelchairTag: 'yes'});
+
+  expect(getClusterImageName([listedPlace, listedPlace])).toBe('cluster_2');
+});
+
 it('has a generated file for every image name and density', () => {
   const imageNames = [
     'pin',

@@ -16,7 +16,7 @@ export const CLUSTER_COUNTS = [
 ] as const;
 
 export type MarkerVariant = (typeof MARKER_VARIANTS)[number];
-export type ClusterCount = (typeof CLUSTER_COUNTS)[number];
+type ClusterCount = (typeof CLUSTER_COUNTS)[number];
 
 /** The images that `npm run generate:markers` writes to src/assets/markers. */
 export type MarkerImageName =

@@ -17,7 +17,7 @@ type OpenState = 'open' | 'unknown' | 'closed';
 type OpenStateLookup = (openingHours: string | null) => OpenState;
 
 /** `fitsInside`: the toilet fits, and the fit of the entrance before it is unknown. */
-export type ToiletKind = 'fits' | 'fitsInside' | 'listed' | 'unmeasured';
+type ToiletKind = 'fits' | 'fitsInside' | 'listed' | 'unmeasured';
 
 export type RankedToilet = {
   place: PlaceSummary;

@@ -1,11 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {getMapState} from '@test/FakeMapView';
+import {pressButton} from '@test/pressButton';
 import {renderApp} from '@test/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function openFilter() {
   const services = await renderApp();

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {
   BRUSSELS_CENTER,
@@ -6,6 +6,7 @@ import {
   type LatLng,
 } from '@/domain/geometry';
 import {getMapState, moveMap} from '@test/FakeMapView';
+import {pressButton} from '@test/pressButton';
 import {createOnboardedServices, renderApp} from '@test/renderApp';
 
 const GHENT = {lat: 51.0543, lng: 3.7174, accuracyM: 5};
@@ -18,10 +19,6 @@ async function expectMapCenter(expectedCenter: LatLng) {
     ).toBeLessThan(1);
     expect(screen.queryByText('Loading places')).toBeNull();
   });
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 it('centres on the user at launch', async () => {

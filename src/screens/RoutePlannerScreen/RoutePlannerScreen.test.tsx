@@ -30,15 +30,21 @@ const kerb = createWarning({
 });
 
 describe('request', () => {
-  it('has the profile’s limits and no token', async () => {
-    const services = await storeSession(
-      createOnboardedServices({chairWidthCm: 82, maxStepCm: 0}),
-    );
+  it('has no token while the user is signed in', async () => {
+    const services = await storeSession(createOnboardedServices());
 
     await planRoute(createRoute(), services);
 
     await screen.findByText('680 m');
     expect(getLastRouteRequest(services)?.accessToken).toBeNull();
+  });
+
+  it('has the profile’s limits', async () => {
+    const services = createOnboardedServices({chairWidthCm: 82, maxStepCm: 0});
+
+    await planRoute(createRoute(), services);
+
+    await screen.findByText('680 m');
     expect(getLastRouteQuery(services)).toEqual({
       mode: 'walk',
       from: DEVICE_POINT,
@@ -48,18 +54,20 @@ describe('request', () => {
     });
   });
 
-  it('follows a swap and the mode', async () => {
+  it.each([
+    [
+      'button',
+      'Swap start and destination',
+      {from: MUSEUM_POINT, to: DEVICE_POINT},
+    ],
+    ['radio', 'Bike', {mode: 'bike'}],
+  ])('follows the %s "%s"', async (role, name, expectedQuery) => {
     const services = await planRoute();
 
-    await pressButton('Swap start and destination');
-    await fireEvent.press(screen.getByRole('radio', {name: 'Bike'}));
+    await fireEvent.press(await screen.findByRole(role, {name}));
 
     await waitFor(() =>
-      expect(getLastRouteQuery(services)).toMatchObject({
-        mode: 'bike',
-        from: MUSEUM_POINT,
-        to: DEVICE_POINT,
-      }),
+      expect(getLastRouteQuery(services)).toMatchObject(expectedQuery),
     );
   });
 });
@@ -87,13 +95,21 @@ describe('endpoints', () => {
     expect(await screen.findByText('No warnings')).toBeOnTheScreen();
   });
 
-  it('disables the current location when it is denied, and takes a picked origin', async () => {
+  it('disables the current location when it is denied', async () => {
     const services = createOnboardedServices();
     services.permissions.answers.location = 'blocked';
+
     await planRoute(createRoute(), services);
+
     expect(
       screen.getByRole('button', {name: /^Current location/}),
     ).toBeDisabled();
+  });
+
+  it('takes an origin that is picked on the map', async () => {
+    const services = createOnboardedServices();
+    services.permissions.answers.location = 'blocked';
+    await planRoute(createRoute(), services);
 
     await pressButton('Choose on the map');
     await moveMap({center: {lat: 50.845, lng: 4.351}});
@@ -116,7 +132,15 @@ describe('endpoints', () => {
 });
 
 describe('result', () => {
-  it('announces a route without warnings, and says what is not checked', async () => {
+  it('announces the route', async () => {
+    await planRoute();
+
+    await waitFor(() =>
+      expect(listAnnouncements()).toContain('10 min, 680 m, No warnings'),
+    );
+  });
+
+  it('says what was checked on a route without warnings', async () => {
     await planRoute();
 
     expect(
@@ -125,10 +149,9 @@ describe('result', () => {
     expect(
       screen.getByText('No crossings with unknown kerbs'),
     ).toBeOnTheScreen();
-    expect(listAnnouncements()).toContain('10 min, 680 m, No warnings');
   });
 
-  it('expands a kind, and moves the map to one of its warnings', async () => {
+  it('moves the map to a warning of an expanded kind', async () => {
     const position = {lat: 50.8503, lng: 4.3542};
     const warnings = [
       createWarning(),
@@ -157,7 +180,7 @@ describe('result', () => {
     ]);
   });
 
-  it('is not green when the line ends far from the destination', async () => {
+  it('is not accessible when the line ends far from the destination', async () => {
     await planRoute({...createRoute(), destinationOffsetM: 80});
 
     expect(
@@ -166,7 +189,7 @@ describe('result', () => {
     expect(screen.getByText('No known barriers')).toBeOnTheScreen();
   });
 
-  it('is not green when steps lie between the line and the destination', async () => {
+  it('is not accessible when steps lie between the line and the destination', async () => {
     await planRoute({...createRoute(), offsetWarningKinds: ['steps']});
 
     expect(

@@ -31,7 +31,7 @@ it('shows the last route and its turns offline after a restart', async () => {
   expect(screen.getByText('Turn right onto Press Lane')).toBeOnTheScreen();
 });
 
-it('is not green after a change of the profile, until it is fetched again', async () => {
+it('is unknown after a change of the profile, until it is fetched again', async () => {
   createAppStore(services).set(profileAtom, {maxStepCm: 0});
 
   await restartAndOpenPlanner();

@@ -1,15 +1,12 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {savedPlacesAtom, savePlaceAtom} from '@/atoms/savedPlaces';
 import {createAppStore} from '@/atoms/services';
 import {fixturePlaces} from '@test/fixtures/places';
+import {pressButton} from '@test/pressButton';
 import {createOnboardedServices, renderApp} from '@test/renderApp';
 
 const ROW_NAME = /Maison Orla.*Door 78 cm/;
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 function createServicesWithSavedPlace() {
   const services = createOnboardedServices();

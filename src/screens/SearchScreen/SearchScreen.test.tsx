@@ -3,16 +3,13 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {FakeApiError} from '@test/fakeApi/handler';
 import {fixtureAddress, fixturePostalCode} from '@test/fakeApi/searchHandlers';
 import {getMapState} from '@test/FakeMapView';
+import {pressButton} from '@test/pressButton';
 import {renderApp} from '@test/renderApp';
 
 const SEARCH_LABEL = 'Search for a place or address';
 
 function findButton(name: string | RegExp) {
   return screen.findByRole('button', {name});
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await findButton(name));
 }
 
 async function openSearch() {

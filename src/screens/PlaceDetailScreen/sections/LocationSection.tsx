@@ -6,7 +6,6 @@ import type {PlaceDetail, PlaceSummary} from '@/api/generated';
 import {AppText} from '@/components/AppText';
 import {StaticPlaceMap} from '@/components/place/StaticPlaceMap';
 import {SectionHeading} from '@/components/SectionHeading';
-import {calculateDistanceM} from '@/domain/geometry';
 import {useUserLocation} from '@/hooks/useUserLocation';
 import {formatDistance} from '@/i18n/format';
 import {formatFullAddress} from '@/i18n/placeText';
@@ -16,7 +15,7 @@ type Props = {place: PlaceSummary; detail: PlaceDetail | undefined};
 export function LocationSection({place, detail}: Props) {
   const {t, i18n} = useTranslation('place');
   const navigation = useNavigation();
-  const {position} = useUserLocation();
+  const distanceM = useUserLocation().getDistanceM(place);
   const address = detail && formatFullAddress(detail, i18n, '\n');
 
   function showOnMap() {
@@ -43,10 +42,10 @@ export function LocationSection({place, detail}: Props) {
             {address}
           </AppText>
         ) : null}
-        {position && (
+        {distanceM !== undefined && (
           <AppText size="caption" color="textSecondary">
             {t('location.distance', {
-              distance: formatDistance(calculateDistanceM(position, place), t),
+              distance: formatDistance(distanceM, t),
             })}
           </AppText>
         )}
