@@ -36,10 +36,12 @@ async function fetchList(
     client,
     query,
     signal,
-    responseValidator: async body => compiledListSchema.parse(body),
+    responseValidator: undefined,
   });
-  placeStore.updateDetails(data.items);
-  return {...data, fetchedAt: Date.now()};
+  // Parsing drops unknown fields, so an unchanged place equals its cached copy.
+  const list = compiledListSchema.parse(data);
+  placeStore.updateDetails(list.items);
+  return {...list, fetchedAt: Date.now()};
 }
 
 async function fetchPlace(
