@@ -71,7 +71,6 @@ BBOXES = st.one_of(
 VALID_VALUES = {
     "placeId": str(RECORD_ID),
     "photoId": str(RECORD_ID),
-    "file": SMALL_JPEG,
     "bbox": BBOXES,
     "cursor": st.builds(Cursor, st.datetimes(), st.uuids()).map(encode_cursor),
     **dict.fromkeys(["from", "to", "point", "proximity"], POINTS),
@@ -148,8 +147,8 @@ def header_strategy(session, settings, moderator_headers):
 
 
 @pytest.fixture
-def credential_values(operation, client, moderator, moderator_headers):
-    """The valid values of operation that only the server can issue."""
+def operation_values(operation, client, moderator, moderator_headers):
+    """The valid values that apply to operation alone, besides VALID_VALUES."""
     authenticator = SoftwareAuthenticator()
     match operation.path:
         case "/auth/login":
@@ -164,6 +163,8 @@ def credential_values(operation, client, moderator, moderator_headers):
         case "/me/passkeys":
             options = client.post("/me/passkeys/options").json()
             return {"credential": authenticator.create_credential(options)}
+        case "/photos":
+            return {"file": SMALL_JPEG}
         case "/osm/link" | "/osm/pushes" | "/measurements" | "/measurements/{id}/push":
             link_account(client)
             return submit_consent(client)
@@ -203,7 +204,7 @@ def print_status_counts(label, status_counts):
     "operation", OPERATIONS, ids=lambda operation: operation.definition.raw["operationId"]
 )
 def test_response_conforms_to_the_schema(
-    client, session_factory, operation, header_strategy, credential_values, status_counts
+    client, session_factory, operation, header_strategy, operation_values, status_counts
 ):
     cases = st.one_of(
         operation.as_strategy(generation_mode=mode) for mode in schemathesis.GenerationMode
@@ -219,7 +220,7 @@ def test_response_conforms_to_the_schema(
     def validate_case(case, headers, data):
         substitute_valid_values(data, case.path_parameters, {"id": str(RECORD_ID)})
         for values in (case.query, case.body):
-            substitute_valid_values(data, values, VALID_VALUES | credential_values)
+            substitute_valid_values(data, values, VALID_VALUES | operation_values)
         # Restores the records and rate limit counters that the previous case changed.
         connection.exec_driver_sql("ROLLBACK TO SAVEPOINT before_case")
 
