@@ -7,6 +7,8 @@ from rolvia.places.schemas import PlaceSummary
 from tests.factories import create_measurement, create_place, offset_latitude
 
 BBOX = "4.3425,50.8367,4.3625,50.8567"
+# A request with categories runs another statement than one without.
+CATEGORY_FILTERS = [[], [CategoryId.RESTAURANT, CategoryId.BAR]]
 
 
 def list_places(client, **params):
@@ -25,15 +27,16 @@ def test_list_categories_matches_category_ids(client):
     }
 
 
+@pytest.mark.parametrize("category_ids", CATEGORY_FILTERS)
 @pytest.mark.parametrize("is_measured", [False, True])
-def test_list_places_writes_the_same_json_as_the_schema(client, session, is_measured):
+def test_list_places_writes_the_same_json_as_the_schema(client, session, is_measured, category_ids):
     place = create_place(session, name='"Thé" \\', localized_names={"nl": "Thee"})
     if is_measured:
         create_measurement(session, place, door_width_cm=78, step_height_cm=0)
     session.refresh(place)
 
     expected = PlaceSummary.model_validate(place).model_dump(mode="json", by_alias=True)
-    assert list_places(client)["items"] == [expected]
+    assert list_places(client, categoryId=category_ids)["items"] == [expected]
 
 
 def test_list_places_omits_place_outside_bbox(client, session):
@@ -55,13 +58,32 @@ def test_list_places_filters_by_repeated_category_id(client, session):
     assert set(list_place_ids(client, categoryId=[1, 3])) == {str(places[0].id), str(places[2].id)}
 
 
-def test_list_places_keeps_measured_place_when_truncated(client, session, monkeypatch):
+def test_list_places_ignores_duplicate_category_id(client, place):
+    assert list_place_ids(client, categoryId=[place.category_id] * 2) == [str(place.id)]
+
+
+@pytest.mark.parametrize("category_ids", CATEGORY_FILTERS)
+def test_list_places_keeps_nearest_places_when_truncated(
+    client, session, monkeypatch, category_ids
+):
+    monkeypatch.setattr(listing, "MAX_ITEM_COUNT", 2)
+    create_place(session, lat=offset_latitude(300))
+    restaurant = create_place(session, lat=offset_latitude(200))
+    bar = create_place(session, lat=offset_latitude(100), category_id=CategoryId.BAR)
+
+    assert list_place_ids(client, categoryId=category_ids) == [str(bar.id), str(restaurant.id)]
+
+
+@pytest.mark.parametrize("category_ids", CATEGORY_FILTERS)
+def test_list_places_keeps_measured_place_when_truncated(
+    client, session, monkeypatch, category_ids
+):
     monkeypatch.setattr(listing, "MAX_ITEM_COUNT", 1)
     create_place(session)
     measured_place = create_place(session, lat=offset_latitude(500))
     create_measurement(session, measured_place, door_width_cm=78)
 
-    assert list_place_ids(client) == [str(measured_place.id)]
+    assert list_place_ids(client, categoryId=category_ids) == [str(measured_place.id)]
 
 
 @pytest.mark.parametrize(("place_count", "expected"), [(2, False), (3, True)])
