@@ -1,8 +1,9 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 
 import {createAppStore} from '@/atoms/services';
-import {endSessionAtom} from '@/atoms/session';
+import {endSessionAtom, expiredAccountAtom} from '@/atoms/session';
+import {readStoredQueue} from '@test/contribute';
 import {enterText, pressButtons} from '@test/controls';
 import {FIXTURE_PASSWORD} from '@test/fakeApi/accountHandlers';
 import {fixtureAccounts} from '@test/fixtures/accounts';
@@ -92,6 +93,24 @@ it('starts empty after a save', async () => {
   await pressButtons('Done', 'Measure it');
 
   expect(await screen.findByLabelText('Door width')).toHaveDisplayValue('');
+});
+
+it('queues the answers for their author after the session has expired', async () => {
+  const services = await openHalfFilledForm();
+  services.fakeApi.database.accountsByAccessToken.clear();
+  services.fakeApi.database.accountsByRefreshToken.clear();
+  // A reconnection sends an authenticated request.
+  await act(async () => services.network.setConnectivity('offline'));
+  await act(async () => services.network.setConnectivity('online'));
+  await waitFor(() =>
+    expect(createAppStore(services).get(expiredAccountAtom)).not.toBeNull(),
+  );
+
+  await pressButtons('Skip', 'Skip', 'Skip', 'Save measurement');
+
+  expect(readStoredQueue(services).listActions()).toMatchObject([
+    {type: 'measurement.create', payload: {doorWidthCm: 78}},
+  ]);
 });
 
 describe('leaving', () => {
