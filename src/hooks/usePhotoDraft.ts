@@ -53,11 +53,17 @@ export function usePhotoDraft(placeId: string): PhotoDraft {
 
   async function addPhoto({uri, width, height}: ResizedImage, tag: PhotoTag) {
     const id = createUuid();
-    await files.copyFile(uri, getPhotoFileName(id));
+    const fileName = getPhotoFileName(id);
+    await files.copyFile(uri, fileName);
     if (isDiscardedRef.current) {
-      discardPhoto(id);
-    } else {
+      await files.deleteFile(fileName);
+      return;
+    }
+    try {
       updatePhotos(current => [...current, {id, placeId, tag, width, height}]);
+    } catch (error) {
+      await files.deleteFile(fileName);
+      throw error;
     }
   }
 

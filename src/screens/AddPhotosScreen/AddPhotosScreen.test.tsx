@@ -83,6 +83,22 @@ it('names the cause when a file cannot be copied', async () => {
   expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
 });
 
+it('deletes the file of a photo that the draft cannot store', async () => {
+  const {files, storage} = await openAddPhotos();
+  const setItem = storage.setItem.bind(storage);
+  jest.spyOn(storage, 'setItem').mockImplementation((key, text) => {
+    if (key === 'draftPhotos') {
+      throw new Error('storage is full');
+    }
+    setItem(key, text);
+  });
+
+  await pressButton('Choose photos');
+
+  await screen.findByText(/Free up some space/);
+  expect(files.sourceByFileName.size).toBe(0);
+});
+
 it('uploads a photo that was chosen and tagged before a restart', async () => {
   const services = await openAddPhotos();
   await pressButton('Take photo');
