@@ -6,6 +6,10 @@ it.each([
     'no pattern matches value <redacted>',
   ],
   ['no pattern matches value [82,null]', 'no pattern matches value <redacted>'],
+  [
+    'no pattern matches value "my street"',
+    'no pattern matches value <redacted>',
+  ],
   ['invalid region 50.8467, 4.3525', 'invalid region <redacted> <redacted>'],
   ['no account for user@example.org', 'no account for <redacted>'],
   ['GET /search?q=pharmacy failed', 'GET <redacted> failed'],

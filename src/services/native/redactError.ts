@@ -1,10 +1,10 @@
 // Libraries put values in their messages: ts-pattern appends its input as JSON.
-const JSON_SUFFIX_PATTERN = /(\{\s*"|\[\s*["\d{])[\s\S]*/;
+const JSON_SUFFIX_PATTERN = /("|\{\s*"|\[\s*["\d{])[\s\S]*/;
 // Numbers, coordinates, ids, tokens, e-mail addresses and query strings.
 const VALUE_PATTERN = /[\d@=]/;
 const REPLACEMENT = '<redacted>';
 
-/** Returns a copy of error, with its stack frames, whose message holds no personal data. */
+/** Returns a copy of error, with its stack frames, whose message has the matches of both patterns replaced. */
 export function redactError(error: unknown): Error {
   if (!(error instanceof Error)) {
     return new Error(`a value of type ${typeof error} was thrown`);
