@@ -18,7 +18,7 @@ import {
   startSessionAtom,
 } from './session';
 
-const {contributor} = fixtureAccounts;
+const {contributor, otherContributor} = fixtureAccounts;
 
 let services: FakeServices;
 let store: AppStore;
@@ -42,6 +42,7 @@ beforeEach(async () => {
   store = createAppStore(services);
   store.set(selectSyncAccountAtom, contributor.id);
   store.set(enqueueActionAtom, createPlaceInput());
+  services.sharing.deleteSharedFile.mockClear();
 });
 
 describe('startSessionAtom', () => {
@@ -55,6 +56,16 @@ describe('startSessionAtom', () => {
       expect(readStorageText()).not.toContain(tokens[name]);
     },
   );
+
+  it('deletes the export file of a session that was not signed out', async () => {
+    const tokens = issueTokens(services.fakeApi.database, otherContributor);
+
+    await store.set(startSessionAtom, tokens);
+
+    expect(services.sharing.deleteSharedFile).toHaveBeenCalledWith(
+      EXPORT_FILE_NAME,
+    );
+  });
 });
 
 describe('endSessionAtom', () => {
@@ -119,5 +130,13 @@ describe('removeDeletedAccountAtom', () => {
     await store.set(removeDeletedAccountAtom);
 
     expect(listStoredActions()).toEqual([]);
+  });
+
+  it('deletes the export file', async () => {
+    await store.set(removeDeletedAccountAtom);
+
+    expect(services.sharing.deleteSharedFile).toHaveBeenCalledWith(
+      EXPORT_FILE_NAME,
+    );
   });
 });

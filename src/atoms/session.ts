@@ -64,6 +64,7 @@ const expireSessionAtom = atom(null, (get, set) => {
 const clearSessionAtom = atom(null, (get, set) => {
   set(sessionAtom, null);
   get(queryClientAtom).removeQueries({queryKey: [ACCOUNT_QUERY_KEY]});
+  get(servicesAtom).sharing.deleteSharedFile(EXPORT_FILE_NAME);
 });
 
 export const startSessionAtom = atom(
@@ -78,9 +79,8 @@ export const startSessionAtom = atom(
 
 /** The account's queue and drafts stay in storage, and continue at its next sign-in. */
 export const endSessionAtom = atom(null, async (get, set) => {
-  const {sharing, tokenStore} = get(servicesAtom);
+  const {tokenStore} = get(servicesAtom);
   set(clearSessionAtom);
-  sharing.deleteSharedFile(EXPORT_FILE_NAME);
   const tokens = await tokenStore.readTokens();
   await tokenStore.deleteTokens();
   if (tokens) {
