@@ -49,6 +49,29 @@ beforeEach(() => {
   store = createAppStore(services);
 });
 
+it('restores a draft that release 1.0.0 archived', async () => {
+  services.storage.setItem(
+    `archivedDrafts/${contributor.id}/draft/place`,
+    'first',
+  );
+
+  await startSession(contributor);
+
+  expect(readDrafts().formText).toBe('first');
+});
+
+it('hides a draft whose owner release 1.0.0 stored from another account', async () => {
+  services.storage.setItem(
+    'draftOwnerId',
+    JSON.stringify({version: 1, value: contributor.id}),
+  );
+  writeDrafts('first');
+
+  await startSession(otherContributor);
+
+  expect(readDrafts()).toEqual(NO_DRAFTS);
+});
+
 describe.each([
   ['with a stored owner', () => startSession(contributor)],
   [
