@@ -7,7 +7,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, FastAPI, Query, Response
 
-from rolvia.database import ReadSession
+from rolvia.concurrency import create_concurrency_limit
+from rolvia.database import READ_POOL_SIZE, ReadSession
 from rolvia.geometry import parse_point
 from rolvia.places.service import get_visible_place
 from rolvia.routing import parking, service
@@ -19,6 +20,9 @@ from rolvia.routing.storage import load_active_graph, preload_graph_pages
 from rolvia.schemas import ApiModel
 from rolvia.services import RequestContext
 from rolvia.users.profile import ChairWidthCm, MaxStepCm
+
+# A search holds its read session. The other half keeps the map available during long searches.
+MAX_SEARCH_COUNT = READ_POOL_SIZE // 2
 
 ChairWidthParameter = Annotated[ChairWidthCm, Query(alias="chairWidthCm")]
 MaxStepParameter = Annotated[MaxStepCm, Query(alias="maxStepCm")]
@@ -34,7 +38,11 @@ async def prepare_graph_at_startup(app: FastAPI) -> AsyncIterator[None]:
     yield
 
 
-router = APIRouter(tags=["routing"], lifespan=prepare_graph_at_startup)
+router = APIRouter(
+    tags=["routing"],
+    lifespan=prepare_graph_at_startup,
+    dependencies=[create_concurrency_limit(MAX_SEARCH_COUNT)],
+)
 
 
 def _create_uncached_response(body: ApiModel) -> Response:
