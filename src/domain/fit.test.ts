@@ -13,6 +13,8 @@ import {
   calculateBayFit,
   calculateEntranceFit,
   calculatePlaceFit,
+  calculateSizeStatus,
+  calculateStepStatus,
   calculateToiletFit,
   type FitInput,
 } from './fit';
@@ -44,6 +46,22 @@ function calculateFit(
   );
   return [status, reason.kind];
 }
+
+it.each([
+  [null, 75],
+  [90, null],
+])(
+  'calculateSizeStatus returns unknown for availableCm %s and requiredCm %s',
+  (availableCm, requiredCm) => {
+    expect(calculateSizeStatus(availableCm, requiredCm)).toBe('unknown');
+  },
+);
+
+it('calculateStepStatus returns unknown for a ramp without stepHeightCm', () => {
+  expect(
+    calculateStepStatus({stepHeightCm: null, hasRamp: true}, DEFAULT_PROFILE),
+  ).toBe('unknown');
+});
 
 describe('calculateEntranceFit', () => {
   it.each([

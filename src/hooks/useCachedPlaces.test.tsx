@@ -17,8 +17,6 @@ const NOT_ACCESSIBLE_LABEL = /^Huis Leie, Not accessible/;
 let services: FakeServices;
 let serverPlace: ReturnType<typeof createPlace>;
 
-jest.useFakeTimers();
-
 beforeEach(async () => {
   services = createOnboardedServices();
   services.location.getCurrentPosition.mockReturnValue(new Promise(() => {}));

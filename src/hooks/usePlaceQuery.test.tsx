@@ -19,8 +19,6 @@ import {storeSession} from '@test/storeSession';
 import {usePlaceQuery} from './usePlaceQuery';
 import {useQueueSender} from './useQueueSender';
 
-jest.useFakeTimers();
-
 function renderPlaceQuery(store: AppStore, placeId: string) {
   return renderHook(
     () => {

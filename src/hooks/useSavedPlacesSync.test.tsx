@@ -10,8 +10,6 @@ import {createPlace, fixturePlaces} from '@test/fixtures/places';
 
 import {useSavedPlacesSync} from './useSavedPlacesSync';
 
-jest.useFakeTimers();
-
 it('keeps the detail of a saved place when the cache overflows', async () => {
   const store = createAppStore(createFakeServices());
   const {cache, queryClient} = store.get(placeContextAtom).placeStore;

@@ -7,8 +7,6 @@ import {pressButton} from '@test/pressButton';
 import {createOnboardedServices} from '@test/renderApp';
 import {storeSession} from '@test/storeSession';
 
-jest.useFakeTimers();
-
 async function openSecondPhoto(author = fixtureAccounts.otherContributor) {
   const services = await storeSession(createOnboardedServices());
   await openPlaceDetail(

@@ -22,9 +22,6 @@ function typeText(text: string) {
   return fireEvent.changeText(screen.getByRole('searchbox'), text);
 }
 
-// Fake timers keep the debounce independent of the machine's speed.
-jest.useFakeTimers();
-
 it('sends one request for quickly typed text, with a rounded proximity', async () => {
   const {fakeApi} = await openSearch();
 
