@@ -39,7 +39,7 @@ def test_chunked_body_is_not_read_past_the_limit(client):
             chunk_count += 1
             yield b" " * 1000
 
-    request = httpx.Request("POST", client.base_url.join("/reports"), content=generate_chunks())
+    request = httpx.Request("POST", "http://testserver/reports", content=generate_chunks())
     asyncio.run(transport.handle_async_request(request))
 
     assert chunk_count == 65
