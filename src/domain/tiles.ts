@@ -30,6 +30,10 @@ export function isTileable(bbox: BoundingBox): boolean {
   return calculateAreaInTiles(bbox) <= MAX_TILED_AREA;
 }
 
+export function isSubtileOf(subtile: BoundingBox, tile: BoundingBox): boolean {
+  return containsBbox(tile, subtile) && !containsBbox(subtile, tile);
+}
+
 /** Returns the tiles of the grid that intersect bbox. */
 export function listTiles(
   bbox: BoundingBox,

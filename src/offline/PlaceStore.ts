@@ -7,6 +7,7 @@ import {
 import type {PlaceDetail, PlaceSummary} from '@/api/generated';
 import {zPlaceSummary} from '@/api/generated/zod.gen';
 import {type BoundingBox, containsPoint} from '@/domain/geometry';
+import {isSubtileOf} from '@/domain/tiles';
 
 import type {CachedDetail, CachedList, PlaceCache} from './PlaceCache';
 
@@ -89,6 +90,27 @@ export class PlaceStore {
   setDetail(placeId: string, detail: CachedDetail): void {
     this.cache.writeDetail(placeId, detail);
     this.replaceQueryData(getDetailQueryKey(placeId), detail);
+  }
+
+  /** Caches a newly fetched tile, and copies it into its parent tile or its subtiles. */
+  storeTile(tile: BoundingBox, list: CachedList): void {
+    // Loads the cached parent tile into memory.
+    this.cache
+      .listTiles()
+      .filter(otherTile => isSubtileOf(tile, otherTile))
+      .forEach(parentTile => this.getTile(parentTile));
+    this.cache.writeTile(tile, list);
+
+    const placeIds = new Set(list.items.map(({id}) => id));
+    for (const [queryKey, otherList] of this.getLists(TILES_QUERY_KEY)) {
+      const {bbox} = parseListQueryKey(queryKey);
+      if (otherList && (isSubtileOf(tile, bbox) || isSubtileOf(bbox, tile))) {
+        const items = otherList.items
+          .filter(item => !containsPoint(tile, item) && !placeIds.has(item.id))
+          .concat(list.items.filter(item => containsPoint(bbox, item)));
+        this.setList(queryKey, {...otherList, items});
+      }
+    }
   }
 
   /** Copies newly fetched summaries into the cached details of the same places. */

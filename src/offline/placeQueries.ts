@@ -61,16 +61,16 @@ async function fetchPlace(
 
 /** A tile holds every category, so a filter change needs no request. */
 export function getTileOptions(context: PlaceContext, tile: BoundingBox) {
-  const {cache} = context.placeStore;
+  const {placeStore} = context;
   return queryOptions({
     queryKey: getListQueryKey('tile', tile) as QueryKey,
     queryFn: async ({signal}) => {
       const list = await fetchList(context, signal, tile);
-      cache.writeTile(tile, list);
+      placeStore.storeTile(tile, list);
       return list;
     },
     // Cached data shows at once and counts as stale, so it is refetched too.
-    initialData: () => cache.readTile(tile),
+    initialData: () => placeStore.cache.readTile(tile),
     initialDataUpdatedAt: 0,
   });
 }
