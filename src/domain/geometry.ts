@@ -37,6 +37,18 @@ export function containsBbox(outer: BoundingBox, inner: BoundingBox): boolean {
   );
 }
 
+export function intersectsBbox(
+  first: BoundingBox,
+  second: BoundingBox,
+): boolean {
+  return (
+    first.minLng <= second.maxLng &&
+    second.minLng <= first.maxLng &&
+    first.minLat <= second.maxLat &&
+    second.minLat <= first.maxLat
+  );
+}
+
 export function getBboxCenter(bbox: BoundingBox): LatLng {
   return {
     lat: (bbox.minLat + bbox.maxLat) / 2,

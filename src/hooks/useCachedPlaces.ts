@@ -7,7 +7,7 @@ import {placeContextAtom} from '@/atoms/placeContext';
 import {
   type BoundingBox,
   containsPoint,
-  getBboxCenter,
+  intersectsBbox,
 } from '@/domain/geometry';
 import type {CachedList} from '@/offline/PlaceCache';
 import {getTileOptions} from '@/offline/placeQueries';
@@ -27,14 +27,14 @@ function combineLists(results: UseQueryResult<CachedList>[]) {
   return new Set(results.flatMap(({data}) => data ?? []));
 }
 
-/** Reads the cached tiles inside bbox and the last overview, and requests nothing. */
+/** Reads the cached tiles that intersect bbox and the last overview, and requests nothing. */
 export function useCachedPlaces(bbox: BoundingBox | null): CachedPlaces {
   const context = useAtomValue(placeContextAtom);
   const isEnabled = bbox !== null;
   const tiles = isEnabled
     ? context.placeStore.cache
         .listTiles()
-        .filter(tile => containsPoint(bbox, getBboxCenter(tile)))
+        .filter(tile => intersectsBbox(bbox, tile))
     : [];
   const tileLists = useQueries({
     queries: tiles.map(tile => ({
