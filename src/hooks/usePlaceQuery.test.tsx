@@ -1,12 +1,8 @@
-import {NavigationContainer} from '@react-navigation/native';
-import {QueryClientProvider} from '@tanstack/react-query';
-import {renderHook, waitFor} from '@testing-library/react-native';
-import {Provider} from 'jotai';
+import {waitFor} from '@testing-library/react-native';
 
 import type {PlaceSummary} from '@/api/generated';
 import {actionQueueAtom, enqueueActionAtom} from '@/atoms/actionQueue';
 import {placeContextAtom} from '@/atoms/placeContext';
-import {queryClientAtom} from '@/atoms/queryClient';
 import {type AppStore, createAppStore} from '@/atoms/services';
 import {calculateBbox} from '@/domain/geometry';
 import {listTiles} from '@/domain/tiles';
@@ -14,27 +10,17 @@ import {FakeApiError} from '@test/fakeApi/handler';
 import {createFakeServices} from '@test/fakeServices';
 import {createPlaceInput} from '@test/fixtures/actions';
 import {fixturePlaces} from '@test/fixtures/places';
+import {renderHookWithStore} from '@test/renderHookWithStore';
 import {storeSession} from '@test/storeSession';
 
 import {usePlaceQuery} from './usePlaceQuery';
 import {useQueueSender} from './useQueueSender';
 
 function renderPlaceQuery(store: AppStore, placeId: string) {
-  return renderHook(
-    () => {
-      useQueueSender();
-      return usePlaceQuery(placeId);
-    },
-    {
-      wrapper: ({children}) => (
-        <Provider store={store}>
-          <QueryClientProvider client={store.get(queryClientAtom)}>
-            <NavigationContainer>{children}</NavigationContainer>
-          </QueryClientProvider>
-        </Provider>
-      ),
-    },
-  );
+  return renderHookWithStore(store, () => {
+    useQueueSender();
+    return usePlaceQuery(placeId);
+  });
 }
 
 /** Returns the tile. */

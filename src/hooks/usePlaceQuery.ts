@@ -32,11 +32,11 @@ export function getPlaceSummaryOptions(placeId: string) {
   });
 }
 
-/** Without isEnabled, it requests nothing. */
-export function usePlaceQuery(
+/** Reads no cached tile. With isEnabled false, it requests nothing. */
+export function usePlaceDetailQuery(
   placeId: string,
   {isEnabled = true} = {},
-): PlaceQuery {
+): Omit<PlaceQuery, 'summary'> {
   const context = useAtomValue(placeContextAtom);
   const actions = useAtomValue(queuedActionsAtom);
   // A failed action counts too, so that a form that is open on the place stays open.
@@ -44,39 +44,50 @@ export function usePlaceQuery(
     .filter(action => action.type === 'place.create')
     .find(({payload}) => payload.id === placeId);
 
-  const {data: passedSummary} = useQuery(getPlaceSummaryOptions(placeId));
   const {data, error, refetch} = useQuery({
     ...getDetailOptions(context, placeId),
     enabled: isEnabled && !createAction,
   });
-  const {data: cachedSummary} = useQuery({
-    queryKey: ['cachedPlaceSummary', placeId],
-    // listCachedPlaces parses the whole cache, so the lists in memory go first.
-    queryFn: () =>
-      context.placeStore.findSummary(placeId) ??
-      context.placeStore.listCachedPlaces().find(({id}) => id === placeId) ??
-      null,
-    enabled: isEnabled && !createAction && !data && !passedSummary,
-    gcTime: 0,
-  });
-
-  const storedSummary = passedSummary ?? cachedSummary ?? undefined;
   const serverPlace = data?.place;
   const detail = useMemo(() => {
     const place = createAction ? createPendingPlace(createAction) : serverPlace;
     return place && applyActionsToPlace(place, actions);
   }, [createAction, serverPlace, actions]);
+
+  return {
+    detail: detail ?? undefined,
+    fetchedAt: data?.fetchedAt ?? null,
+    error,
+    isNotFound: detail === null,
+    refetch: () => refetch(),
+  };
+}
+
+export function usePlaceQuery(placeId: string): PlaceQuery {
+  const {placeStore} = useAtomValue(placeContextAtom);
+  const actions = useAtomValue(queuedActionsAtom);
+  const detailQuery = usePlaceDetailQuery(placeId);
+
+  const {data: passedSummary} = useQuery(getPlaceSummaryOptions(placeId));
+  const {data: cachedSummary} = useQuery({
+    queryKey: ['cachedPlaceSummary', placeId],
+    // listCachedPlaces parses the whole cache, so the lists in memory go first.
+    queryFn: () =>
+      placeStore.findSummary(placeId) ??
+      placeStore.listCachedPlaces().find(({id}) => id === placeId) ??
+      null,
+    enabled: !detailQuery.detail && !detailQuery.isNotFound && !passedSummary,
+    gcTime: 0,
+  });
+  const storedSummary = passedSummary ?? cachedSummary ?? undefined;
   const summary = useMemo(
     () => storedSummary && applyActionsToPlace(storedSummary, actions),
     [storedSummary, actions],
   );
 
   return {
-    detail: detail ?? undefined,
+    ...detailQuery,
     summary: summary ?? undefined,
-    fetchedAt: data?.fetchedAt ?? null,
-    error,
-    isNotFound: detail === null || summary === null,
-    refetch: () => refetch(),
+    isNotFound: detailQuery.isNotFound || summary === null,
   };
 }

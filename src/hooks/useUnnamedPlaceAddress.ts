@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {PlaceSummary} from '@/api/generated';
 import {formatStreetAddress} from '@/i18n/placeText';
 
-import {usePlaceQuery} from './usePlaceQuery';
+import {usePlaceDetailQuery} from './usePlaceQuery';
 
 /**
  * Returns the address that tells an unnamed place from the others in a list. Only the
@@ -12,6 +12,6 @@ import {usePlaceQuery} from './usePlaceQuery';
 export function useUnnamedPlaceAddress(place: PlaceSummary): string | null {
   const {i18n} = useTranslation();
   const isUnnamed = place.name === '';
-  const {detail} = usePlaceQuery(place.id, {isEnabled: isUnnamed});
+  const {detail} = usePlaceDetailQuery(place.id, {isEnabled: isUnnamed});
   return isUnnamed && detail ? formatStreetAddress(detail, i18n) : null;
 }
