@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@/components/EmptyState';
 import {MeasureCandidateRow} from '@/components/visit/MeasureCandidateRow';
 import {NearbyListLayout} from '@/components/visit/NearbyListLayout';
-import {useAddPlaceAt} from '@/components/visit/useAddPlaceAt';
 import {useMeasureCandidates} from '@/hooks/useMeasureCandidates';
 import {useNearbyOrigin} from '@/hooks/useNearbyOrigin';
+import {useOpenAddPlace} from '@/hooks/useOpenAddPlace';
 import {useOpenMeasure} from '@/hooks/useOpenMeasure';
 import {FALLBACK_RADIUS_M} from '@/hooks/useRankedPlaces';
 import {formatDistance} from '@/i18n/format';
@@ -15,7 +15,7 @@ export function MeasureNearbyScreen() {
   const {t} = useTranslation('visit');
   const origin = useNearbyOrigin();
   const list = useMeasureCandidates(origin.center);
-  const addPlace = useAddPlaceAt(origin.center);
+  const addPlace = useOpenAddPlace(origin.center);
   const openMeasure = useOpenMeasure();
   return (
     <NearbyListLayout

@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {Chip} from '@/components/Chip';
+import {RadioChips} from '@/components/RadioChips';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import type {ScreenProps} from '@/navigation/routeParams';
@@ -23,20 +22,13 @@ export function ModerationScreen({navigation}: ScreenProps<'Moderation'>) {
     <ScreenLayout
       header={<ScreenHeader title={t('title')} />}
       isScrollable={false}>
-      <View
-        role="radiogroup"
-        aria-label={t('view.label')}
-        className="flex-row flex-wrap gap-2 px-5 py-2">
-        {VIEWS.map(view => (
-          <Chip
-            key={view}
-            role="radio"
-            label={t(`view.${view}`)}
-            isSelected={view === selectedView}
-            onPress={() => setSelectedView(view)}
-          />
-        ))}
-      </View>
+      <RadioChips
+        label={t('view.label')}
+        options={VIEWS.map(value => ({value, label: t(`view.${value}`)}))}
+        value={selectedView}
+        onSelect={setSelectedView}
+        className="py-2"
+      />
       <Section
         onOpenPlace={placeId =>
           navigation.navigate('ModerationPlace', {placeId})

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView} from 'react-native';
 
 import {zContributionKind} from '@/api/generated/zod.gen';
-import {Chip} from '@/components/Chip';
+import {RadioChips} from '@/components/RadioChips';
 
 import {type ContributionFilter, useContributions} from '../useContributions';
 
@@ -33,20 +33,13 @@ export function FilterChips({filter, onFilterChange}: FilterChipsProps) {
 
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-      <View
-        role="radiogroup"
-        aria-label={t('filterLabel')}
-        className="flex-row gap-2 px-5 pb-1">
-        {FILTERS.map(value => (
-          <Chip
-            key={value}
-            role="radio"
-            label={formatLabel(value)}
-            isSelected={value === filter}
-            onPress={() => onFilterChange(value)}
-          />
-        ))}
-      </View>
+      <RadioChips
+        label={t('filterLabel')}
+        options={FILTERS.map(value => ({value, label: formatLabel(value)}))}
+        value={filter}
+        onSelect={onFilterChange}
+        className="pb-1"
+      />
     </ScrollView>
   );
 }

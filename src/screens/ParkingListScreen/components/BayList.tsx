@@ -6,9 +6,9 @@ import {CATEGORY_ICONS} from '@/components/place/categoryIcons';
 import {ProfilePrompt} from '@/components/place/ProfilePrompt';
 import {StaticPlaceMap} from '@/components/place/StaticPlaceMap';
 import {NearbyListLayout} from '@/components/visit/NearbyListLayout';
-import {useAddPlaceAt} from '@/components/visit/useAddPlaceAt';
 import {PARKING_RADIUS_M} from '@/domain/parkingRanking';
 import {useNearbyBays} from '@/hooks/useNearbyBays';
+import {useOpenAddPlace} from '@/hooks/useOpenAddPlace';
 import {formatDistance} from '@/i18n/format';
 import {formatPlaceName} from '@/i18n/placeText';
 
@@ -19,7 +19,7 @@ const MAPPED_BAY_COUNT = 3;
 export function BayList({destination}: {destination: PlaceSummary}) {
   const {t, i18n} = useTranslation('visit');
   const list = useNearbyBays(destination);
-  const addPlace = useAddPlaceAt(destination);
+  const addPlace = useOpenAddPlace(destination);
   const [firstBay] = list.items;
   return (
     <NearbyListLayout

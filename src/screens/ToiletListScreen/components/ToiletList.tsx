@@ -4,9 +4,9 @@ import type {PlaceSummary} from '@/api/generated';
 import {EmptyState} from '@/components/EmptyState';
 import {CATEGORY_ICONS} from '@/components/place/categoryIcons';
 import {NearbyListLayout} from '@/components/visit/NearbyListLayout';
-import {useAddPlaceAt} from '@/components/visit/useAddPlaceAt';
 import {useNearbyOrigin} from '@/hooks/useNearbyOrigin';
 import {useNearbyToilets} from '@/hooks/useNearbyToilets';
+import {useOpenAddPlace} from '@/hooks/useOpenAddPlace';
 import {FALLBACK_RADIUS_M} from '@/hooks/useRankedPlaces';
 import {formatDistance} from '@/i18n/format';
 import {formatPlaceName} from '@/i18n/placeText';
@@ -19,7 +19,7 @@ export function ToiletList({place}: {place?: PlaceSummary}) {
   const origin = useNearbyOrigin();
   const center = place ?? origin.center;
   const list = useNearbyToilets(center, place?.id);
-  const addPlace = useAddPlaceAt(center);
+  const addPlace = useOpenAddPlace(center);
   const count = list.items.length;
   return (
     <NearbyListLayout
