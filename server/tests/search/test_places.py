@@ -190,3 +190,14 @@ def test_search_omits_location_matches_when_a_place_has_the_name(client, session
     create_indexed_place(session, address="Place Flagey 1")
 
     assert search_labels(client, "flagey") == ["Flagey"]
+
+
+def test_index_places_reuses_its_compiled_statements(session, place):
+    compiled_cache = {}
+    session.connection().execution_options(compiled_cache=compiled_cache)
+    index_places(session, [place.id])
+    expected = len(compiled_cache)
+
+    index_places(session, [place.id])
+
+    assert len(compiled_cache) == expected > 0
