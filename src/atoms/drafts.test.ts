@@ -42,8 +42,6 @@ function writeDrafts(formText: string) {
   return readDrafts();
 }
 
-jest.useFakeTimers();
-
 beforeEach(() => {
   services = createFakeServices();
   store = createAppStore(services);

@@ -35,8 +35,6 @@ function listStoredActions() {
   return new ActionQueue(services, contributor.id).listActions();
 }
 
-jest.useFakeTimers();
-
 beforeEach(async () => {
   services = await storeSession(createFakeServices(), contributor);
   store = createAppStore(services);

@@ -18,9 +18,6 @@ function advanceTime(durationMs: number) {
   return act(async () => jest.advanceTimersByTime(durationMs));
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('announces the title and message', async () => {
   await showToast({message: 'It will be sent later'});
 

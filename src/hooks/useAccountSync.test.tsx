@@ -61,8 +61,6 @@ async function launchApp() {
   return {store, unmount, changeProfile, signIn};
 }
 
-jest.useFakeTimers();
-
 beforeEach(async () => {
   services = await storeSession(createOnboardedServices());
   await sendRequest('PUT', '/me/profile', SYNCED_PROFILE);

@@ -4,8 +4,6 @@ import {formatDateTime, formatDistance, formatDuration} from './format';
 
 const t = createTestI18n().getFixedT('en', 'profile');
 
-afterEach(() => jest.useRealTimers());
-
 it.each([
   [0, '0 m'],
   [8.4, '8 m'],

@@ -3,7 +3,6 @@ import {fixturePlaces} from '@test/fixtures/places';
 
 import {startLiveUpdates} from './liveUpdates';
 
-jest.useFakeTimers();
 jest.spyOn(Math, 'random').mockReturnValue(0);
 
 function startUpdates() {

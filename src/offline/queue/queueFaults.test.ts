@@ -184,8 +184,6 @@ async function runSequence(events: Event[], faults: Fault[]) {
 it(
   'applies each action exactly once and in order, or lists it as failed',
   async () => {
-    jest.useFakeTimers();
-
     await fc.assert(
       fc.asyncProperty(eventsArbitrary, faultsArbitrary, runSequence),
       {seed: 1, numRuns: SEQUENCE_COUNT},

@@ -8,8 +8,6 @@ import {fixturePlaces} from '@test/fixtures/places';
 
 import {InterruptedUploadError, sendAction} from './sendAction';
 
-jest.useFakeTimers();
-
 /** Starts an upload that gets no response. */
 async function startUpload() {
   const services = createFakeServices();

@@ -20,7 +20,6 @@ let services: FakeServices;
 let app: ReturnType<typeof launchQueue>;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   services = await storeSession(createFakeServices());
   app = launchQueue(services);
 });

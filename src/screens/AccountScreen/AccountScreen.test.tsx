@@ -30,8 +30,6 @@ function findSyncSwitch() {
   return screen.findByRole('switch', {name: /^Keep my profile/});
 }
 
-jest.useFakeTimers();
-
 describe('profile sync', () => {
   it('uploads the profile when it is enabled', async () => {
     const services = await renderAccount();

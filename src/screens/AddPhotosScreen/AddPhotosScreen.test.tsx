@@ -8,8 +8,6 @@ import {pressButton} from '@test/pressButton';
 import {createOnboardedServices} from '@test/renderApp';
 import {storeSession} from '@test/storeSession';
 
-jest.useFakeTimers();
-
 const place = createPlace();
 
 async function openAddPhotos(libraryCount = 1) {

@@ -10,8 +10,6 @@ function findMapTab() {
   return screen.findByRole('button', {name: 'Map', selected: true});
 }
 
-jest.useFakeTimers();
-
 it('opens the map with the entered profile', async () => {
   const services = await renderApp(createFakeServices());
 

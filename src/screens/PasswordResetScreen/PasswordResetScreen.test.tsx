@@ -25,8 +25,6 @@ async function submitCode(code: string) {
   await pressButton('Save and sign in');
 }
 
-jest.useFakeTimers();
-
 it('signs in with the code and a new password', async () => {
   await renderCodeStep();
 

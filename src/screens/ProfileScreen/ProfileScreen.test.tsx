@@ -14,8 +14,6 @@ async function openProfile(services = createOnboardedServices()) {
   return services;
 }
 
-jest.useFakeTimers();
-
 it('announces that a change is saved', async () => {
   await openProfile();
 

@@ -16,8 +16,6 @@ import {pressButton} from '@test/pressButton';
 import {createOnboardedServices} from '@test/renderApp';
 import {storeSession} from '@test/storeSession';
 
-jest.useFakeTimers();
-
 const NOTE_LABEL = 'Note (optional)';
 
 async function openReportForm() {

@@ -19,8 +19,6 @@ async function renderSignIn() {
   return services;
 }
 
-jest.useFakeTimers();
-
 it('signs in with an address that has outer spaces', async () => {
   const {tokenStore} = await renderSignIn();
 

@@ -22,8 +22,6 @@ async function submitForm({email, password} = CREDENTIALS) {
   await pressButton('Create account');
 }
 
-jest.useFakeTimers();
-
 it('states the ODbL', async () => {
   await renderSignUp();
 

@@ -5,8 +5,6 @@ import {openPlaceDetail} from '@test/openPlace';
 import {pressButton} from '@test/pressButton';
 import {createOnboardedServices} from '@test/renderApp';
 
-jest.useFakeTimers();
-
 it('returns to the place, whose fit uses the entered width', async () => {
   const services = createOnboardedServices();
   services.storage.removeItem('profile');

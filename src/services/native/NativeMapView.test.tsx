@@ -53,8 +53,6 @@ function emitMapEvent(name: string, payload?: unknown) {
   return fireEvent(screen.getByLabelText('Map'), name, payload);
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 afterEach(() => {
   mockAnimateToRegion.mockClear();
   jest.restoreAllMocks();

@@ -9,8 +9,6 @@ import {pressButton} from '@test/pressButton';
 import {createOnboardedServices} from '@test/renderApp';
 import {storeSession} from '@test/storeSession';
 
-jest.useFakeTimers();
-
 function flushRequests() {
   return act(() => jest.advanceTimersByTimeAsync(1000));
 }
