@@ -28,7 +28,7 @@ module.exports = {
   workerIdleMemoryLimit: '1GB',
   maxWorkers: '100%',
   // With an empty cache, the first test that renders the app transpiles it in 40 s of CPU time.
-  testTimeout: 300_000,
+  testTimeout: 120_000,
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
     `node_modules/(?!(${untranspiledPackages.join('|')}))`,
