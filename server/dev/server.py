@@ -102,7 +102,6 @@ def run_server(
     temporary_database: Annotated[
         bool, typer.Option(help="Use a new database, and drop it on exit.")
     ] = False,
-    quiet: Annotated[bool, typer.Option(help="Log only warnings and errors.")] = False,
 ) -> None:
     """Create and migrate the database, import the extract and serve the API."""
     # The default action of SIGTERM would skip the cleanup of the ExitStack.
@@ -131,7 +130,5 @@ def run_server(
 
         print(format_test_logins())
         print(f"API: http://{dev_settings.api_host}:{dev_settings.api_port}", flush=True)
-        config = uvicorn.Config(
-            app, log_level="warning" if quiet else "info", timeout_graceful_shutdown=2
-        )
+        config = uvicorn.Config(app, log_level="info", timeout_graceful_shutdown=2)
         uvicorn.Server(config).run(sockets=[api_socket])
